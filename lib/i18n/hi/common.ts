@@ -1,0 +1,30 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'तारारेखा',
+  cancel: 'रद्द करें',
+  close: 'बंद करें',
+  back: 'वापस',
+  save: 'सहेजें',
+  done: 'हो गया',
+  delete: 'हटाएँ',
+  edit: 'बदलें',
+  retry: 'फिर कोशिश करें',
+  continue: 'आगे बढ़ें',
+  loading: 'लोड हो रहा है',
+  today: 'आज',
+  now: 'अभी',
+  yes: 'हाँ',
+  no: 'नहीं',
+  search: 'खोजें',
+  clear: 'मिटाएँ',
+  openSettings: 'फ़ोन की सेटिंग खोलें',
+  listPair: '%{first} और %{second}',
+  time: {
+    night: 'रात %{clock}',
+    morning: 'सुबह %{clock}',
+    afternoon: 'दोपहर %{clock}',
+    evening: 'शाम %{clock}',
+  },
+  disclaimer: 'तारारेखा आत्मचिंतन और मनोरंजन के लिए है। यह चिकित्सा, क़ानूनी या आर्थिक सलाह नहीं देता।',
+};

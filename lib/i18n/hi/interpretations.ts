@@ -1,0 +1,3 @@
+import type { interpretations as english } from '../en/interpretations';
+
+export const interpretations: typeof english = {};

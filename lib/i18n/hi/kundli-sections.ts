@@ -1,0 +1,3 @@
+import type { kundliSections as english } from '../en/kundli-sections';
+
+export const kundliSections: typeof english = {};

@@ -1,0 +1,3 @@
+import type { kundli as english } from '../en/kundli';
+
+export const kundli: typeof english = {};

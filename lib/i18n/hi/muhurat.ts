@@ -1,0 +1,3 @@
+import type { muhurat as english } from '../en/muhurat';
+
+export const muhurat: typeof english = {};
