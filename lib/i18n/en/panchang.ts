@@ -1,1 +1,3 @@
-export const panchang = {};
+import { panchangNames } from './panchang-names';
+
+export const panchang = { ...panchangNames };

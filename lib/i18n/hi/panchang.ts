@@ -1,3 +1,4 @@
 import type { panchang as english } from '../en/panchang';
+import { panchangNames } from './panchang-names';
 
-export const panchang: typeof english = {};
+export const panchang: typeof english = { ...panchangNames };
