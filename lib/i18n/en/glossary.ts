@@ -1,1 +1,13 @@
-export const glossary = {};
+import { calendarTerms } from './glossary/calendar-terms';
+import { chartTerms } from './glossary/chart-terms';
+import { matchingTerms } from './glossary/matching-terms';
+import { timingTerms } from './glossary/timing-terms';
+import { traditionTerms } from './glossary/tradition-terms';
+
+export const glossary = {
+  ...calendarTerms,
+  ...chartTerms,
+  ...matchingTerms,
+  ...timingTerms,
+  ...traditionTerms,
+};

@@ -1,1 +1,9 @@
-export const interpretations = {};
+import { avasthas } from './interpretations/avasthas';
+import { houses } from './interpretations/houses';
+import { planets } from './interpretations/planets';
+
+export const interpretations = {
+  avasthas,
+  houses,
+  planets,
+};
