@@ -1,1 +1,4 @@
-export const match = {};
+import { matchAttributes } from './match-attributes';
+import { matchManglik } from './match-manglik';
+
+export const match = { attributes: matchAttributes, manglik: matchManglik };
