@@ -73,3 +73,9 @@ export interface ChartDiagram {
   reference: 'ascendant' | 'moon';
   placements: DiagramPlacement[];
 }
+
+/** The time from `start` up to, but excluding, `end`. */
+export interface Interval {
+  start: Date;
+  end: Date;
+}

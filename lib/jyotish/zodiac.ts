@@ -12,6 +12,9 @@ export const PLANETS = [
   'ketu',
 ] as const;
 export type Planet = (typeof PLANETS)[number];
+export type LunarNode = 'rahu' | 'ketu';
+/** The seven visible planets, which rule the signs. */
+export type ClassicalPlanet = Exclude<Planet, LunarNode>;
 
 export const SIGNS = [
   'aries',
@@ -63,7 +66,11 @@ export type Nakshatra = (typeof NAKSHATRAS)[number];
 export const HOUSES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 export type House = (typeof HOUSES)[number];
 
-const SIGN_LORDS: readonly Planet[] = [
+export const KENDRA_HOUSES: readonly House[] = [1, 4, 7, 10];
+export const TRIKONA_HOUSES: readonly House[] = [1, 5, 9];
+export const DUSTHANA_HOUSES: readonly House[] = [6, 8, 12];
+
+const SIGN_LORDS: readonly ClassicalPlanet[] = [
   'mars',
   'venus',
   'mercury',
@@ -101,7 +108,7 @@ export function getNakshatra(nakshatraIndex: number): Nakshatra {
   return getItem(NAKSHATRAS, nakshatraIndex);
 }
 
-export function getSignLord(signIndex: number): Planet {
+export function getSignLord(signIndex: number): ClassicalPlanet {
   return getItem(SIGN_LORDS, signIndex);
 }
 
@@ -113,4 +120,22 @@ export function getHouse(signIndex: number, firstSignIndex: number): House {
 /** Returns the sign index of whole-sign `house` when `firstSignIndex` is house 1. */
 export function getHouseSignIndex(house: number, firstSignIndex: number): number {
   return (firstSignIndex + house - 1) % 12;
+}
+
+/** Returns the position of `planet` from a list in the order of `PLANETS`. */
+export function getPlanet<Position>(planets: readonly Position[], planet: Planet): Position {
+  return getItem(planets, PLANETS.indexOf(planet));
+}
+
+export function isNode(planet: Planet): planet is LunarNode {
+  return planet === 'rahu' || planet === 'ketu';
+}
+
+export function isKendra(house: House): boolean {
+  return KENDRA_HOUSES.includes(house);
+}
+
+/** Aries, Gemini and every second sign after them. */
+export function isOddSign(signIndex: number): boolean {
+  return signIndex % 2 === 0;
 }
