@@ -1,0 +1,28 @@
+import type { Model, ModelStatic } from 'sequelize';
+
+import { Session } from '../auth/models.js';
+import { OneOffPurchase } from '../billing/models.js';
+import { Entitlement } from '../entitlements/model.js';
+import { Person } from '../people/model.js';
+import { User } from './model.js';
+
+export interface UserDataTable {
+  /** Has a single-column primary key. Its rows are exported as `<table name>.json`. */
+  model: ModelStatic<Model>;
+  /** The attribute that holds the user's id; `userId` by default. */
+  ownerAttribute?: string;
+  /** Credentials, which stay out of the export. */
+  secretAttributes?: readonly string[];
+}
+
+/**
+ * Every table with user data. Export reads these, and deletion reaches them through
+ * `REFERENCES users ON DELETE CASCADE`. A test compares both with the database's tables.
+ */
+export const USER_DATA_TABLES: readonly UserDataTable[] = [
+  { model: User, ownerAttribute: 'id', secretAttributes: ['passwordHash'] },
+  { model: Session, secretAttributes: ['tokenHash'] },
+  { model: Person },
+  { model: Entitlement },
+  { model: OneOffPurchase, secretAttributes: ['storeKey'] },
+];

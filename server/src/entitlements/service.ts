@@ -1,0 +1,85 @@
+import type { Transaction } from 'sequelize';
+
+import { OneOffPurchase } from '../billing/models.js';
+import type { StoreName } from '../billing/products.js';
+import { ApiError } from '../http/errors.js';
+import { Person } from '../people/model.js';
+import { HOUR_MS } from '../time.js';
+import { Entitlement } from './model.js';
+import { PLAN_LIMITS, PlanSchema, type Plan } from './plans.js';
+import type { EntitlementSummary } from './schemas.js';
+
+/** A renewal reaches the server some minutes after the period ends. */
+const RENEWAL_LEEWAY_MS = HOUR_MS;
+
+export interface PlanGrant {
+  plan: Plan;
+  store: StoreName | null;
+  willRenew: boolean;
+  periodStart: Date | null;
+  periodEnd: Date | null;
+}
+
+export function getActivePlan({ plan, periodEnd, willRenew }: PlanGrant): Plan {
+  const leewayMs = willRenew ? RENEWAL_LEEWAY_MS : 0;
+  return periodEnd && Date.now() < periodEnd.getTime() + leewayMs ? plan : 'free';
+}
+
+export function getQuestionCounter(plan: Plan) {
+  return plan === 'free' ? 'freeQuestionsUsed' : 'questionsUsed';
+}
+
+export async function getEntitlement(userId: string, transaction?: Transaction) {
+  const entitlement = await Entitlement.findByPk(userId, { transaction });
+  if (!entitlement) throw new ApiError('unauthenticated', 'The account has been deleted.');
+  return entitlement;
+}
+
+/** Sets the plan; null ends it. The period's counters reset only when periodStart advances. */
+export async function setPlan(
+  userId: string,
+  grant: PlanGrant | null,
+  transaction: Transaction,
+): Promise<void> {
+  const entitlement = await getEntitlement(userId, transaction);
+  if (!grant) {
+    await entitlement.update({ plan: 'free', willRenew: false }, { transaction });
+    return;
+  }
+
+  const { plan, store, willRenew, periodStart, periodEnd } = grant;
+  const isNewPeriod = Number(periodStart) > Number(entitlement.periodStart);
+  const reset = { periodStart, questionsUsed: 0, readingsUsed: 0, compatibilityReportsUsed: 0 };
+  await Entitlement.update(
+    { plan, store, willRenew, periodEnd, ...(isNewPeriod && reset) },
+    { where: { userId }, transaction },
+  );
+}
+
+export async function summarizeEntitlement(userId: string): Promise<EntitlementSummary> {
+  const [entitlement, peopleCount, unlocks] = await Promise.all([
+    getEntitlement(userId),
+    Person.count({ where: { userId } }),
+    OneOffPurchase.findAll({ where: { userId, status: 'paid' }, order: ['createdAt'] }),
+  ]);
+  const plan = getActivePlan(entitlement);
+  const paid = plan === 'free' ? null : entitlement;
+
+  return {
+    plan,
+    store: paid?.store ?? null,
+    willRenew: paid?.willRenew ?? false,
+    periodStart: paid?.periodStart ?? null,
+    periodEnd: paid?.periodEnd ?? null,
+    usage: {
+      people: peopleCount,
+      questions: entitlement[getQuestionCounter(plan)],
+      palmScans: entitlement.palmScansUsed,
+      readings: paid?.readingsUsed ?? 0,
+      compatibilityReports: paid?.compatibilityReportsUsed ?? 0,
+    },
+    limits: PLAN_LIMITS[plan],
+    unlocks,
+    plans: PlanSchema.options.map((option) => ({ plan: option, limits: PLAN_LIMITS[option] })),
+  };
+}

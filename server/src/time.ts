@@ -1,0 +1,8 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The instant `offsetMs` after now; negative for the past. */
+export function getInstantFromNow(offsetMs: number): Date {
+  return new Date(Date.now() + offsetMs);
+}
