@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import timeZoneFixture from '../../test/fixtures/time-zones.json';
+import { REFERENCE_CHARTS } from '../../test/reference-charts';
 import {
   getUtcOffsetMinutes,
   isTimeZoneName,
@@ -54,6 +55,14 @@ describe('resolveLocalTime', () => {
 
 describe('toInstant', () => {
   const repeatedTime = { date: '1945-10-14', time: '23:30', tzName: 'Asia/Kolkata' };
+
+  test('gives the UTC instant of every reference birth', () => {
+    const instants = REFERENCE_CHARTS.map(
+      ({ input }) =>
+        toInstant({ date: input.birthDate, time: input.birthTime, tzName: input.tzName }).instant,
+    );
+    expect(instants).toEqual(REFERENCE_CHARTS.map(({ utc }) => new Date(utc)));
+  });
 
   test('uses the offset before a transition by default', () => {
     expect(toInstant(repeatedTime).instant).toEqual(new Date('1945-10-14T17:00:00Z'));
