@@ -17,7 +17,7 @@ const importZones = [
     from: ['dev', 'e2e', 'test', 'server', 'scripts', 'benchmarks'],
   },
   restrictLibraryImports('lib/astronomy', ['astronomy', 'collections.ts']),
-  restrictLibraryImports('lib/geo', ['geo', 'collections.ts']),
+  restrictLibraryImports('lib/geo', ['geo', 'collections.ts', 'i18n/numbers.ts']),
   restrictLibraryImports(
     ['lib/jyotish', 'lib/panchang'],
     ['jyotish', 'panchang', 'astronomy', 'geo', 'collections.ts'],
