@@ -74,6 +74,30 @@ export const calendarTerms = {
     meaning: 'A vow kept on a particular day, usually with prayer and some form of fasting.',
   },
   parana: { name: 'Parana', meaning: 'The proper time to end a fast.' },
+  ekadashi: {
+    name: 'Ekadashi',
+    meaning: 'The eleventh tithi of each fortnight, kept as a fast for Vishnu.',
+  },
+  purnima: { name: 'Purnima', meaning: 'The full Moon, and the last tithi of Shukla paksha.' },
+  amavasya: { name: 'Amavasya', meaning: 'The new Moon, and the last tithi of Krishna paksha.' },
+  pradosh: {
+    name: 'Pradosh',
+    meaning: 'The first fifth of the night, from sunset, when evening worship is held.',
+  },
+  nishita: {
+    name: 'Nishita',
+    meaning:
+      'About 48 minutes around the middle of the night, kept for Shivaratri and Janmashtami worship.',
+  },
+  pitruPaksha: {
+    name: 'Pitru Paksha',
+    meaning: 'The fortnight before Sharad Navratri, set aside for remembering ancestors.',
+  },
+  asta: {
+    name: 'Asta',
+    meaning:
+      'The weeks when Jupiter or Venus is hidden by the Sun’s light. Weddings wait until it reappears.',
+  },
   sankranti: { name: 'Sankranti', meaning: 'The moment the Sun enters a new sign, once a month.' },
   bhadra: {
     name: 'Bhadra',

@@ -103,6 +103,18 @@ export const chartTerms = {
     name: 'Moolatrikona',
     meaning: 'A planet’s favourite stretch of the zodiac, second in strength only to exaltation.',
   },
+  ownSign: {
+    name: 'Own sign',
+    meaning: 'In a sign that the planet itself rules, where it is comfortable and dependable.',
+  },
+  benefic: {
+    name: 'Benefic',
+    meaning: 'A gentle planet: Jupiter, Venus, Mercury or the waxing Moon.',
+  },
+  malefic: {
+    name: 'Malefic',
+    meaning: 'A demanding planet, such as Saturn or Mars, that gives its results through effort.',
+  },
   retrograde: {
     name: 'Retrograde',
     meaning: 'Seeming to move backwards as seen from Earth. Its matters tend to get a second look.',
@@ -177,6 +189,11 @@ export const chartTerms = {
     name: 'Tropical zodiac',
     meaning:
       'The Western zodiac, which starts at the March equinox, so signs often differ from your Vedic ones.',
+  },
+  midheaven: {
+    name: 'Midheaven',
+    meaning:
+      'The point of the zodiac crossing the meridian at birth, read for career and public life.',
   },
   placidus: {
     name: 'Placidus',

@@ -12,12 +12,21 @@ export const avasthas = {
   sushupti: { name: 'Sushupti', meaning: 'Resting; its strength shows when you make the effort' },
   deepta: { name: 'Deepta', meaning: 'Radiant; at its strongest and easy to notice' },
   swastha: { name: 'Swastha', meaning: 'At home in its own sign; strong and dependable' },
-  pramudita: { name: 'Pramudita', meaning: 'Delighted in a close friend’s sign; gives generously' },
-  shanta: { name: 'Shanta', meaning: 'Calm in a friend’s sign; gives steady support' },
-  dina: { name: 'Dina', meaning: 'In a neutral sign; gives moderate results' },
+  pramudita: {
+    name: 'Pramudita',
+    meaning: 'On the best of terms with its sign’s lord in this chart; gives generously',
+  },
+  shanta: {
+    name: 'Shanta',
+    meaning: 'On good terms with its sign’s lord in this chart; gives steady support',
+  },
+  dina: {
+    name: 'Dina',
+    meaning: 'On neutral terms with its sign’s lord in this chart; gives moderate results',
+  },
   dukhita: {
     name: 'Dukhita',
-    meaning: 'In an unfriendly sign; needs more effort to give the same results',
+    meaning: 'At odds with its sign’s lord in this chart; its results take more effort',
   },
   khala: {
     name: 'Khala',

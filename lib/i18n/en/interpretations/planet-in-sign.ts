@@ -66,11 +66,11 @@ export const planetInSign = {
     scorpio:
       'In this, its own water sign, Mars is patient and very hard to deflect. You save your strength for the right moment, and do well to spend none of it on settling scores.',
     sagittarius:
-      'You need to believe in a task before you can give it everything. Then you aim high and speak bluntly, with an enthusiasm that sweeps people past the missing details.',
+      'Like the archer of this sign, you pick a distant target and let fly. You speak bluntly and play fair, with an enthusiasm that sweeps people past the missing details.',
     capricorn:
       'Exalted in Capricorn, Mars gives energy that obeys a plan. You pace yourself, stay cool under pressure and waste very little; not everyone can match your hours.',
     aquarius:
-      'Tell you that it has always been done this way, and you will start redesigning it. Your energy goes to reform and invention, with a stubbornness that stays outwardly cool.',
+      'Hearing that it has always been done this way makes you want to redesign it. Your energy goes to reform and invention, with a stubbornness that stays outwardly cool.',
     pisces:
       'You work in waves of inspiration and flow round resistance instead of ramming it. Compassion is what gets you moving, and a simple schedule carries you between the waves.',
   },
@@ -114,7 +114,7 @@ export const planetInSign = {
     libra:
       'Justice is the virtue you care about most. You learn through dialogue and make a trusted mediator, though some questions need you to come down on one side.',
     scorpio:
-      'Easy reassurance does not convince you. Your faith has been tested, or will want to be, and that lets you sit calmly with people in their most difficult conversations.',
+      'Easy reassurance does not convince you. Your faith is the kind that has been through doubt, which lets you sit calmly with people in their most difficult conversations.',
     sagittarius:
       'In its own sign Jupiter gives a clear moral compass and an appetite for the big questions. You are optimistic on principle, and at your wisest when you remain a student too.',
     capricorn:
@@ -158,7 +158,7 @@ export const planetInSign = {
       'Discipline, for you, is a matter of clear thinking. You check a fact before repeating it and have the patience for grammar, logic and documents that others skim.',
     cancer:
       'You feel responsible for how everyone is feeling, yet find it awkward to be comforted. In the Moon’s sign, Saturn’s lesson is that accepting care is also a form of strength.',
-    leo: 'Pride and duty pull against each other in the Sun’s sign. You dislike being ordered about and are wary of showing off, which can make you an unusually considerate person in charge.',
+    leo: 'Pride and duty pull against each other in the Sun’s sign. You dislike being ordered about and are wary of showing off, which makes you unusually considerate when you are in charge.',
     virgo:
       'Method is your strength: the checklist, the second inspection, the record kept. Your standards are high enough to delay a finish, so agree with yourself what done looks like.',
     libra:
@@ -182,7 +182,7 @@ export const planetInSign = {
     gemini:
       'Rahu is comfortable in clever Gemini, and you absorb trends, jargon and gadgets at speed. With so much coming in, your advantage lies in checking what is true.',
     cancer:
-      'You long to belong, and can make kin of people from anywhere. Emotions may look larger than they are at night, so let daylight have a say in your decisions.',
+      'You have a large appetite for affection, and can make kin of people from anywhere. Rahu enlarges emotions in the Moon’s sign, so let a strong one settle before you act on it.',
     leo: 'You have a flair for the dramatic and a strong wish to be someone. Admiration is never quite filling, whereas making others shine earns the standing you were after.',
     virgo:
       'Rahu does well in Virgo, where its cunning turns to technique. You are always after a smarter method or better data, and can optimise a thing long past the need.',
@@ -197,15 +197,15 @@ export const planetInSign = {
     aquarius:
       'Rahu has a natural affinity with Aquarius, and the future interests you more than the past. You spot a movement early; keep sight of the individuals inside the big idea.',
     pisces:
-      'You yearn for something beyond the everyday, and your imagination can almost supply it. Art and devotion are good outlets, while a plain-spoken friend helps you tell vision from wishful thinking.',
+      'In Pisces, Rahu magnifies whatever moves you, from a film to a mystic’s promise. Art and devotion are good outlets, while a plain-spoken friend helps you tell vision from wishful thinking.',
   },
   ketu: {
     aries:
       'Self-reliance is second nature, and winning no longer thrills you much. You act in sudden, decisive bursts, and the new ground for you is doing things with someone else.',
     taurus:
-      'Ketu is counted as debilitated in Taurus, so comfort rarely satisfies you for long. You can do without a great deal, but looking after what you own is a useful discipline.',
+      'Ketu is counted as debilitated in Taurus, so comfort rarely satisfies you for long. When life gets too settled you itch to unsettle it, and staying to tend something is a useful discipline.',
     gemini:
-      'You are good with words and not much impressed by them. Chatter tires you, and you would trade a hundred facts for one insight that explains them.',
+      'Clever arguments do not impress you, since you can make them for either side. You would trade a hundred facts for the one insight that explains them.',
     cancer:
       'You care for people instinctively, then withdraw when they want to return it. Nostalgia has little hold on you, though naming a feeling helps others to stay close.',
     leo: 'You could take the centre of the stage and usually prefer not to. Flattery slides off you, which leaves you free to back whoever is right for the job.',
@@ -218,10 +218,10 @@ export const planetInSign = {
     sagittarius:
       'Ketu is at ease in Jupiter’s fire sign, and you seem to have been born with a philosophy. You feel no need to convert anyone, and everyday curiosity keeps your certainty fresh.',
     capricorn:
-      'You meet obligations almost automatically and expect little glory from them. Status looks thin from where you stand, and warmth turns out to be the more interesting achievement.',
+      'You meet obligations almost automatically, as if you had managed it all before. Being competent is the easy part; letting people see your softer side is the more interesting achievement.',
     aquarius:
-      'You understand crowds and causes without being swept up by them. Observing comes easily; the step that stretches you is putting your own name to something from the heart.',
+      'You see the flaw in a fashionable theory long before it passes. Analysing from a distance comes easily; the step that stretches you is putting your name to something from the heart.',
     pisces:
-      'Surrender comes easily to you, and the unseen feels close at hand. Your intuition is worth heeding, and it becomes useful to others when you give it a practical form.',
+      'Ketu is at ease in Pisces, and you often sense how things will turn out without knowing why. That intuition becomes useful to others when you give it words and a practical form.',
   },
 };

@@ -157,7 +157,7 @@ export const yogas = {
   mahabhagya: {
     name: 'Mahabhagya Yoga',
     meaning:
-      'Your Lagna, Sun and Moon are all in step with the hour of your birth. The name means great fortune, and it shows as a wholeheartedness that people warm to.',
+      'Your Lagna, Sun and Moon all fall in the signs that tradition favours for your day or night birth. The name means great fortune, and it shows as a wholeheartedness that people warm to.',
   },
   rajju: {
     name: 'Rajju Yoga',
@@ -172,7 +172,7 @@ export const yogas = {
   nala: {
     name: 'Nala Yoga',
     meaning:
-      'With every planet in a dual sign, you bend like a reed. You are skilful in several directions and can make use of whatever a situation offers.',
+      'With all seven planets in dual signs, you bend like a reed. You are skilful in several directions and can make use of whatever a situation offers.',
   },
   raja: {
     name: 'Raja Yoga',
