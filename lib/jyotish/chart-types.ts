@@ -79,3 +79,5 @@ export interface Interval {
   start: Date;
   end: Date;
 }
+
+export type Gender = 'male' | 'female' | 'other';
