@@ -1,1 +1,80 @@
-export const muhurat = {};
+export const muhurat = {
+  occasion: 'What is the occasion?',
+  events: {
+    wedding: 'Wedding',
+    grihaPravesh: 'Griha pravesh',
+    vehicle: 'New vehicle',
+    newStart: 'New start',
+  },
+  from: 'From',
+  to: 'To',
+  rangeHint: 'Up to %{dayCount} days at a time.',
+  person: "Rank for someone's Moon",
+  anyone: 'Anyone',
+  uncertainMoon: "%{name}'s birth time is unknown, so the Moon at noon is used.",
+  resultCount: {
+    one: '%{count} muhurat',
+    other: '%{count} muhurats',
+  },
+  order: {
+    label: 'Order',
+    rank: 'Best',
+    date: 'By date',
+  },
+  best: 'Best muhurat',
+  rank: 'No. %{rank}',
+  duration: {
+    minutes: '%{minutes} min',
+    hours: '%{hours} h %{minutes} min',
+  },
+  reasons: {
+    nakshatra: '%{nakshatras} nakshatra suits this occasion',
+    favourableWeekday: '%{weekday} is a favoured day',
+    neutralWeekday: '%{weekday} is allowed, but not favoured',
+    favourableTara: '%{tara} tara is good for %{name}',
+    unfavourableTara: '%{tara} tara is weak for %{name}',
+    favourableMoon: "Moon is strong in the %{house} from %{name}'s Moon",
+    neutralMoon: "Moon gives no support in the %{house} from %{name}'s Moon",
+    rahuKaal: 'Leave out Rahu Kaal, %{range}',
+  },
+  showMore: 'Show more',
+  blockedTitle: 'Days set aside',
+  blockers: {
+    venusAsta: {
+      name: 'Venus combust',
+      meaning: "Venus is lost in the Sun's glare.",
+    },
+    jupiterAsta: {
+      name: 'Jupiter combust',
+      meaning: "Jupiter is lost in the Sun's glare.",
+    },
+    adhika: {
+      name: 'Adhika month',
+      meaning: 'The extra lunar month is kept for prayer.',
+    },
+    kharmas: {
+      name: 'Kharmas',
+      meaning: 'The Sun is in Sagittarius or Pisces.',
+    },
+    chaturmas: {
+      name: 'Chaturmas',
+      meaning: 'The four months in which Vishnu is said to rest.',
+    },
+    grihaPraveshMonth: {
+      name: 'Unsuitable lunar month',
+      meaning: 'Chaitra, Ashadha to Ashwina, and Pausha are not used for moving in.',
+    },
+    pitruPaksha: {
+      name: 'Pitru Paksha',
+      meaning: 'The fortnight is kept for remembering ancestors.',
+    },
+  },
+  empty: {
+    title: 'No muhurat on these dates',
+    blocked: 'Tradition sets days aside for %{blockers}.',
+    noMatch: 'No day here has a suitable nakshatra, tithi and weekday together.',
+    next: 'The next one is on %{date}.',
+    searchFromNext: 'Search from %{date}',
+  },
+  footnote: 'Times are for %{city}. Family custom may add rules of its own.',
+};

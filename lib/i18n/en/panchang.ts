@@ -1,3 +1,77 @@
 import { panchangNames } from './panchang-names';
 
-export const panchang = { ...panchangNames };
+export const panchang = {
+  ...panchangNames,
+  title: 'Panchang',
+  sections: {
+    label: 'Panchang section',
+    day: 'Day',
+    festivals: 'Festivals',
+    muhurat: 'Muhurat',
+  },
+  changeCity: 'City: %{city}. Change',
+  chooseCity: 'Panchang for which city?',
+  date: 'Date',
+  changeDate: 'Date: %{date}. Change',
+  timeWithDate: '%{time}, %{date}',
+  until: 'until %{time}',
+  allDay: 'all day',
+  untilNextDay: 'into the next day',
+  nakshatraName: '%{nakshatra} nakshatra',
+  moonPhase: {
+    waxing: 'Waxing Moon, %{percent}% lit',
+    waning: 'Waning Moon, %{percent}% lit',
+  },
+  sunrise: 'Sunrise',
+  sunset: 'Sunset',
+  moonrise: 'Moonrise',
+  noEvent: 'None',
+  moonSign: 'Moon sign',
+  sunSign: 'Sun sign',
+  timelineLabel: 'Daylight from %{sunrise} to %{sunset}',
+  polar: {
+    midnightSun: 'The Sun stays up through the night here.',
+    polarNight: 'The Sun does not rise here on this day.',
+    explanation:
+      'Rahu Kaal, Abhijit and Choghadiya need a sunrise and a sunset, so this day has none. The day is counted from %{time}.',
+  },
+  beforeSunrise: 'Until sunrise at %{time}, the Panchang of the previous day still applies.',
+  showPreviousDay: 'Show the previous day',
+  periods: {
+    title: 'Good and bad hours',
+    abhijit: 'Abhijit',
+    rahuKaal: 'Rahu Kaal',
+    yamaganda: 'Yamaganda',
+    gulika: 'Gulika',
+    abhijitWednesday: 'Not used on Wednesdays',
+  },
+  choghadiya: {
+    title: 'Choghadiya',
+    day: 'Day',
+    night: 'Night',
+    names: {
+      udveg: 'Udveg',
+      char: 'Char',
+      labh: 'Labh',
+      amrit: 'Amrit',
+      kaal: 'Kaal',
+      shubh: 'Shubh',
+      rog: 'Rog',
+    },
+  },
+  qualities: {
+    good: 'Good',
+    neutral: 'Fair',
+    unfavourable: 'Avoid',
+  },
+  calendar: {
+    title: 'Month and year',
+    month: 'Month',
+    paksha: 'Paksha',
+    vikramSamvat: 'Vikram Samvat',
+    shakaSamvat: 'Shaka Samvat',
+    monthSystem: 'How months are counted',
+    purnimanta: 'Purnimanta',
+    amanta: 'Amanta',
+  },
+};

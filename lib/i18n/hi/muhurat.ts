@@ -1,3 +1,82 @@
 import type { muhurat as english } from '../en/muhurat';
 
-export const muhurat: typeof english = {};
+export const muhurat: typeof english = {
+  occasion: 'अवसर क्या है?',
+  events: {
+    wedding: 'विवाह',
+    grihaPravesh: 'गृह प्रवेश',
+    vehicle: 'नया वाहन',
+    newStart: 'नई शुरुआत',
+  },
+  from: 'कब से',
+  to: 'कब तक',
+  rangeHint: 'एक बार में %{dayCount} दिन तक।',
+  person: 'किसके चंद्रमा के हिसाब से',
+  anyone: 'सबके लिए',
+  uncertainMoon: '%{name} का जन्म समय पता नहीं है, इसलिए दोपहर 12 बजे का चंद्रमा लिया गया है।',
+  resultCount: {
+    one: '%{count} मुहूर्त',
+    other: '%{count} मुहूर्त',
+  },
+  order: {
+    label: 'क्रम',
+    rank: 'श्रेष्ठ',
+    date: 'तारीख़',
+  },
+  best: 'सबसे अच्छा मुहूर्त',
+  rank: 'क्रम %{rank}',
+  duration: {
+    minutes: '%{minutes} मिनट',
+    hours: '%{hours} घंटे %{minutes} मिनट',
+  },
+  reasons: {
+    nakshatra: '%{nakshatras} नक्षत्र इस काम के लिए शुभ है',
+    favourableWeekday: '%{weekday} शुभ वार है',
+    neutralWeekday: '%{weekday} मान्य है, पर श्रेष्ठ नहीं',
+    favourableTara: '%{name} के लिए %{tara} तारा शुभ है',
+    unfavourableTara: '%{name} के लिए %{tara} तारा कमज़ोर है',
+    favourableMoon: '%{name} की राशि से %{house} में चंद्रमा बलवान है',
+    neutralMoon: '%{name} की राशि से %{house} में चंद्रमा का बल नहीं मिलता',
+    rahuKaal: 'राहु काल छोड़ दें: %{range}',
+  },
+  showMore: 'और दिखाएँ',
+  blockedTitle: 'वर्जित दिन',
+  blockers: {
+    venusAsta: {
+      name: 'शुक्र अस्त',
+      meaning: 'शुक्र सूर्य के पास होने से दिखाई नहीं देता।',
+    },
+    jupiterAsta: {
+      name: 'गुरु अस्त',
+      meaning: 'गुरु सूर्य के पास होने से दिखाई नहीं देता।',
+    },
+    adhika: {
+      name: 'अधिक मास',
+      meaning: 'यह अतिरिक्त महीना पूजा-पाठ के लिए रखा जाता है।',
+    },
+    kharmas: {
+      name: 'खरमास',
+      meaning: 'सूर्य धनु या मीन राशि में है।',
+    },
+    chaturmas: {
+      name: 'चातुर्मास',
+      meaning: 'वे चार महीने जिनमें भगवान विष्णु शयन करते हैं।',
+    },
+    grihaPraveshMonth: {
+      name: 'वर्जित चंद्र मास',
+      meaning: 'चैत्र, आषाढ़ से आश्विन और पौष में गृह प्रवेश नहीं किया जाता।',
+    },
+    pitruPaksha: {
+      name: 'पितृ पक्ष',
+      meaning: 'यह पखवाड़ा पूर्वजों को याद करने के लिए है।',
+    },
+  },
+  empty: {
+    title: 'इन तारीख़ों में कोई मुहूर्त नहीं',
+    blocked: '%{blockers} के कारण ये दिन वर्जित माने जाते हैं।',
+    noMatch: 'इनमें से किसी दिन शुभ नक्षत्र, तिथि और वार एक साथ नहीं मिलते।',
+    next: 'अगला मुहूर्त %{date} को है।',
+    searchFromNext: '%{date} से खोजें',
+  },
+  footnote: 'समय %{city} के लिए हैं। परिवार की परंपरा में कुछ और नियम भी हो सकते हैं।',
+};
