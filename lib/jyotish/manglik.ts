@@ -1,6 +1,7 @@
 import { getItem } from '../collections';
-import type { BirthChart, PlanetPosition } from './chart-types';
-import { getHouse, getSign, PLANETS, type House, type Planet, type Sign } from './zodiac';
+import { aspectsSign } from './aspects';
+import type { BirthChart } from './chart-types';
+import { getHouse, getPlanet, getSign, type House, type Sign } from './zodiac';
 
 /** `low`: Mars is in a Manglik house from one of the ascendant and the Moon. `high`: from both. */
 export type ManglikStatus = 'none' | 'low' | 'high';
@@ -30,7 +31,6 @@ export interface ManglikCheck {
 const MANGLIK_HOUSES: readonly House[] = [1, 4, 7, 8, 12];
 const DISPUTED_HOUSE = 2;
 const STATUS_BY_REFERENCE_COUNT: readonly ManglikStatus[] = ['none', 'low', 'high'];
-const JUPITER_ASPECT_HOUSES: readonly House[] = [5, 7, 9];
 
 const CANCELLATIONS_BY_SIGN: Partial<Record<Sign, ManglikCancellation>> = {
   aries: { kind: 'ownSign' },
@@ -51,17 +51,13 @@ export function isManglikHouse(house: House): boolean {
   return MANGLIK_HOUSES.includes(house);
 }
 
-function getPosition(chart: BirthChart, planet: Planet): PlanetPosition {
-  return getItem(chart.planets, PLANETS.indexOf(planet));
-}
-
 function isDisputedPlacement({ reference, house }: MarsPlacement): boolean {
   return house === DISPUTED_HOUSE || (reference === 'venus' && isManglikHouse(house));
 }
 
 function listCancellations(chart: BirthChart, placements: MarsPlacement[]): ManglikCancellation[] {
   if (placements.length === 0) return [];
-  const marsSignIndex = getPosition(chart, 'mars').signIndex;
+  const marsSignIndex = getPlanet(chart.planets, 'mars').signIndex;
   const marsSign = getSign(marsSignIndex);
   const cancellations: ManglikCancellation[] = [];
 
@@ -75,19 +71,17 @@ function listCancellations(chart: BirthChart, placements: MarsPlacement[]): Mang
     cancellations.push({ kind: 'houseAndSign', house: cancelledPlacement.house });
   }
 
-  const houseFromJupiter = getHouse(marsSignIndex, getPosition(chart, 'jupiter').signIndex);
-  if (houseFromJupiter === 1) cancellations.push({ kind: 'withJupiter' });
-  if (JUPITER_ASPECT_HOUSES.includes(houseFromJupiter)) {
-    cancellations.push({ kind: 'jupiterAspect' });
-  }
+  const jupiter = getPlanet(chart.planets, 'jupiter');
+  if (jupiter.signIndex === marsSignIndex) cancellations.push({ kind: 'withJupiter' });
+  if (aspectsSign(jupiter, marsSignIndex)) cancellations.push({ kind: 'jupiterAspect' });
   return cancellations;
 }
 
 export function checkManglik(chart: BirthChart): ManglikCheck {
-  const marsSignIndex = getPosition(chart, 'mars').signIndex;
+  const marsSignIndex = getPlanet(chart.planets, 'mars').signIndex;
   const houseFromAscendant = chart.ascendant && getHouse(marsSignIndex, chart.ascendant.signIndex);
-  const houseFromMoon = getHouse(marsSignIndex, getPosition(chart, 'moon').signIndex);
-  const houseFromVenus = getHouse(marsSignIndex, getPosition(chart, 'venus').signIndex);
+  const houseFromMoon = getHouse(marsSignIndex, getPlanet(chart.planets, 'moon').signIndex);
+  const houseFromVenus = getHouse(marsSignIndex, getPlanet(chart.planets, 'venus').signIndex);
 
   const placements: MarsPlacement[] = [
     { reference: 'moon', house: houseFromMoon },

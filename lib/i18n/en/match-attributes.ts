@@ -25,6 +25,17 @@ export const matchAttributes = {
   },
   gana: { deva: 'Deva', manushya: 'Manushya', rakshasa: 'Rakshasa' },
   nadi: { adi: 'Adi', madhya: 'Madhya', antya: 'Antya' },
+  tara: {
+    janma: 'Janma',
+    sampat: 'Sampat',
+    vipat: 'Vipat',
+    kshema: 'Kshema',
+    pratyari: 'Pratyari',
+    sadhaka: 'Sadhaka',
+    vadha: 'Naidhana',
+    mitra: 'Mitra',
+    atiMitra: 'Ati Mitra',
+  },
   rajju: {
     foot: 'Pada (foot)',
     waist: 'Kati (waist)',

@@ -27,5 +27,16 @@ export const matchAttributes: typeof english = {
   },
   gana: { deva: 'देव', manushya: 'मनुष्य', rakshasa: 'राक्षस' },
   nadi: { adi: 'आदि', madhya: 'मध्य', antya: 'अंत्य' },
+  tara: {
+    janma: 'जन्म',
+    sampat: 'संपत',
+    vipat: 'विपत',
+    kshema: 'क्षेम',
+    pratyari: 'प्रत्यरि',
+    sadhaka: 'साधक',
+    vadha: 'नैधन',
+    mitra: 'मित्र',
+    atiMitra: 'अतिमित्र',
+  },
   rajju: { foot: 'पाद', waist: 'कटि', navel: 'नाभि', neck: 'कंठ', head: 'शिरो' },
 };
