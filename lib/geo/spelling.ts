@@ -1,12 +1,9 @@
 /** Search keys for place names. The table generator and the search derive them identically. */
-import Sanscript from '@indic-transliteration/sanscript';
-
 import { getItem } from '../collections';
+import { romanizeDevanagari } from './romanization';
 
 export const SOUND_KEY_CONSONANTS = 'bdgjklmnprstv';
 
-const DEVANAGARI_WORD = /[\u0900-\u0963\u0971-\u097f]+/g;
-const NUKTA = /\u093c/g;
 const UNDECOMPOSED_LETTERS: Record<string, string> = {
   æ: 'ae',
   đ: 'd',
@@ -18,36 +15,13 @@ const UNDECOMPOSED_LETTERS: Record<string, string> = {
   ß: 'ss',
 };
 
-/** Approximates the customary English spelling of a decomposed (NFD) Devanagari word. */
-function romanizeWord(word: string): string {
-  const classicalWord = word
-    .replace(/ड\u093c/g, 'र')
-    .replace(/ढ\u093c/g, 'र्ह')
-    .replace(NUKTA, '')
-    .replace(/गढ$/, 'गर्ह')
-    .replace(/ँ/g, 'ं')
-    .replace(/ॉ/g, 'ो')
-    .replace(/ऑ/g, 'ओ')
-    .replace(/गां?वं?$/, 'गाओन');
-  return Sanscript.t(classicalWord, 'devanagari', 'iast')
-    .replace(/(.)a$/, '$1')
-    .replace(/ṃ(?=[pbm])/g, 'm')
-    .replace(/ṃ/g, 'n')
-    .replace(/c/g, 'ch')
-    .replace(/[śṣ]/g, 'sh')
-    .replace(/ṛ/g, 'ri');
-}
-
 export function removeDiacritics(text: string): string {
   return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
 /** Splits Latin or Devanagari text into words of lowercase ASCII letters. */
 export function toSearchWords(text: string): string[] {
-  const latinText = text
-    .normalize('NFD')
-    .replace(/[\u200b-\u200d'‘’`ʻ]/g, '')
-    .replace(DEVANAGARI_WORD, romanizeWord);
+  const latinText = romanizeDevanagari(text.replace(/[\u200b-\u200d'‘’`ʻ]/g, ''));
   const asciiText = removeDiacritics(latinText)
     .toLowerCase()
     .replace(/[æđðıłøœß]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter);
