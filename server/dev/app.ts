@@ -10,6 +10,8 @@ import { createErrorHandler } from '../src/http/error-handler.js';
 import { devAccountRoutes } from './account-routes.js';
 import { createDatabaseIfMissing } from './database.js';
 import { createInboxRouter, InboxMailer } from './inbox.js';
+import { createDevProviderRoutes } from './provider-routes.js';
+import { createMockProviders } from './providers/mock-providers.js';
 
 export interface DevAppOptions {
   /** The loopback address at which the returned app will be served. */
@@ -21,15 +23,17 @@ export interface DevAppOptions {
 }
 
 /** The production app on a migrated database, with stand-ins and the /dev routes. */
-export async function createDevApp({ baseUrl: _baseUrl, ...options }: DevAppOptions) {
+export async function createDevApp({ baseUrl, ...options }: DevAppOptions) {
   await createDatabaseIfMissing(options.databaseUrl);
   const inbox = new InboxMailer();
+  const providers = await createMockProviders(baseUrl);
   const dependencies = await createDependencies({
     secretKey: 'development-only-secret-key',
     trustedProxyCount: 0,
     // End-to-end flows all sign in from one loopback address.
     signInRequestsPerClientPerHour: 1_000_000,
     mailer: inbox,
+    ...providers.settings,
     ...options,
   });
   await createMigrator(dependencies.sequelize).up();
@@ -38,7 +42,9 @@ export async function createDevApp({ baseUrl: _baseUrl, ...options }: DevAppOpti
     .use(cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 600 }))
     .use(createInboxRouter(inbox))
     .use(createRouter(devAccountRoutes, dependencies))
+    .use(createRouter(createDevProviderRoutes(providers), dependencies))
+    .use(providers.router)
     .use(createApp(dependencies))
     .use(createErrorHandler(options.logger));
-  return { app, dependencies, inbox };
+  return { app, dependencies, inbox, providers };
 }

@@ -1,10 +1,18 @@
 import type { Logger } from 'pino';
 import type { Sequelize } from 'sequelize';
 
+import {
+  createAppleVerifier,
+  createGoogleVerifier,
+  type IdTokenVerifier,
+} from './auth/id-tokens.js';
 import { createRateLimits, type RateLimits } from './auth/rate-limits.js';
+import { AppStore } from './billing/app-store.js';
+import { GooglePlay } from './billing/google-play.js';
 import { connectDatabase } from './database/connection.js';
 import type { Mailer } from './mail/mailer.js';
 import { createPhotoStore, type PhotoStore } from './photos/photo-store.js';
+import type { AppleSettings, GoogleSettings } from './providers/settings.js';
 
 /** What differs between production, development and tests. Each entry point supplies it. */
 export interface ServerOptions {
@@ -15,12 +23,17 @@ export interface ServerOptions {
   signInRequestsPerClientPerHour: number;
   logger: Logger;
   mailer: Mailer;
+  google: GoogleSettings;
+  apple: AppleSettings;
 }
 
 export interface Dependencies extends ServerOptions {
   sequelize: Sequelize;
   photoStore: PhotoStore;
   rateLimits: RateLimits;
+  verifyGoogleIdToken: IdTokenVerifier;
+  verifyAppleIdToken: IdTokenVerifier;
+  stores: { apple: AppStore; google: GooglePlay };
 }
 
 export async function createDependencies(options: ServerOptions): Promise<Dependencies> {
@@ -30,6 +43,9 @@ export async function createDependencies(options: ServerOptions): Promise<Depend
     sequelize,
     photoStore: await createPhotoStore(options.photoDirectory),
     rateLimits: createRateLimits(sequelize, options),
+    verifyGoogleIdToken: createGoogleVerifier(options.google),
+    verifyAppleIdToken: createAppleVerifier(options.apple),
+    stores: { apple: new AppStore(options.apple), google: new GooglePlay(options.google) },
   };
 }
 

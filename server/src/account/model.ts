@@ -26,7 +26,25 @@ export class User extends Model<InferAttributes<User>, InferCreationAttributes<U
   declare createdAt: CreationOptional<Date>;
 }
 
-export function initializeUserModel(sequelize: Sequelize): void {
+/** Marks a running export, on any instance, so that the user's photos are not removed under it. */
+export class ExportLease extends Model<
+  InferAttributes<ExportLease>,
+  InferCreationAttributes<ExportLease>
+> {
+  declare id: CreationOptional<string>;
+  declare userId: string;
+  declare expiresAt: Date;
+}
+
+export function initializeAccountModels(sequelize: Sequelize): void {
+  ExportLease.init(
+    {
+      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+      userId: DataTypes.UUID,
+      expiresAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'export_leases' },
+  );
   User.init(
     {
       id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },

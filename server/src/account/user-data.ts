@@ -1,13 +1,14 @@
 import type { Model, ModelStatic } from 'sequelize';
 
-import { Session } from '../auth/models.js';
-import { OneOffPurchase } from '../billing/models.js';
+import { Identity, Session } from '../auth/models.js';
+import { OneOffPurchase, Subscription } from '../billing/models.js';
 import { Entitlement } from '../entitlements/model.js';
+import { DeviceToken, NotificationPreferences } from '../notifications/models.js';
 import { Person } from '../people/model.js';
 import { User } from './model.js';
 
 export interface UserDataTable {
-  /** Has a single-column primary key. Its rows are exported as `<table name>.json`. */
+  /** Its rows are exported as `<table name>.json`. */
   model: ModelStatic<Model>;
   /** The attribute that holds the user's id; `userId` by default. */
   ownerAttribute?: string;
@@ -22,6 +23,10 @@ export interface UserDataTable {
 export const USER_DATA_TABLES: readonly UserDataTable[] = [
   { model: User, ownerAttribute: 'id', secretAttributes: ['passwordHash'] },
   { model: Session, secretAttributes: ['tokenHash'] },
+  { model: Identity, secretAttributes: ['refreshToken'] },
+  { model: NotificationPreferences },
+  { model: DeviceToken, secretAttributes: ['sessionTokenHash'] },
+  { model: Subscription, secretAttributes: ['storeKey'] },
   { model: Person },
   { model: Entitlement },
   { model: OneOffPurchase, secretAttributes: ['storeKey'] },

@@ -7,7 +7,26 @@ import {
   type Sequelize,
 } from 'sequelize';
 
-import type { OneOffType, StoreName } from './products.js';
+import type { Plan } from '../entitlements/plans.js';
+import type { OneOffType, PurchaseStatus, StoreName } from './products.js';
+
+/** The last known state of a store subscription. The user's Entitlement is derived from these. */
+export class Subscription extends Model<
+  InferAttributes<Subscription>,
+  InferCreationAttributes<Subscription>
+> {
+  declare id: CreationOptional<string>;
+  declare userId: string;
+  declare store: StoreName;
+  declare storeKey: string;
+  declare orderId: string | null;
+  declare plan: Plan;
+  declare status: PurchaseStatus | 'replaced';
+  declare willRenew: boolean;
+  declare periodStart: Date;
+  declare periodEnd: Date | null;
+  declare nextCheckAt: Date | null;
+}
 
 export class OneOffPurchase extends Model<
   InferAttributes<OneOffPurchase>,
@@ -29,6 +48,22 @@ export class OneOffPurchase extends Model<
 }
 
 export function initializeBillingModels(sequelize: Sequelize): void {
+  Subscription.init(
+    {
+      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+      userId: DataTypes.UUID,
+      store: DataTypes.TEXT,
+      storeKey: DataTypes.TEXT,
+      orderId: DataTypes.TEXT,
+      plan: DataTypes.TEXT,
+      status: DataTypes.TEXT,
+      willRenew: DataTypes.BOOLEAN,
+      periodStart: DataTypes.DATE,
+      periodEnd: DataTypes.DATE,
+      nextCheckAt: DataTypes.DATE,
+    },
+    { sequelize, tableName: 'subscriptions' },
+  );
   OneOffPurchase.init(
     {
       id: { type: DataTypes.UUID, primaryKey: true },

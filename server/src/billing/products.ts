@@ -8,6 +8,11 @@ export type StoreName = z.infer<typeof StoreSchema>;
 export const OneOffTypeSchema = z.enum(['handStars', 'kundliMatch']).meta({ id: 'OneOffType' });
 export type OneOffType = z.infer<typeof OneOffTypeSchema>;
 
+export const PurchaseStatusSchema = z
+  .enum(['paid', 'pending', 'failed', 'expired', 'refunded'])
+  .meta({ id: 'PurchaseStatus' });
+export type PurchaseStatus = z.infer<typeof PurchaseStatusSchema>;
+
 export const ProductSchema = z
   .discriminatedUnion('kind', [
     z.object({ id: z.string(), kind: z.literal('subscription'), plan: PlanSchema }),

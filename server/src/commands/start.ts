@@ -1,6 +1,11 @@
 import { createApp } from '../app.js';
 import { SIGN_IN_REQUESTS_PER_CLIENT_PER_HOUR } from '../auth/rate-limits.js';
-import { EnvironmentSchema, parseEnvironment } from '../config.js';
+import {
+  EnvironmentSchema,
+  getAppleSettings,
+  getGoogleSettings,
+  parseEnvironment,
+} from '../config.js';
 import { assertMigrated } from '../database/migrator.js';
 import { createDependencies } from '../dependencies.js';
 import { createLogger } from '../logger.js';
@@ -18,6 +23,8 @@ await runCommand(async () => {
     signInRequestsPerClientPerHour: SIGN_IN_REQUESTS_PER_CLIENT_PER_HOUR,
     logger: createLogger(environment.LOG_LEVEL),
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    google: getGoogleSettings(environment),
+    apple: getAppleSettings(environment),
   });
   await assertMigrated(dependencies.sequelize);
   await startServer(createApp(dependencies), environment.PORT, dependencies);

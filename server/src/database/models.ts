@@ -1,14 +1,16 @@
 import type { Sequelize } from 'sequelize';
 
-import { initializeUserModel } from '../account/model.js';
+import { initializeAccountModels } from '../account/model.js';
 import { initializeAuthModels } from '../auth/models.js';
 import { initializeBillingModels } from '../billing/models.js';
 import { initializeEntitlementModel } from '../entitlements/model.js';
+import { initializeNotificationModels } from '../notifications/models.js';
 import { initializePersonModel } from '../people/model.js';
 
 export function initializeModels(sequelize: Sequelize): void {
-  initializeUserModel(sequelize);
+  initializeAccountModels(sequelize);
   initializeAuthModels(sequelize);
+  initializeNotificationModels(sequelize);
   initializePersonModel(sequelize);
   initializeEntitlementModel(sequelize);
   initializeBillingModels(sequelize);

@@ -1,5 +1,16 @@
-import { removeExpiredCredentialsJob } from '../auth/jobs.js';
+import {
+  applyGoogleRefundsJob,
+  refreshOneOffsJob,
+  refreshSubscriptionsJob,
+} from '../billing/jobs.js';
 import { removeOrphanedPhotosJob } from '../photos/jobs.js';
+import { removeExpiredRowsJob } from './expired-rows.js';
 import type { Job } from './scheduler.js';
 
-export const JOBS: readonly Job[] = [removeExpiredCredentialsJob, removeOrphanedPhotosJob];
+export const JOBS: readonly Job[] = [
+  refreshSubscriptionsJob,
+  refreshOneOffsJob,
+  applyGoogleRefundsJob,
+  removeExpiredRowsJob,
+  removeOrphanedPhotosJob,
+];

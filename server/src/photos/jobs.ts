@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { isExportRunning } from '../account/deletion.js';
 import type { Job } from '../jobs/scheduler.js';
 import { Person } from '../people/model.js';
 
@@ -10,8 +11,9 @@ export const removeOrphanedPhotosJob: Job = {
   async run({ photoStore }) {
     const personPrefixes = new Set((await photoStore.list()).map(path.posix.dirname));
     for (const prefix of personPrefixes) {
-      const [userId, id] = prefix.split('/');
-      if ((await Person.count({ where: { id, userId } })) === 0) await photoStore.remove(prefix);
+      const [userId = '', id] = prefix.split('/');
+      const isOrphaned = (await Person.count({ where: { id, userId } })) === 0;
+      if (isOrphaned && !(await isExportRunning(userId))) await photoStore.remove(prefix);
     }
   },
 };
