@@ -1,7 +1,11 @@
 import { DELHI } from '../../test/chart-builder';
 import { REFERENCE_CHARTS } from '../../test/reference-charts';
 import { computeBirthChart, computeChartAtInstant } from './birth-chart';
-import { computeAscendantSensitivity, computeMoonDayRange } from './sensitivity';
+import {
+  computeAscendantSensitivity,
+  computeDashaUncertaintyYears,
+  computeMoonDayRange,
+} from './sensitivity';
 import { getVargaSignIndex } from './vargas';
 
 function computeUntimedChart(birthDate) {
@@ -45,4 +49,11 @@ it('covers the civil day from midnight to midnight', () => {
     new Date('2025-04-09T00:00+05:30'),
     new Date('2025-04-10T00:00+05:30'),
   ]);
+});
+
+// In the 12 hours after noon the Moon covers 6.1° of Purva Phalguni, whose 13°20′ are 20 years.
+it('gives the largest shift of the dasha dates over the day', () => {
+  expect(
+    computeDashaUncertaintyYears(computeUntimedChart('2025-04-09'), 'vimshottari'),
+  ).toBeCloseTo(9.2, 0);
 });

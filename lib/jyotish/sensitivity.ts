@@ -3,12 +3,16 @@ import { getSiderealMotion } from '../astronomy/ephemeris';
 import { findNextCrossing } from '../astronomy/events';
 import { computeSiderealAngles } from '../astronomy/houses';
 import { fromJulianDay, MILLISECONDS_PER_DAY, toJulianDay } from '../astronomy/julian-day';
+import { getItem } from '../collections';
 import { toLocalDateTimeAtOffset, type LocalDateTime } from '../geo/time-zone';
 import type { BirthChart, Interval } from './chart-types';
+import { computeMahadashas, createDashaSeed, DASHA_YEAR_DAYS, type DashaSystem } from './dasha';
+import { computePlanetPositions } from './positions';
 import { getVargaSignIndex, type Varga } from './vargas';
 
 const MINUTES_PER_DAY = 1440;
 const MILLISECONDS_PER_MINUTE = 60_000;
+const MINUTES_FROM_NOON = [-720, -360, 0, 360, 719];
 
 /** The clock minutes, both included, for which an ascendant stays in the sign that it has. */
 export interface AscendantWindow {
@@ -103,4 +107,29 @@ export function computeMoonDayRange(chart: BirthChart): MoonDayRange {
     Date.parse(chart.details.birthDate) - chart.utcOffsetMinutes * MILLISECONDS_PER_MINUTE;
   const day = { start: new Date(startMs), end: new Date(startMs + MILLISECONDS_PER_DAY) };
   return { signs: listMoonSpans(day, 12), nakshatras: listMoonSpans(day, 27) };
+}
+
+/**
+ * Returns `chart` alone when the birth time is known. Otherwise returns it every six hours through
+ * the day of birth, which is often enough to meet each sign, nakshatra, tithi and karana.
+ */
+export function listPossibleCharts(chart: BirthChart): BirthChart[] {
+  if (chart.ascendant) return [chart];
+  return MINUTES_FROM_NOON.map((minutes) => {
+    const instant = new Date(chart.instant.getTime() + minutes * MILLISECONDS_PER_MINUTE);
+    return { ...chart, instant, planets: computePlanetPositions(instant) };
+  });
+}
+
+/** Returns how far an unknown birth time can move the dasha dates from those of noon, in years. */
+export function computeDashaUncertaintyYears(chart: BirthChart, system: DashaSystem): number {
+  const listMahadashas = (candidate: BirthChart) =>
+    computeMahadashas(createDashaSeed(candidate, system));
+  // The third period at noon lies within the first round, and after birth, at any time of that day.
+  const { lord, start } = getItem(listMahadashas(chart), 2);
+  const shiftsMs = listPossibleCharts(chart)
+    .flatMap(listMahadashas)
+    .filter((period) => period.lord === lord)
+    .map((period) => Math.abs(period.start.getTime() - start.getTime()));
+  return Math.max(...shiftsMs) / MILLISECONDS_PER_DAY / DASHA_YEAR_DAYS;
 }

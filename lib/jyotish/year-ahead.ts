@@ -11,14 +11,28 @@ import {
 import { containsInstant, overlaps } from './intervals';
 import { getHouse, getPlanet, type House, type Planet } from './zodiac';
 
-export type YearEvent = { instant: Date; planet: Planet } & (
-  | { kind: 'ingress'; signIndex: number; houseFromMoon: House; isRetrograde: boolean }
-  | { kind: 'station'; isRetrograde: boolean }
-  | { kind: 'dasha'; level: DashaLevel }
+const INGRESS_PLANETS: readonly Planet[] = ['sun', 'mars', 'jupiter', 'saturn', 'rahu', 'ketu'];
+const STATION_PLANETS = ['mercury', 'venus', 'mars', 'jupiter', 'saturn'] as const;
+
+/** The planets that stay in a sign for a year or more. Ketu always moves with Rahu. */
+export const SLOW_PLANETS: readonly Planet[] = ['jupiter', 'saturn', 'rahu'];
+
+export type YearEvent = { instant: Date } & (
+  | {
+      kind: 'ingress';
+      planet: Planet;
+      signIndex: number;
+      houseFromMoon: House;
+      isRetrograde: boolean;
+    }
+  | { kind: 'station'; planet: (typeof STATION_PLANETS)[number]; isRetrograde: boolean }
+  | { kind: 'dasha'; planet: Planet; level: DashaLevel }
 );
 
-const INGRESS_PLANETS: readonly Planet[] = ['sun', 'mars', 'jupiter', 'saturn', 'rahu', 'ketu'];
-const STATION_PLANETS: readonly Planet[] = ['mercury', 'venus', 'mars', 'jupiter', 'saturn'];
+export function isMajorEvent(event: YearEvent): boolean {
+  if (event.kind === 'dasha') return event.level !== 'pratyantardasha';
+  return event.kind === 'ingress' && SLOW_PLANETS.includes(event.planet);
+}
 
 /** A sub-period that starts together with its parent is not a separate change. */
 function listDashaChanges(periods: DashaPeriod[], range: Interval, parentStart: Date): YearEvent[] {

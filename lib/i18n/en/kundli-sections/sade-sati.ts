@@ -1,0 +1,18 @@
+export const sadeSati = {
+  today: 'Today, for the Moon in %{sign}',
+  inSadeSati: 'Sade Sati: %{phase}',
+  inDhaiya: 'In dhaiya, not Sade Sati',
+  paused: 'A break in %{cycle}',
+  free: 'Not in Sade Sati',
+  ends: '%{cycle} ends on %{date}',
+  resumes: 'Saturn returns on %{date}',
+  next: 'The next one begins on %{date}',
+  noneAhead: 'No further one begins within this timeline',
+  timeline: 'Timeline of Sade Sati and dhaiya from %{range}',
+  allTitle: 'Across 100 years',
+  ages: 'Age %{range}',
+  saturnIn: 'Saturn in %{sign}',
+  retrogradeEntry: 'Retrograde re-entry',
+  remedy: 'A simple remedy',
+  note: 'Saturn sometimes moves backwards into the sign it has just left, so a phase can return for a few months. Dates are for the place of birth.',
+};

@@ -1,0 +1,31 @@
+export const western = {
+  wheel: 'Western chart wheel: %{placements}',
+  houseSystem: 'House system',
+  houseSystems: { placidus: 'Placidus', wholeSign: 'Whole Sign' },
+  ascendantMark: 'AC',
+  midheavenMark: 'MC',
+  tropicalNote: 'Tropical signs run %{angle} ahead of Vedic ones',
+  placidusUndefined:
+    'Placidus houses are undefined this close to the pole, so the wheel shows Whole Sign houses.',
+  unknownTime:
+    'Without a birth time the wheel starts at Aries and has no houses. The Moon is shown for noon, without its aspects.',
+  planetsTitle: 'Planets',
+  aspectsTitle: 'Aspects',
+  orb: '%{meaning} · %{angle} from exact',
+  flowing: 'Flowing',
+  tense: 'Tense',
+  aspects: {
+    conjunction: 'Conjunction',
+    sextile: 'Sextile',
+    square: 'Square',
+    trine: 'Trine',
+    opposition: 'Opposition',
+  },
+  aspectMeanings: {
+    conjunction: 'They act as one',
+    sextile: 'They help each other',
+    square: 'They spur each other',
+    trine: 'They work with ease',
+    opposition: 'They seek a balance',
+  },
+};

@@ -1,0 +1,23 @@
+export const yearAhead = {
+  title: 'The next twelve months',
+  dashaLane: 'Dasha',
+  lane: '%{name}: %{values}',
+  monthByMonth: 'Month by month',
+  enters: '%{planet} enters %{sign}',
+  returns: '%{planet} steps back into %{sign}',
+  houseFromMoon: '%{house} from the Moon: %{themes}',
+  turnsRetrograde: '%{planet} turns retrograde',
+  turnsDirect: '%{planet} turns direct',
+  review: 'A time to review %{matters}',
+  resume: 'Momentum returns to %{matters}',
+  matters: {
+    mercury: 'plans and paperwork',
+    venus: 'relationships and comforts',
+    mars: 'projects and disputes',
+    jupiter: 'studies and beliefs',
+    saturn: 'duties and long-term work',
+  },
+  dashaBegins: '%{period} begins',
+  major: 'Major change',
+  unknownTime: 'Dasha changes need a birth time and are left out.',
+};
