@@ -30,6 +30,7 @@ export async function createDevApp({ baseUrl, ...options }: DevAppOptions) {
   const dependencies = await createDependencies({
     secretKey: 'development-only-secret-key',
     trustedProxyCount: 0,
+    palmWorkerCount: 1,
     // End-to-end flows all sign in from one loopback address.
     signInRequestsPerClientPerHour: 1_000_000,
     mailer: inbox,

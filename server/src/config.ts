@@ -35,6 +35,7 @@ export const EnvironmentSchema = DatabaseEnvironmentSchema.extend({
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/).transform(Number),
   SECRET_KEY: z.string().min(32),
   PHOTO_DIRECTORY: TextSchema,
+  PALM_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(1),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: TextSchema,
   GOOGLE_CLIENT_IDS: TextSchema.transform((text) => text.split(',').map((id) => id.trim())),

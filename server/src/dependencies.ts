@@ -11,13 +11,16 @@ import { AppStore } from './billing/app-store.js';
 import { GooglePlay } from './billing/google-play.js';
 import { connectDatabase } from './database/connection.js';
 import type { Mailer } from './mail/mailer.js';
+import type { PalmAnalysisPool } from './palm/pool.js';
 import { createPhotoStore, type PhotoStore } from './photos/photo-store.js';
 import type { AppleSettings, GoogleSettings } from './providers/settings.js';
+import { createLazyPalmPool } from './scans/lazy-pool.js';
 
 /** What differs between production, development and tests. Each entry point supplies it. */
 export interface ServerOptions {
   databaseUrl: string;
   photoDirectory: string;
+  palmWorkerCount: number;
   secretKey: string;
   trustedProxyCount: number;
   signInRequestsPerClientPerHour: number;
@@ -30,6 +33,7 @@ export interface ServerOptions {
 export interface Dependencies extends ServerOptions {
   sequelize: Sequelize;
   photoStore: PhotoStore;
+  palmPool: PalmAnalysisPool;
   rateLimits: RateLimits;
   verifyGoogleIdToken: IdTokenVerifier;
   verifyAppleIdToken: IdTokenVerifier;
@@ -42,6 +46,7 @@ export async function createDependencies(options: ServerOptions): Promise<Depend
     ...options,
     sequelize,
     photoStore: await createPhotoStore(options.photoDirectory),
+    palmPool: createLazyPalmPool(options.palmWorkerCount),
     rateLimits: createRateLimits(sequelize, options),
     verifyGoogleIdToken: createGoogleVerifier(options.google),
     verifyAppleIdToken: createAppleVerifier(options.apple),
@@ -50,5 +55,6 @@ export async function createDependencies(options: ServerOptions): Promise<Depend
 }
 
 export async function closeDependencies(dependencies: Dependencies): Promise<void> {
+  await dependencies.palmPool.close();
   await dependencies.sequelize.close();
 }

@@ -5,6 +5,7 @@ import { OneOffPurchase, Subscription } from '../billing/models.js';
 import { Entitlement } from '../entitlements/model.js';
 import { DeviceToken, NotificationPreferences } from '../notifications/models.js';
 import { Person } from '../people/model.js';
+import { PalmScan } from '../scans/model.js';
 import { User } from './model.js';
 
 export interface UserDataTable {
@@ -28,6 +29,7 @@ export const USER_DATA_TABLES: readonly UserDataTable[] = [
   { model: DeviceToken, secretAttributes: ['sessionTokenHash'] },
   { model: Subscription, secretAttributes: ['storeKey'] },
   { model: Person },
+  { model: PalmScan },
   { model: Entitlement },
   { model: OneOffPurchase, secretAttributes: ['storeKey'] },
 ];

@@ -18,6 +18,7 @@ await runCommand(async () => {
   const dependencies = await createDependencies({
     databaseUrl: environment.DATABASE_URL,
     photoDirectory: environment.PHOTO_DIRECTORY,
+    palmWorkerCount: environment.PALM_WORKER_COUNT,
     secretKey: environment.SECRET_KEY,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     signInRequestsPerClientPerHour: SIGN_IN_REQUESTS_PER_CLIENT_PER_HOUR,

@@ -6,12 +6,14 @@ import { initializeBillingModels } from '../billing/models.js';
 import { initializeEntitlementModel } from '../entitlements/model.js';
 import { initializeNotificationModels } from '../notifications/models.js';
 import { initializePersonModel } from '../people/model.js';
+import { initializePalmScanModel } from '../scans/model.js';
 
 export function initializeModels(sequelize: Sequelize): void {
   initializeAccountModels(sequelize);
   initializeAuthModels(sequelize);
   initializeNotificationModels(sequelize);
   initializePersonModel(sequelize);
+  initializePalmScanModel(sequelize);
   initializeEntitlementModel(sequelize);
   initializeBillingModels(sequelize);
 }

@@ -4,6 +4,7 @@ import {
   refreshSubscriptionsJob,
 } from '../billing/jobs.js';
 import { removeOrphanedPhotosJob } from '../photos/jobs.js';
+import { sweepScansJob } from '../scans/jobs.js';
 import { removeExpiredRowsJob } from './expired-rows.js';
 import type { Job } from './scheduler.js';
 
@@ -13,4 +14,5 @@ export const JOBS: readonly Job[] = [
   applyGoogleRefundsJob,
   removeExpiredRowsJob,
   removeOrphanedPhotosJob,
+  sweepScansJob,
 ];
