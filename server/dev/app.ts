@@ -28,7 +28,7 @@ export async function createDevApp({ baseUrl, ...options }: DevAppOptions) {
   const inbox = new InboxMailer();
   const providers = await createMockProviders(baseUrl);
   const dependencies = await createDependencies({
-    secretKey: 'development-only-secret-key',
+    secretKey: 'secret-key-for-development-and-tests',
     trustedProxyCount: 0,
     palmWorkerCount: 1,
     // End-to-end flows all sign in from one loopback address.

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { parseEnvironment } from '../src/config.js';
+import { JOBS } from '../src/jobs/jobs.js';
 import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { runCommand } from '../src/startup-error.js';
@@ -31,7 +32,7 @@ await runCommand(async () => {
       PHOTO_DIRECTORY ?? path.join(tmpdir(), 'tararekha-photos', new URL(databaseUrl).pathname),
     logger: createLogger(LOG_LEVEL),
   });
-  await startServer(app, port, dependencies);
+  await startServer(app, { port, jobs: JOBS }, dependencies);
 
   console.log(`API server:    http://localhost:${port}`);
   console.log(`Sign-in codes: http://localhost:${port}/dev/inbox`);

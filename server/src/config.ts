@@ -32,6 +32,7 @@ export const DatabaseEnvironmentSchema = z.object({
 export const EnvironmentSchema = DatabaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  RUN_JOBS: z.stringbool().default(true),
   TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/).transform(Number),
   SECRET_KEY: z.string().min(32),
   PHOTO_DIRECTORY: TextSchema,

@@ -8,6 +8,7 @@ import {
 } from '../config.js';
 import { assertMigrated } from '../database/migrator.js';
 import { createDependencies } from '../dependencies.js';
+import { JOBS } from '../jobs/jobs.js';
 import { createLogger } from '../logger.js';
 import { createSmtpMailer } from '../mail/mailer.js';
 import { startServer } from '../server.js';
@@ -28,5 +29,6 @@ await runCommand(async () => {
     apple: getAppleSettings(environment),
   });
   await assertMigrated(dependencies.sequelize);
-  await startServer(createApp(dependencies), environment.PORT, dependencies);
+  const jobs = environment.RUN_JOBS ? JOBS : [];
+  await startServer(createApp(dependencies), { port: environment.PORT, jobs }, dependencies);
 });
