@@ -1,0 +1,112 @@
+import { PhraseMatcher } from './phrase-matcher.js';
+
+const NO_CORRECTION = { has: () => true };
+
+/** Returns a function that lists the keys of `terms` whose phrases occur in the tokens, in order. */
+function createFinder<Key extends string>(terms: Record<Key, string>): (tokens: string[]) => Key[] {
+  const keys = Object.keys(terms).filter((key): key is Key => key in terms);
+  const matcher = new PhraseMatcher(keys.map((key) => [key, terms[key]] as const));
+  return (tokens) => matcher.findMatches(tokens, NO_CORRECTION).map((match) => match.label);
+}
+
+const findIntents = createFinder({
+  when: `when, wen, whn, how long, how soon, what age, which age, best age, what year, which year,
+    which month, best time, right time, good time, best year, best month, timing, dates, kab, kabtak,
+    kis saal, kis umar, kis umra, sahi samay, sahi time, shubh samay, kitna samay, kitne saal`,
+  what: `what, wat, which, why, how, hows, whats, who, where, describe, explain, tell me, kaisa, kaisi,
+    kaise, kesa, kesi, kyu, kyun, kyon, kyo, kaun, kaunsa, kaunsi, kaunse, konsa, konsi, kis, kahan, kaha,
+    kitna, kitne, kitni, kya hai, kya hain, kya karu, kya kare, kya keh*, kya kah*, kya bata*, batao,
+    bataiye, bataye, or, ya`,
+  whether: `will, wil, should, shud, shall, can, could, is, am i, are, do i, does, any chance, or not, kya,
+    ya nahi, chahiye, hoga, hogi, milega, milegi, yog`,
+});
+
+const findPlanets = createFinder({
+  sun: 'sun, suns, surya, suraj, ravi',
+  moon: 'moon, moons, chandra, chandrama, chand',
+  mars: 'mars, mangal, kuja',
+  mercury: 'mercury, budh, budha',
+  jupiter: 'jupiter, jupiters, jupitor, guru, brihaspati',
+  venus: 'venus, shukra, sukra',
+  saturn: 'saturn, saturns, shani, sani',
+  rahu: 'rahu, rahus',
+  ketu: 'ketu, ketus',
+});
+
+/** The words for houses 1 to 12. */
+const ORDINALS = [
+  '1st first pehl* pahl* pratham',
+  '2nd second dusr* dwitiya',
+  '3rd third teesr* tritiya',
+  '4th fourth chauth* chaturth',
+  '5th fifth panchv* pancham',
+  '6th sixth chhath* shashth',
+  '7th seventh saatv* saptam',
+  '8th eighth aathv* ashtam',
+  '9th ninth nauv* navam',
+  '10th tenth dasv* dasham',
+  '11th eleventh gyarah* ekadash',
+  '12th twelfth barah* dwadash',
+];
+const HOUSE_NOUNS = ['house', 'lord', 'bhav', 'bhava', 'ghar'];
+
+const HOUSE_MATCHER = new PhraseMatcher(
+  ORDINALS.map((ordinals, index) => {
+    const house = index + 1;
+    const phrases = [...ordinals.split(' '), `${house}`, `${house}ve`, `${house} ve`].flatMap(
+      (ordinal) => HOUSE_NOUNS.map((noun) => `${ordinal} ${noun}`),
+    );
+    return [house, [...phrases, `house ${house}`].join(',')] as const;
+  }),
+);
+
+const findLines = createFinder({
+  heart: 'heart line, heartline, hart line, love line, hriday*, dil ki rekha',
+  head: 'head line, headline, brain line, mastishk*, mastak rekha',
+  life: 'life line, lifeline, jeevan rekha',
+  fate: 'fate line, luck line, destiny line, career line, bhagya rekha, kismat ki lakeer',
+  sun: 'sun line, apollo line, surya rekha',
+});
+
+const findFacts = createFinder({
+  ascendant: 'ascendant, rising, lagna, lagan, lagnesh, lagna rashi, rules my chart',
+  moonSign: 'moon sign, rashi, rasi, zodiac, my sign, chandra rashi',
+  sunSign: 'sun sign, surya rashi',
+  nakshatra: 'nakshatra*, nakshtra, birth star, pada, charan',
+  yogas: 'yoga, yogas, yog, rajyog*, gajakesari, gajkesari',
+  retrograde: 'retrograde, retro, vakri',
+  strongestPlanet: 'strongest, most powerful, exalted, sabse majboot, balwan, uchch',
+  weakestPlanet: 'weakest, weak planet*, debilitated, kamzor, neech',
+});
+
+const findDoshas = createFinder({
+  manglik: 'manglik*, mangalik*, mangli, mangal, mars, kuja, chevvai',
+  kaalSarp: 'kaal sarp*, kalsarp*, kala sarpa, sarp*',
+  sadeSati: `sade sat*, sadesati, sadhe sat*, sadhesati, dhaiya, panoti, shani, saturn, saturns`,
+});
+
+const findYearOffsets = createFinder({
+  '0': 'this year, is saal, ye saal, yah saal, yeh saal, is varsh',
+  '1': 'next year, coming year, agle saal, agla saal, agle varsh, agla varsh',
+});
+
+/** Returns what a question asks for and names, apart from its topic. */
+export function extractDetails(tokens: string[]) {
+  const intents = findIntents(tokens);
+  const year = tokens.find((token) => /^(19|20)\d\d$/.test(token));
+  const [yearOffset] = findYearOffsets(tokens);
+  return {
+    // "When" prevails wherever it stands; then the first question word decides.
+    intent: intents.includes('when') ? 'when' : (intents[0] ?? 'what'),
+    planet: findPlanets(tokens).at(0) ?? null,
+    house: HOUSE_MATCHER.findMatches(tokens, NO_CORRECTION).at(0)?.label ?? null,
+    line: findLines(tokens).at(0) ?? null,
+    facts: [...new Set(findFacts(tokens))],
+    dosha: findDoshas(tokens).at(0) ?? null,
+    year: year === undefined ? null : Number(year),
+    /** 0 for "this year" and 1 for "next year". */
+    yearOffset: yearOffset === undefined ? null : Number(yearOffset),
+  };
+}
+
+export type QuestionDetails = ReturnType<typeof extractDetails>;
