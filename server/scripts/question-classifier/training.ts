@@ -63,11 +63,13 @@ export function trainTopicModel(examples: Example[]): TopicModel {
   const knownWords = new Set(examples.flatMap(({ text }) => tokenizeText(text)));
   const rows = examples.map(({ text, expectedTopic }) => {
     const tokens = tokenizeText(text);
-    const features = [...extractFeatures(tokens, findConcepts(tokens, knownWords))].map(([name, value]) => {
-      const weights = weightsByFeature.get(name) ?? createInitialWeights(name);
-      weightsByFeature.set(name, weights);
-      return { weights, value: value / (1 - DROPOUT_RATE) };
-    });
+    const features = [...extractFeatures(tokens, findConcepts(tokens, knownWords))].map(
+      ([name, value]) => {
+        const weights = weightsByFeature.get(name) ?? createInitialWeights(name);
+        weightsByFeature.set(name, weights);
+        return { weights, value: value / (1 - DROPOUT_RATE) };
+      },
+    );
     return { features, expectedIndex: TOPICS.indexOf(expectedTopic) };
   });
 

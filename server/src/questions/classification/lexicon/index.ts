@@ -24,6 +24,9 @@ const CONCEPT_MATCHER = new PhraseMatcher<Concept>([
   ),
 ]);
 
-export function findConcepts(tokens: string[], knownWords: ReadonlySet<string>): PhraseMatch<Concept>[] {
+export function findConcepts(
+  tokens: string[],
+  knownWords: ReadonlySet<string>,
+): PhraseMatch<Concept>[] {
   return CONCEPT_MATCHER.findMatches(tokens, knownWords);
 }
