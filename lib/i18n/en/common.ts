@@ -17,6 +17,10 @@ export const common = {
   search: 'Search',
   clear: 'Clear',
   openSettings: 'Open phone settings',
+  language: 'Language',
+  chooseDate: 'Choose a date',
+  chooseTime: 'Choose a time',
+  explainTerm: 'Explains this term',
   listPair: '%{first} and %{second}',
   time: {
     night: '%{clock} %{meridiem}',

@@ -19,6 +19,10 @@ export const common: typeof english = {
   search: 'खोजें',
   clear: 'मिटाएँ',
   openSettings: 'फ़ोन की सेटिंग खोलें',
+  language: 'भाषा',
+  chooseDate: 'तारीख़ चुनें',
+  chooseTime: 'समय चुनें',
+  explainTerm: 'इस शब्द का अर्थ बताता है',
   listPair: '%{first} और %{second}',
   time: {
     night: 'रात %{clock}',

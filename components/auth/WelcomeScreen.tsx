@@ -1,0 +1,74 @@
+import { router, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Emblem } from '@/components/brand/Emblem';
+import { LanguageControl } from '@/components/settings/LanguageControl';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { NightSky } from '@/components/ui/HeroCard';
+import { Caption, Heading, Text } from '@/components/ui/Text';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { useSession } from '@/lib/stores/session';
+import { useSignInState } from './sign-in-state';
+import { TermsSheet } from './TermsSheet';
+
+const WORDMARK_STYLE = { fontSize: 40, lineHeight: 64 };
+
+export function WelcomeScreen() {
+  const { t } = useI18n();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const hasSessionExpired = useSession((session) => session.endReason === 'expired');
+  const [isShowingTerms, setIsShowingTerms] = useState(false);
+
+  function acceptTerms() {
+    useSignInState.setState({ hasAcceptedTerms: true });
+    setIsShowingTerms(false);
+    router.push('/sign-in/email');
+  }
+
+  return (
+    <>
+      <ThemeScope name="hero" className="flex-1">
+        {isFocused && <StatusBar style="light" />}
+        <NightSky starCount={70} />
+        <ScrollView
+          contentContainerStyle={{
+            flexGrow: 1,
+            paddingTop: insets.top + 8,
+            paddingBottom: insets.bottom + 20,
+          }}
+        >
+          <View className="self-end px-4">
+            <LanguageControl />
+          </View>
+          <View className="grow items-center justify-center px-6 py-4">
+            <Emblem size={Math.min(width - 56, height * 0.38)} />
+            <Heading style={WORDMARK_STYLE} maxFontSizeMultiplier={1.2} className="mt-4">
+              {t('common.appName')}
+            </Heading>
+            <Text color="mutedForeground" className="text-center">
+              {t('auth.tagline')}
+            </Text>
+          </View>
+          <View className="gap-3 px-6">
+            {hasSessionExpired && <Banner message={t('auth.sessionExpired')} />}
+            <Button
+              icon="mail-outline"
+              label={t('auth.continueWithEmail')}
+              onPress={() => setIsShowingTerms(true)}
+            />
+            <Caption className="text-center">{t('auth.footnote')}</Caption>
+          </View>
+        </ScrollView>
+      </ThemeScope>
+      {isShowingTerms && (
+        <TermsSheet onAccept={acceptTerms} onClose={() => setIsShowingTerms(false)} />
+      )}
+    </>
+  );
+}

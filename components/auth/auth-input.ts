@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { normalizeDigits } from '@/lib/i18n/numbers';
+
+export const CODE_LENGTH = 6;
+
+const emailSchema = z.email().max(254);
+
+/** Returns the address in lower case without spaces, or null when it is not an address. */
+export function parseEmail(text: string): string | null {
+  return emailSchema.safeParse(normalizeDigits(text).replace(/\s/g, '').toLowerCase()).data ?? null;
+}
+
+/** Keeps the first digits of typed or pasted text, such as "123 456" or "१२३४५६". */
+export function normalizeCode(text: string): string {
+  return normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { TabHeader } from '@/components/navigation/Headers';
+import { MissingPersonState } from '@/components/people/MissingPersonState';
+import { useBirthChart } from '@/components/people/use-birth-chart';
+import { useSelectedPerson } from '@/components/people/use-selected-person';
+import { ChipTabs } from '@/components/ui/ChipTabs';
+import { Screen } from '@/components/ui/Screen';
+import type { Person } from '@/lib/api/people';
+import { useNow } from '@/lib/hooks/use-now';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { KundliHeader } from './KundliHeader';
+import { SECTIONS } from './section-list';
+import { UnknownTimeBanner } from './UnknownTimeBanner';
+
+const CLOCK_INTERVAL_MS = 10 * 60_000;
+
+function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: string }) {
+  const { t } = useI18n();
+  const chart = useBirthChart(person);
+  const now = useNow(CLOCK_INTERVAL_MS);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const section = SECTIONS.find(({ key }) => key === sectionKey) ?? SECTIONS[0];
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [section]);
+
+  return (
+    <Screen
+      scrollViewRef={scrollViewRef}
+      header={
+        <>
+          <KundliHeader person={person} />
+          <ChipTabs
+            label={t('kundli.sections.label')}
+            options={SECTIONS.map(({ key, labelKey }) => ({ value: key, label: t(labelKey) }))}
+            value={section.key}
+            onChange={(key) => router.setParams({ section: key })}
+          />
+        </>
+      }
+    >
+      {!chart.ascendant && <UnknownTimeBanner person={person} chart={chart} />}
+      <section.Component person={person} chart={chart} now={now} />
+    </Screen>
+  );
+}
+
+export function KundliScreen({ sectionKey }: { sectionKey?: string }) {
+  const { t } = useI18n();
+  const person = useSelectedPerson();
+  if (!person) {
+    return (
+      <Screen header={<TabHeader title={t('navigation.tabs.kundli')} />}>
+        <MissingPersonState />
+      </Screen>
+    );
+  }
+  // The key drops choices, such as Chalit, that other birth details may not support.
+  return (
+    <PersonKundli
+      key={`${person.id}:${person.birthDetailsVersion}`}
+      person={person}
+      sectionKey={sectionKey}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ListCard } from '@/components/ui/List';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Caption } from '@/components/ui/Text';
+import { SwitchRow } from '@/components/ui/Toggles';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import type { ChartKind } from '@/lib/jyotish/chart-types';
+import { listChartKinds } from '@/lib/jyotish/diagram';
+import { setChartStyle, useChartStyle } from '@/lib/stores/chart-style';
+import type { SectionProps } from '../section-props';
+import { ChartSummary } from './ChartSummary';
+import { MethodCard } from './MethodCard';
+import { RunningDashaCard } from './RunningDashaCard';
+import { SensitivityCard } from './SensitivityCard';
+import { VedicChart } from './VedicChart';
+
+const CHART_STYLES = ['north', 'south'] as const;
+
+export function ChartsSection({ person, chart, now }: SectionProps) {
+  const { t } = useI18n();
+  const chartStyle = useChartStyle(person);
+  const [kind, setKind] = useState<ChartKind>('d1');
+  const [showsTransits, setShowsTransits] = useState(false);
+  return (
+    <>
+      <SegmentedControl
+        label={t('kundli.chartKind')}
+        options={listChartKinds(chart).map((value) => ({
+          value,
+          label: t(`kundli.kinds.${value}.tab`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
+      <VedicChart
+        key={kind}
+        person={person}
+        chart={chart}
+        kind={kind}
+        chartStyle={chartStyle}
+        transitInstant={showsTransits && kind === 'd1' ? now : null}
+      />
+      <View className="flex-row justify-between gap-2">
+        <SegmentedControl
+          label={t('people.editor.chartStyle')}
+          options={CHART_STYLES.map((value) => ({
+            value,
+            label: t(`people.chartStyles.${value}`),
+          }))}
+          value={chartStyle}
+          onChange={(value) => setChartStyle(person, value)}
+        />
+      </View>
+      {kind === 'd1' ? (
+        <ListCard>
+          <SwitchRow
+            label={t('kundli.transits.toggle')}
+            description={showsTransits ? t('kundli.transits.legend') : undefined}
+            value={showsTransits}
+            onChange={setShowsTransits}
+          />
+        </ListCard>
+      ) : (
+        <Caption className="px-1">
+          {t(`glossary.${kind === 'moon' ? 'moonChart' : kind}.meaning`)}
+        </Caption>
+      )}
+      <ChartSummary chart={chart} />
+      {chart.ascendant && <RunningDashaCard chart={chart} now={now} />}
+      <SensitivityCard chart={chart} />
+      <MethodCard chart={chart} />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { useSession } from '@/lib/stores/session';
+import { AppProviders } from './AppProviders';
+import { ThemedStack } from './ThemedStack';
+import { useAppStartup } from './use-app-startup';
+
+function SessionStack() {
+  const isReady = useAppStartup();
+  const isSignedIn = useSession((session) => session.token !== null);
+  if (!isReady) return null;
+  return (
+    <ThemedStack>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(app)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </ThemedStack>
+  );
+}
+
+export function RootLayout() {
+  return (
+    <AppProviders>
+      <SessionStack />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,8 @@
+import { usePreferenceSync } from '@/components/settings/use-preference-sync';
+import { ThemedStack } from './ThemedStack';
+
+/** Mounted for the length of a session, so it hosts the session's background work. */
+export function SignedInLayout() {
+  usePreferenceSync();
+  return <ThemedStack />;
+}

@@ -1,0 +1,10 @@
+import { SystemDateTimePicker } from '@/components/ui/SystemDateTimePicker';
+import { secureTokenStore } from '@/lib/services/token-store';
+
+/** The adapters that run on any phone, in a release build and in Expo Go. */
+export function createDeviceServices() {
+  return {
+    tokenStore: secureTokenStore,
+    DateTimePicker: SystemDateTimePicker,
+  };
+}

@@ -1,0 +1,13 @@
+import type { Href } from 'expo-router';
+import type { IconName } from '@/components/ui/Icon';
+import type { navigation } from '@/lib/i18n/en/navigation';
+import type { ColorName } from '@/lib/theme/tokens';
+
+interface MenuItem {
+  key: keyof typeof navigation.menu;
+  href: Href;
+  icon: IconName;
+  color: ColorName;
+}
+
+export const MENU_ITEMS: readonly MenuItem[] = [];

@@ -1,0 +1,49 @@
+import type { Person } from '@/lib/api/people';
+import { getAgeInYears } from '@/lib/geo/civil-date';
+import { toLocalDateTime } from '@/lib/geo/time-zone';
+import type { Formatter } from '@/lib/i18n/formatter';
+import type { BirthDetails } from '@/lib/jyotish/chart-types';
+
+export const ADULT_AGE = 18;
+
+export function toBirthDetails(person: Person): BirthDetails {
+  return {
+    birthDate: person.birthDate,
+    birthTime: person.birthTime,
+    latitude: person.lat,
+    longitude: person.lon,
+    tzName: person.tzName,
+    utcOffsetMinutes: person.utcOffsetMinutes,
+  };
+}
+
+export function isAdult(
+  { birthDate, tzName }: Pick<Person, 'birthDate' | 'tzName'>,
+  now: Date,
+): boolean {
+  return getAgeInYears(birthDate, toLocalDateTime(now, tzName).date) >= ADULT_AGE;
+}
+
+export function getFirstName({ name }: Pick<Person, 'name'>): string {
+  return name.split(' ')[0] ?? name;
+}
+
+export function formatPlaceName(
+  place: Pick<Person, 'placeName' | 'hindiPlaceName'>,
+  { language }: Formatter,
+): string {
+  return (language === 'hi' && place.hindiPlaceName) || place.placeName;
+}
+
+/** Returns the town without its state and country. */
+export function formatTownName(person: Person, formatter: Formatter): string {
+  return formatPlaceName(person, formatter).replace(/,.*/, '');
+}
+
+/** Returns, for example, "14 Aug 1992 · 9:20 am · Jaipur". */
+export function formatBirthSummary(person: Person, formatter: Formatter): string {
+  const time = person.birthTime === null ? [] : [formatter.formatTime(person.birthTime)];
+  return [formatter.formatDate(person.birthDate), ...time, formatTownName(person, formatter)].join(
+    ' · ',
+  );
+}

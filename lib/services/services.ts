@@ -1,0 +1,18 @@
+import { createContext, use, type ComponentType } from 'react';
+import type { DateTimePickerProps } from './date-time-picker';
+import type { TokenStore } from './token-store';
+
+/** Everything that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  tokenStore: TokenStore;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+const TOKEN_KEY = 'sessionToken';
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureTokenStore: TokenStore = {
+  read: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};

@@ -1,0 +1,25 @@
+import { TextInput } from 'react-native';
+import type { DateTimePickerProps } from '@/lib/services/date-time-picker';
+import type { Services } from '@/lib/services/services';
+import type { TokenStore } from '@/lib/services/token-store';
+
+export function createMemoryTokenStore(initialToken: string | null): TokenStore {
+  let storedToken = initialToken;
+  return {
+    read: async () => storedToken,
+    write: async (token) => void (storedToken = token),
+    clear: async () => void (storedToken = null),
+  };
+}
+
+function FakeDateTimePicker({ onConfirm }: DateTimePickerProps) {
+  return <TextInput testID="date-time-input" onChangeText={onConfirm} />;
+}
+
+export function createFakeServices(): Services {
+  return {
+    apiUrl: 'http://api.test',
+    tokenStore: createMemoryTokenStore('test-token'),
+    DateTimePicker: FakeDateTimePicker,
+  };
+}
