@@ -20,6 +20,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.test',
     tokenStore: createMemoryTokenStore('test-token'),
+    pdfSharer: { share: jest.fn(), clear: jest.fn() },
     DateTimePicker: FakeDateTimePicker,
   };
 }

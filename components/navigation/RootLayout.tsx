@@ -1,4 +1,6 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { useServices } from '@/lib/services/services';
 import { useSession } from '@/lib/stores/session';
 import { AppProviders } from './AppProviders';
 import { ThemedStack } from './ThemedStack';
@@ -7,6 +9,12 @@ import { useAppStartup } from './use-app-startup';
 function SessionStack() {
   const isReady = useAppStartup();
   const isSignedIn = useSession((session) => session.token !== null);
+  const { pdfSharer } = useServices();
+
+  useEffect(() => {
+    if (!isSignedIn) pdfSharer.clear();
+  }, [isSignedIn, pdfSharer]);
+
   if (!isReady) return null;
   return (
     <ThemedStack>

@@ -1,10 +1,12 @@
 import { SystemDateTimePicker } from '@/components/ui/SystemDateTimePicker';
+import { devicePdfSharer } from '@/lib/services/pdf-sharer';
 import { secureTokenStore } from '@/lib/services/token-store';
 
 /** The adapters that run on any phone, in a release build and in Expo Go. */
 export function createDeviceServices() {
   return {
     tokenStore: secureTokenStore,
+    pdfSharer: devicePdfSharer,
     DateTimePicker: SystemDateTimePicker,
   };
 }

@@ -1,10 +1,12 @@
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserPdfSharer } from './browser-pdf-sharer';
 import { browserTokenStore } from './browser-token-store';
 
 /** Stand-ins for the adapters that need a phone. */
 export function createBrowserServices() {
   return {
     tokenStore: browserTokenStore,
+    pdfSharer: browserPdfSharer,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -7,6 +7,7 @@ export type ChartStyle = 'north' | 'south';
 export const CHART_SIZE = 348;
 /** The space around the square, which holds the outer border. */
 export const CHART_MARGIN = 6;
+export const FRAME_SIZE = CHART_SIZE + 2 * CHART_MARGIN;
 export const SIGN_FONT_SIZE = 11.5;
 
 const UNIT = CHART_SIZE / 4;

@@ -1,11 +1,13 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { PdfSharer } from './pdf-sharer';
 import type { TokenStore } from './token-store';
 
 /** Everything that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
+  pdfSharer: PdfSharer;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

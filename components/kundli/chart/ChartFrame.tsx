@@ -2,6 +2,7 @@ import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import {
   CHART_MARGIN,
   CHART_SIZE,
+  FRAME_SIZE,
   getCornerStrokePath,
   type ChartStyle,
 } from '@/lib/chart-drawing/frames';
@@ -11,8 +12,6 @@ import { getItem } from '@/lib/collections';
 import { listAspectedHouses } from '@/lib/jyotish/aspects';
 import type { House, Planet } from '@/lib/jyotish/zodiac';
 import { useTheme } from '@/lib/theme/theme';
-
-export const FRAME_SIZE = CHART_SIZE + 2 * CHART_MARGIN;
 
 function AspectLines({ houses, planet }: { houses: readonly HouseLayout[]; planet: Planet }) {
   const { colors } = useTheme();

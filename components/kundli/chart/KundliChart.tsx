@@ -2,7 +2,12 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Caption, Heading } from '@/components/ui/Text';
-import { CHART_MARGIN, SOUTH_CENTER_BOX, type ChartStyle } from '@/lib/chart-drawing/frames';
+import {
+  CHART_MARGIN,
+  FRAME_SIZE,
+  SOUTH_CENTER_BOX,
+  type ChartStyle,
+} from '@/lib/chart-drawing/frames';
 import { createBoxAround } from '@/lib/chart-drawing/geometry';
 import { findChartTarget, layOutChart, type HouseLayout } from '@/lib/chart-drawing/layout';
 import type { Formatter } from '@/lib/i18n/formatter';
@@ -11,7 +16,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import type { ChartDiagram } from '@/lib/jyotish/chart-types';
 import type { House, Planet } from '@/lib/jyotish/zodiac';
 import { SCREEN_PADDING } from '@/lib/theme/tokens';
-import { ChartFrame, FRAME_SIZE } from './ChartFrame';
+import { ChartFrame } from './ChartFrame';
 import { HouseText, toBoxStyle } from './ChartText';
 
 const HOUSE_TARGET_SIZE = 48;

@@ -1,0 +1,31 @@
+import { useMutation } from '@tanstack/react-query';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import type { PdfDocument } from '@/lib/pdf/document';
+import { useServices } from '@/lib/services/services';
+
+/** A header button that builds a report when tapped and opens it in the share sheet. */
+export function SharePdfButton({ createDocument }: { createDocument: () => PdfDocument }) {
+  const { t } = useI18n();
+  const { pdfSharer } = useServices();
+  const sharePdf = useMutation({ mutationFn: async () => pdfSharer.share(createDocument()) });
+  return (
+    <>
+      <IconButton
+        icon="download-outline"
+        label={t('pdf.download')}
+        isBusy={sharePdf.isPending}
+        onPress={() => sharePdf.mutate()}
+      />
+      {sharePdf.isError && (
+        <Sheet title={t('pdf.failedTitle')} onClose={sharePdf.reset}>
+          <Text>{t('pdf.failedMessage')}</Text>
+          <Button label={t('common.retry')} onPress={() => sharePdf.mutate()} />
+        </Sheet>
+      )}
+    </>
+  );
+}
