@@ -1,23 +1,30 @@
 import { spawn } from 'node:child_process';
+import type { KeyPairKeyObjectResult } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
 import { createAppStoreSigner, generateEcKeys, generateRsaKeys } from '../dev/providers/keys.js';
+import type { ServerOptions } from '../src/dependencies.js';
 
 const START_COMMAND_PATH = fileURLToPath(new URL('../src/commands/start.ts', import.meta.url));
 
-export async function findFreePort() {
+export async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address();
+  const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return port;
 }
 
 /** A complete production configuration with throwaway keys. */
-export async function buildProductionEnvironment({ databaseUrl, photoDirectory, secretKey }) {
-  const exportPem = ({ privateKey }) => privateKey.export({ type: 'pkcs8', format: 'pem' });
+export async function buildProductionEnvironment({
+  databaseUrl,
+  photoDirectory,
+  secretKey,
+}: Pick<ServerOptions, 'databaseUrl' | 'photoDirectory' | 'secretKey'>) {
+  const exportPem = ({ privateKey }: KeyPairKeyObjectResult) =>
+    privateKey.export({ type: 'pkcs8', format: 'pem' }).toString();
   const applePrivateKey = exportPem(await generateEcKeys());
   return {
     DATABASE_URL: databaseUrl,
@@ -45,7 +52,7 @@ export async function buildProductionEnvironment({ databaseUrl, photoDirectory, 
 }
 
 /** Runs the production entry point, and resolves once it is listening or has exited. */
-export async function startServerProcess(environment) {
+export async function startServerProcess(environment: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, ['--import', 'tsx', START_COMMAND_PATH], {
     env: environment,
   });
@@ -57,7 +64,7 @@ export async function startServerProcess(environment) {
   return {
     baseUrl: `http://127.0.0.1:${environment.PORT}`,
     exit,
-    stop(signal = 'SIGTERM') {
+    stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return exit;
     },
