@@ -75,7 +75,7 @@ export const devAccountRoutes = [
           { transaction },
         );
       });
-      return summarizeEntitlement(userId);
+      return summarizeEntitlement(userId, dependencies);
     },
   }),
 ];

@@ -4,6 +4,7 @@ import { QueryTypes } from 'sequelize';
 
 import { computeSha256 } from '../src/auth/hashing.js';
 import { ROUTES } from '../src/routes.js';
+import { renderHandJpeg } from './drawn-hand.js';
 import { buildPersonInput, createTestEmail } from './test-server.js';
 
 /** Tables that hold nothing about a user, or only hashes and ids that expire. */
@@ -16,6 +17,8 @@ const NON_USER_TABLES = [
 ];
 
 export const SAMPLE_PERSON_NAME = 'Sample Account Holder';
+
+const SAMPLE_PHOTO = await renderHandJpeg();
 
 export const SESSION_ROUTES = ROUTES.filter(({ requiresSession }) => requiresSession);
 
@@ -107,6 +110,13 @@ export async function createSampleAccount({ createTestUser, providers }) {
     body: { type: 'kundliMatch', personIds: [self.id, partner.id] },
   });
   requests.cancelPurchase = { params: { id: purchase.id } };
+
+  const scan = { params: { id: randomUUID() } };
+  await perform('createScan', { ...scan, body: { personId: self.id, hand: 'left', photoKept: true } });
+  await perform('uploadScanPhoto', { ...scan, body: SAMPLE_PHOTO, contentType: 'image/jpeg' });
+  for (const operationId of ['analyzeScan', 'getScanPhoto', 'deleteScanPhoto', 'deleteScan']) {
+    requests[operationId] = scan;
+  }
 
   return { user, requests };
 }

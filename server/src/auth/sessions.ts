@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import type { Request } from 'express';
-import { QueryTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 
 import { serializeUser, type User, type UserProfile } from '../account/model.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { DAY_MS, getInstantFromNow } from '../time.js';
@@ -14,13 +15,12 @@ import { Session } from './models.js';
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 const SESSION_EXTENSION_INTERVAL_MS = DAY_MS;
 
-// Every authenticated request runs this, so it is one statement and builds no model instances.
-const SELECT_SESSION_USER = `
+const selectSessionUser = definePreparedQuery<UserProfile & { sessionExpiresAt: Date }>('selectSessionUser', () => `
   SELECT users.id, email, provider, language, home_city_id AS "homeCityId",
     password_hash IS NOT NULL AS "hasPassword", age_confirmed_at AS "ageConfirmedAt",
     users.created_at AS "createdAt", expires_at AS "sessionExpiresAt"
   FROM sessions JOIN users ON users.id = user_id
-  WHERE token_hash = $1`;
+  WHERE token_hash = $1`);
 
 export interface SessionContext {
   user: UserProfile;
@@ -49,10 +49,7 @@ export async function requireSession(
   if (!token) throw new ApiError('unauthenticated', 'The bearer token is missing.');
 
   const tokenHash = computeSha256(token);
-  const [row] = await sequelize.query<UserProfile & { sessionExpiresAt: Date }>(
-    SELECT_SESSION_USER,
-    { bind: [tokenHash], type: QueryTypes.SELECT },
-  );
+  const [row] = await selectSessionUser(sequelize, tokenHash);
   if (!row || row.sessionExpiresAt.getTime() <= Date.now()) {
     throw new ApiError('unauthenticated', 'The session has ended.');
   }

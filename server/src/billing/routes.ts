@@ -96,7 +96,7 @@ export const billingRoutes = [
       await dependencies.rateLimits.receiptByUser.consume(user.id);
       const purchase = await dependencies.stores[body.store].fetchReceipt(body.receipt, product);
       const status = await applyPurchase(purchase, dependencies, user.id);
-      return { status, entitlement: await summarizeEntitlement(user.id) };
+      return { status, entitlement: await summarizeEntitlement(user.id, dependencies) };
     },
   }),
 

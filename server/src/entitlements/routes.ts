@@ -9,6 +9,6 @@ export const entitlementRoutes = [
     operationId: 'getEntitlement',
     summary: 'Get the plan, its usage and limits, one-off unlocks and the plan table',
     response: EntitlementSchema,
-    handler: ({ user }) => summarizeEntitlement(user.id),
+    handler: ({ user, dependencies }) => summarizeEntitlement(user.id, dependencies),
   }),
 ];

@@ -1,9 +1,9 @@
-import type { Transaction } from 'sequelize';
+import type { InferAttributes, Transaction } from 'sequelize';
 
-import { OneOffPurchase } from '../billing/models.js';
+import { createDeletedAccountError } from '../account/users.js';
 import type { StoreName } from '../billing/products.js';
-import { ApiError } from '../http/errors.js';
-import { Person } from '../people/model.js';
+import { definePreparedQuery, formatColumnList } from '../database/prepared-query.js';
+import type { Dependencies } from '../dependencies.js';
 import { HOUR_MS } from '../time.js';
 import { Entitlement } from './model.js';
 import { PLAN_LIMITS, PlanSchema, type Plan } from './plans.js';
@@ -31,7 +31,7 @@ export function getQuestionCounter(plan: Plan) {
 
 export async function getEntitlement(userId: string, transaction?: Transaction) {
   const entitlement = await Entitlement.findByPk(userId, { transaction });
-  if (!entitlement) throw new ApiError('unauthenticated', 'The account has been deleted.');
+  if (!entitlement) throw createDeletedAccountError();
   return entitlement;
 }
 
@@ -56,12 +56,24 @@ export async function setPlan(
   );
 }
 
-export async function summarizeEntitlement(userId: string): Promise<EntitlementSummary> {
-  const [entitlement, peopleCount, unlocks] = await Promise.all([
-    getEntitlement(userId),
-    Person.count({ where: { userId } }),
-    OneOffPurchase.findAll({ where: { userId, status: 'paid' }, order: ['createdAt'] }),
-  ]);
+const selectSummary = definePreparedQuery<
+  InferAttributes<Entitlement> & { peopleCount: number; unlocks: EntitlementSummary['unlocks'] }
+>(
+  'selectEntitlementSummary',
+  () => `
+    SELECT ${formatColumnList(Entitlement)},
+      (SELECT count(*)::integer FROM people WHERE user_id = $1) AS "peopleCount",
+      ARRAY(
+        SELECT json_build_object('type', type, 'personIds', person_ids) FROM one_off_purchases
+        WHERE user_id = $1 AND status = 'paid' ORDER BY created_at
+      ) AS unlocks
+    FROM entitlements WHERE user_id = $1`,
+);
+
+export async function summarizeEntitlement(userId: string, { sequelize }: Dependencies): Promise<EntitlementSummary> {
+  const [entitlement] = await selectSummary(sequelize, userId);
+  if (!entitlement) throw createDeletedAccountError();
+
   const plan = getActivePlan(entitlement);
   const paid = plan === 'free' ? null : entitlement;
 
@@ -72,14 +84,14 @@ export async function summarizeEntitlement(userId: string): Promise<EntitlementS
     periodStart: paid?.periodStart ?? null,
     periodEnd: paid?.periodEnd ?? null,
     usage: {
-      people: peopleCount,
+      people: entitlement.peopleCount,
       questions: entitlement[getQuestionCounter(plan)],
       palmScans: entitlement.palmScansUsed,
       readings: paid?.readingsUsed ?? 0,
       compatibilityReports: paid?.compatibilityReportsUsed ?? 0,
     },
     limits: PLAN_LIMITS[plan],
-    unlocks,
+    unlocks: entitlement.unlocks,
     plans: PlanSchema.options.map((option) => ({ plan: option, limits: PLAN_LIMITS[option] })),
   };
 }

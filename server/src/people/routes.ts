@@ -1,13 +1,14 @@
+import type { InferAttributes } from 'sequelize';
 import { z } from 'zod';
 
 import { defineRoute } from '../http/define-route.js';
 import { IdParamsSchema } from '../http/schemas.js';
 import type { Person } from './model.js';
 import { PersonInputSchema, PersonSchema } from './schemas.js';
-import { deletePerson, listPeople, savePerson } from './service.js';
+import { deletePerson, savePerson, selectPeople } from './service.js';
 
-function serializePerson(person: Person) {
-  return { ...person.get(), timeKnown: person.birthTime !== null };
+function serializePerson(person: InferAttributes<Person>) {
+  return { ...person, timeKnown: person.birthTime !== null };
 }
 
 export const peopleRoutes = [
@@ -17,7 +18,10 @@ export const peopleRoutes = [
     operationId: 'listPeople',
     summary: "List the account's people, the account holder first",
     response: z.object({ people: z.array(PersonSchema) }),
-    handler: async ({ user }) => ({ people: (await listPeople(user.id)).map(serializePerson) }),
+    async handler({ user, dependencies }) {
+ const people = await selectPeople(dependencies.sequelize, user.id);
+ return { people: people.map(serializePerson) };
+},
   }),
 
   defineRoute({
@@ -29,8 +33,10 @@ export const peopleRoutes = [
     body: PersonInputSchema,
     response: PersonSchema,
     errors: ['planLimitReached', 'selfUnderage', 'selfRequired', 'selfAlreadyExists', 'conflict'],
-    handler: async ({ user, params, body, dependencies }) =>
-      serializePerson(await savePerson(user.id, params.id, body, dependencies)),
+    async handler({ user, params, body, dependencies }) {
+ const person = await savePerson(user.id, params.id, body, dependencies);
+ return serializePerson(person.get());
+},
   }),
 
   defineRoute({

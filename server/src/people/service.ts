@@ -1,6 +1,7 @@
-import type { Transaction } from 'sequelize';
+import type { InferAttributes, Transaction } from 'sequelize';
 
 import { lockUser } from '../account/users.js';
+import { definePreparedQuery, formatColumnList } from '../database/prepared-query.js';
 import type { Dependencies } from '../dependencies.js';
 import { assertPersonAllowed } from '../entitlements/quotas.js';
 import { ApiError } from '../http/errors.js';
@@ -31,13 +32,12 @@ export async function getOwnedPerson(
 }
 
 /** The account holder first, then in the order of creation. */
-export function listPeople(userId: string, transaction?: Transaction): Promise<Person[]> {
-  return Person.findAll({
-    where: { userId },
-    order: [['isSelf', 'DESC'], 'createdAt', 'id'],
-    transaction,
-  });
-}
+export const selectPeople = definePreparedQuery<InferAttributes<Person>>(
+  'selectPeople',
+  () => `
+    SELECT ${formatColumnList(Person)} FROM people
+    WHERE user_id = $1 ORDER BY is_self DESC, created_at, id`,
+);
 
 function assertExactlyOneSelf(people: readonly { isSelf: boolean }[]): void {
   const selfCount = people.filter(({ isSelf }) => isSelf).length;
@@ -58,7 +58,7 @@ export async function savePerson(
 
   return sequelize.transaction(async (transaction) => {
     await lockUser(userId, transaction);
-    const people = await listPeople(userId, transaction);
+    const people = await Person.findAll({ where: { userId }, transaction });
     const existing = people.find((person) => person.id === id);
     assertExactlyOneSelf([...people.filter((person) => person !== existing), input]);
 
