@@ -112,7 +112,10 @@ export async function createSampleAccount({ createTestUser, providers }) {
   requests.cancelPurchase = { params: { id: purchase.id } };
 
   const scan = { params: { id: randomUUID() } };
-  await perform('createScan', { ...scan, body: { personId: self.id, hand: 'left', photoKept: true } });
+  await perform('createScan', {
+    ...scan,
+    body: { personId: self.id, hand: 'left', photoKept: true },
+  });
   await perform('uploadScanPhoto', { ...scan, body: SAMPLE_PHOTO, contentType: 'image/jpeg' });
   for (const operationId of ['analyzeScan', 'getScanPhoto', 'deleteScanPhoto', 'deleteScan']) {
     requests[operationId] = scan;

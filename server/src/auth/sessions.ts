@@ -15,12 +15,15 @@ import { Session } from './models.js';
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 const SESSION_EXTENSION_INTERVAL_MS = DAY_MS;
 
-const selectSessionUser = definePreparedQuery<UserProfile & { sessionExpiresAt: Date }>('selectSessionUser', () => `
+const selectSessionUser = definePreparedQuery<UserProfile & { sessionExpiresAt: Date }>(
+  'selectSessionUser',
+  () => `
   SELECT users.id, email, provider, language, home_city_id AS "homeCityId",
     password_hash IS NOT NULL AS "hasPassword", age_confirmed_at AS "ageConfirmedAt",
     users.created_at AS "createdAt", expires_at AS "sessionExpiresAt"
   FROM sessions JOIN users ON users.id = user_id
-  WHERE token_hash = $1`);
+  WHERE token_hash = $1`,
+);
 
 export interface SessionContext {
   user: UserProfile;

@@ -70,7 +70,10 @@ const selectSummary = definePreparedQuery<
     FROM entitlements WHERE user_id = $1`,
 );
 
-export async function summarizeEntitlement(userId: string, { sequelize }: Dependencies): Promise<EntitlementSummary> {
+export async function summarizeEntitlement(
+  userId: string,
+  { sequelize }: Dependencies,
+): Promise<EntitlementSummary> {
   const [entitlement] = await selectSummary(sequelize, userId);
   if (!entitlement) throw createDeletedAccountError();
 

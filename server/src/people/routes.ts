@@ -19,9 +19,9 @@ export const peopleRoutes = [
     summary: "List the account's people, the account holder first",
     response: z.object({ people: z.array(PersonSchema) }),
     async handler({ user, dependencies }) {
- const people = await selectPeople(dependencies.sequelize, user.id);
- return { people: people.map(serializePerson) };
-},
+      const people = await selectPeople(dependencies.sequelize, user.id);
+      return { people: people.map(serializePerson) };
+    },
   }),
 
   defineRoute({
@@ -34,9 +34,9 @@ export const peopleRoutes = [
     response: PersonSchema,
     errors: ['planLimitReached', 'selfUnderage', 'selfRequired', 'selfAlreadyExists', 'conflict'],
     async handler({ user, params, body, dependencies }) {
- const person = await savePerson(user.id, params.id, body, dependencies);
- return serializePerson(person.get());
-},
+      const person = await savePerson(user.id, params.id, body, dependencies);
+      return serializePerson(person.get());
+    },
   }),
 
   defineRoute({
