@@ -65,6 +65,8 @@ export const HERO_GRADIENT = ['#0f1a3a', '#0b565a'] as const;
 /** Opacity of a colour when it is the background of text in the same colour. */
 export const TINT_OPACITY = 0.12;
 
+export const MOON_COLORS = { lit: '#f9ecc4', maria: '#e9d8a6', shadow: '#34466b' } as const;
+
 export const PALM_LINE_COLORS = {
   heart: '#e5484d',
   head: '#3e83f8',
