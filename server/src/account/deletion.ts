@@ -34,6 +34,9 @@ export async function deleteAccount(userId: string, dependencies: Dependencies) 
   const revocations = await Promise.all(
     appleIdentities.map((identity) => tryRevokeAppleIdentity(identity, dependencies)),
   );
-  await removePhotosIfUserDeleted(userId, dependencies);
+  // The account is gone either way, and removeOrphanedPhotosJob repeats the removal.
+  await removePhotosIfUserDeleted(userId, dependencies).catch((error: unknown) =>
+    dependencies.logger.error({ error }, 'Removing the photos of a deleted account failed'),
+  );
   return { requiresManualAppleRevocation: revocations.includes(false) };
 }

@@ -127,7 +127,7 @@ describe('DELETE /me', () => {
   test('leaves photos that it failed to remove to the daily job', async () => {
     const [deleted, kept] = [await createUserWithPhotos(1), await createUserWithPhotos(1)];
     vi.spyOn(photoStore, 'remove').mockRejectedValueOnce(new Error('I/O failure'));
-    await deleted.api.delete('/me');
+    await deleted.api.delete('/me').expect(200);
 
     await removeOrphanedPhotosJob.run(dependencies);
 

@@ -41,6 +41,9 @@ export const PersonSchema = z
   .object({
     id: z.uuid(),
     ...PersonInputSchema.shape,
+    name: z.string(),
+    birthDate: z.iso.date(),
+    placeName: z.string(),
     hindiPlaceName: z.string().nullable(),
     timeKnown: z.boolean(),
     birthDetailsVersion: z
