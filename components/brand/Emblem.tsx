@@ -1,11 +1,10 @@
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { createRange } from '@/lib/collections';
 import { useTheme } from '@/lib/theme/theme';
-import { HAND_CREASE_PATHS, HAND_OUTLINE_PATH } from './hand-shape';
+import { HAND_CREASE_PATHS, HAND_OUTLINE_PATH, HAND_STAR_PATH } from './hand-shape';
 
 const NAKSHATRA_COUNT = 27;
 const KUNDLI_PATH = 'M-94 -94H94V94H-94ZM-94 -94L94 94M94 -94L-94 94M0 -94L94 0L0 94L-94 0Z';
-const STAR_PATH = 'M262 470Q264 490 284 492Q264 494 262 514Q260 494 240 492Q260 490 262 470Z';
 
 /** The app's mark: a palm over a Kundli, inside the ring of the nakshatras. */
 export function Emblem({ size }: { size: number }) {
@@ -36,7 +35,7 @@ export function Emblem({ size }: { size: number }) {
           {Object.entries(HAND_CREASE_PATHS).map(([name, path]) => (
             <Path key={name} d={path} />
           ))}
-          <Path d={STAR_PATH} fill={colors.primary} strokeWidth={1} />
+          <Path d={HAND_STAR_PATH} fill={colors.primary} strokeWidth={1} />
         </G>
       </G>
     </Svg>
