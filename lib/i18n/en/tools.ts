@@ -1,1 +1,11 @@
-export const tools = {};
+import { toolsNames } from './tools-names';
+import { toolsNumerology } from './tools-numerology';
+import { toolsVastu } from './tools-vastu';
+
+export const tools = {
+  title: 'Tools',
+  offlineNote: 'All three work without a connection.',
+  vastu: toolsVastu,
+  names: toolsNames,
+  numerology: toolsNumerology,
+};
