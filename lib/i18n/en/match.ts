@@ -75,19 +75,16 @@ export const match = {
     why: 'Why this result',
     reading: 'For the two of you',
     cancelled: 'Cancelled',
+    doshaCancelled: 'Dosha cancelled',
     noonNote: 'This changes during the day of birth. The explanation is for 12 noon.',
   },
   charts: {
     title: 'Both charts',
     open: 'See both charts',
-    d1: 'Birth chart',
-    d9: 'Navamsa',
-    moon: 'Moon chart',
     moonFirst: 'Birth time unknown, so the Moon’s sign is the first house.',
   },
   setup: {
     intro: 'Compare two birth charts by the eight kootas, the ten poruthams and the Manglik check.',
-    choose: 'Choose',
     chooseSide: {
       bride: 'Choose the bride',
       groom: 'Choose the groom',

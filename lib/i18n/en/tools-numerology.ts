@@ -4,14 +4,12 @@ export const toolsNumerology = {
   name: 'Name in English letters',
   nameHint: 'Spell it as you usually write it.',
   nameTooLong: 'A name can have up to %{max} characters.',
-  birthDate: 'Birth date',
   empty: {
     title: 'Enter a name or a date',
     message: 'The numbers appear as you type, with every sum shown.',
   },
   needsLatin:
     'The name number is counted from English letters. Type the name as it is spelled in English.',
-  ruledBy: '%{planet} · %{trait}',
   kinds: {
     mulank: {
       title: 'Mulank',

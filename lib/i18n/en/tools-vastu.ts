@@ -3,14 +3,13 @@ export const toolsVastu = {
   summary: 'Find the 16 zones of your home and check each room',
   instruction: 'Stand in the middle of your home and point the top of the phone at a room.',
   dialLabel: 'Compass, facing %{zone}',
-  magneticNote: 'Directions are measured from magnetic north.',
   elementLabel: '%{element} element',
   suits: 'Suits',
   calibration: {
     title: 'The compass needs calibrating',
     message:
       'Step away from metal and magnets, then move the phone in a figure of eight a few times.',
-    hint: 'If the dial drifts, move the phone in a figure of eight, away from metal and magnetic cases.',
+    hint: 'Directions are from magnetic north. If the dial drifts, move the phone in a figure of eight, away from metal and magnetic cases.',
   },
   unavailable: {
     title: 'This phone gives no compass reading',
@@ -20,17 +19,16 @@ export const toolsVastu = {
   roomCheck: {
     title: 'Check a room',
     prompt: 'What is in this direction?',
-    action: '%{room} is here',
-    placement: '%{room} · %{zone}',
-    remove: 'Remove %{room}',
+    checked: 'Rooms you have checked',
+    idealZones: 'Best placed in: %{zones}',
     fits: {
       ideal: 'Ideal',
       acceptable: 'Fine',
       unsuited: 'Less suited',
     },
     ideal: 'This is just where Vastu would put it.',
-    acceptable: 'Nothing needs changing. Vastu’s first choice is %{zones}.',
-    unsuited: 'Vastu prefers %{zones}, but there is no need to rebuild. %{remedy}',
+    acceptable: 'This works well. Nothing needs changing.',
+    unsuited: 'There is no need to rebuild. %{remedy}',
   },
   elements: {
     water: 'Water',

@@ -3,7 +3,6 @@ import { toolsNumerology } from './tools-numerology';
 import { toolsVastu } from './tools-vastu';
 
 export const tools = {
-  title: 'Tools',
   offlineNote: 'All three work without a connection.',
   vastu: toolsVastu,
   names: toolsNames,

@@ -6,13 +6,11 @@ export const toolsNumerology: typeof english = {
   name: 'नाम, अंग्रेज़ी अक्षरों में',
   nameHint: 'वैसे ही लिखें जैसे आप आम तौर पर लिखते हैं।',
   nameTooLong: 'नाम में ज़्यादा से ज़्यादा %{max} अक्षर हो सकते हैं।',
-  birthDate: 'जन्म तिथि',
   empty: {
     title: 'नाम या तिथि लिखें',
     message: 'लिखते ही अंक दिखेंगे, पूरे जोड़ के साथ।',
   },
   needsLatin: 'नामांक अंग्रेज़ी अक्षरों से गिना जाता है। नाम अंग्रेज़ी की वर्तनी में लिखें।',
-  ruledBy: '%{planet} · %{trait}',
   kinds: {
     mulank: {
       title: 'मूलांक',

@@ -4,7 +4,6 @@ import { toolsNumerology } from './tools-numerology';
 import { toolsVastu } from './tools-vastu';
 
 export const tools: typeof english = {
-  title: 'उपयोगी साधन',
   offlineNote: 'तीनों बिना इंटरनेट के चलते हैं।',
   vastu: toolsVastu,
   names: toolsNames,

@@ -1,0 +1,1 @@
+export { NumerologyScreen as default } from '@/components/tools/NumerologyScreen';

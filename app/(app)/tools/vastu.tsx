@@ -1,0 +1,1 @@
+export { VastuScreen as default } from '@/components/tools/vastu/VastuScreen';

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { ListCard, ListRow } from '@/components/ui/List';
+import { Meter } from '@/components/ui/Meter';
+import { Caption, Text } from '@/components/ui/Text';
+import { describeKoota } from '@/lib/i18n/descriptions/kootas';
+import { formatScoreRange } from '@/lib/i18n/descriptions/match';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import type { KootaResult, Match } from '@/lib/jyotish/match/match';
+import type { Couple } from '@/lib/jyotish/match/moon-profile';
+import { FactorSheet } from './FactorSheet';
+
+function KootaMeter({ score, max, className }: { score: number; max: number; className: string }) {
+  return (
+    <Meter
+      fraction={score / max}
+      color={score === max ? 'success' : 'accent'}
+      className={className}
+    />
+  );
+}
+
+function ScoreText({ score, max }: { score: string | number; max: number }) {
+  const { t } = useI18n();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('match.scoreLabel', { score, max })}
+      className="min-w-12 flex-row items-center justify-end"
+    >
+      <Text weight="semibold">{score}</Text>
+      <Caption weight="medium">{` / ${max}`}</Caption>
+    </View>
+  );
+}
+
+export function KootaList({ match, names }: { match: Match; names: Couple<string> }) {
+  const formatter = useI18n();
+  const { t } = formatter;
+  const [openKoota, setOpenKoota] = useState<KootaResult | null>(null);
+  return (
+    <>
+      <ListCard>
+        {match.kootas.map((koota) => (
+          <ListRow
+            key={koota.name}
+            title={t(`match.kootas.${koota.name}.title`)}
+            subtitle={t(
+              koota.cancellation && koota.range.highest === 0
+                ? 'match.factor.doshaCancelled'
+                : `match.kootas.${koota.name}.theme`,
+            )}
+            trailing={
+              <View className="w-[46%] flex-row items-center gap-1.5">
+                <KootaMeter score={koota.range.lowest} max={koota.max} className="flex-1" />
+                <ScoreText score={formatScoreRange(koota.range)} max={koota.max} />
+                <Icon name="chevron-forward" size={16} color="mutedForeground" />
+              </View>
+            }
+            onPress={() => setOpenKoota(koota)}
+          />
+        ))}
+      </ListCard>
+      {openKoota && (
+        <FactorSheet
+          description={describeKoota(formatter, openKoota, { names, moons: match.moons })}
+          names={names}
+          result={
+            <View className="flex-row items-center gap-2">
+              <KootaMeter score={openKoota.score} max={openKoota.max} className="w-32" />
+              <ScoreText score={openKoota.score} max={openKoota.max} />
+            </View>
+          }
+          isUncertain={openKoota.range.lowest !== openKoota.range.highest}
+          onClose={() => setOpenKoota(null)}
+        />
+      )}
+    </>
+  );
+}
