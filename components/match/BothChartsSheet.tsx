@@ -9,7 +9,7 @@ import type { Person } from '@/lib/api/people';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { BirthChart } from '@/lib/jyotish/chart-types';
 import { buildChartDiagram } from '@/lib/jyotish/diagram';
-import { SIDES, type Couple } from '@/lib/jyotish/match/moon-profile';
+import { mapCouple, SIDES, type Couple } from '@/lib/jyotish/match/moon-profile';
 import { getCoupleNames } from './couple';
 
 const CHART_KINDS = ['d1', 'd9', 'moon'] as const;
@@ -26,6 +26,7 @@ export function BothChartsSheet({ couple, charts, chartStyle, onClose }: BothCha
   const { t } = useI18n();
   const [kind, setKind] = useState<(typeof CHART_KINDS)[number]>('d1');
   const names = getCoupleNames(couple);
+  const diagrams = mapCouple(charts, (chart) => buildChartDiagram(chart, kind));
   return (
     <Sheet title={t('match.charts.title')} isFullHeight onClose={onClose}>
       <SegmentedControl
@@ -40,17 +41,18 @@ export function BothChartsSheet({ couple, charts, chartStyle, onClose }: BothCha
             weight="semibold"
             numberOfLines={1}
           >{`${t(`match.sides.${side}`)} · ${couple[side].name}`}</Text>
-          <KundliChart
-            diagram={buildChartDiagram(charts[side], kind)}
-            chartStyle={chartStyle}
-            title={names[side]}
-          />
+          <KundliChart diagram={diagrams[side]} chartStyle={chartStyle} title={names[side]} />
           {!charts[side].ascendant && kind !== 'moon' && (
             <Caption>{t('match.charts.moonFirst')}</Caption>
           )}
         </View>
       ))}
-      <ChartLegend />
+      <ChartLegend
+        diagram={{
+          ...diagrams.bride,
+          placements: SIDES.flatMap((side) => diagrams[side].placements),
+        }}
+      />
     </Sheet>
   );
 }

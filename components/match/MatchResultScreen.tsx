@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StackHeader } from '@/components/navigation/Headers';
+import { SharePdfButton } from '@/components/pdf/SharePdfButton';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +14,7 @@ import { describeMatch } from '@/lib/i18n/descriptions/match';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { computeMatch } from '@/lib/jyotish/match/match';
 import type { Couple } from '@/lib/jyotish/match/moon-profile';
+import { createMatchReport } from '@/lib/pdf/match-report';
 import { useChartStyle } from '@/lib/stores/chart-style';
 import { addRecentMatch } from '@/lib/stores/recent-matches';
 import { BothChartsSheet } from './BothChartsSheet';
@@ -36,13 +38,22 @@ function MatchResult({ bride, groom }: Couple<Person>) {
   const charts = computeCoupleCharts(couple);
   const match = computeMatch(charts);
   const { unknownTimeNote } = describeMatch(formatter, match, names);
+  const createDocument = () =>
+    createMatchReport(formatter, { couple, names, charts, match, chartStyle });
 
   useEffect(() => {
     addRecentMatch({ bride: bride.id, groom: groom.id });
   }, [bride.id, groom.id]);
 
   return (
-    <Screen header={<StackHeader title={t('match.title')} />}>
+    <Screen
+      header={
+        <StackHeader
+          title={t('match.title')}
+          actions={<SharePdfButton createDocument={createDocument} />}
+        />
+      }
+    >
       <ScoreCard match={match} names={names} />
       {unknownTimeNote !== null && (
         <Banner tone="notice" icon="time-outline" message={unknownTimeNote} />

@@ -104,8 +104,6 @@ export const match = {
     message: 'A match needs two different adults from your people.',
     action: 'Choose two people',
   },
-  sharePdf: 'Share as PDF',
-  shareFailed: 'The PDF could not be made. Please try again.',
   pdf: {
     koota: 'Koota',
     points: 'Points',

@@ -99,8 +99,6 @@ export const match: typeof english = {
     message: 'मिलान के लिए आपकी सूची के दो अलग वयस्क चाहिए।',
     action: 'दो लोग चुनें',
   },
-  sharePdf: 'PDF शेयर करें',
-  shareFailed: 'PDF नहीं बन पाई। कृपया फिर से कोशिश करें।',
   pdf: {
     koota: 'कूट',
     points: 'अंक',
