@@ -21,6 +21,7 @@ export function createFakeServices(): Services {
     apiUrl: 'http://api.test',
     tokenStore: createMemoryTokenStore('test-token'),
     pdfSharer: { share: jest.fn(), clear: jest.fn() },
+    headingSensor: { subscribe: () => jest.fn() },
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -1,4 +1,5 @@
 import { SystemDateTimePicker } from '@/components/ui/SystemDateTimePicker';
+import { deviceHeadingSensor } from '@/lib/services/heading-sensor';
 import { devicePdfSharer } from '@/lib/services/pdf-sharer';
 import { secureTokenStore } from '@/lib/services/token-store';
 
@@ -7,6 +8,7 @@ export function createDeviceServices() {
   return {
     tokenStore: secureTokenStore,
     pdfSharer: devicePdfSharer,
+    headingSensor: deviceHeadingSensor,
     DateTimePicker: SystemDateTimePicker,
   };
 }

@@ -10,4 +10,7 @@ interface MenuItem {
   color: ColorName;
 }
 
-export const MENU_ITEMS: readonly MenuItem[] = [];
+export const MENU_ITEMS: readonly MenuItem[] = [
+  { key: 'match', href: '/match', icon: 'heart-outline', color: 'venus' },
+  { key: 'tools', href: '/tools', icon: 'compass-outline', color: 'mercury' },
+];

@@ -1,4 +1,5 @@
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserHeadingSensor } from './browser-heading-sensor';
 import { browserPdfSharer } from './browser-pdf-sharer';
 import { browserTokenStore } from './browser-token-store';
 
@@ -7,6 +8,7 @@ export function createBrowserServices() {
   return {
     tokenStore: browserTokenStore,
     pdfSharer: browserPdfSharer,
+    headingSensor: browserHeadingSensor,
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { HeadingSensor } from './heading-sensor';
 import type { PdfSharer } from './pdf-sharer';
 import type { TokenStore } from './token-store';
 
@@ -8,6 +9,7 @@ export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
   pdfSharer: PdfSharer;
+  headingSensor: HeadingSensor;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
