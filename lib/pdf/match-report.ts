@@ -159,7 +159,7 @@ function createChartBlocks(
   const rows = (['d1', 'd9'] as const).map((kind) =>
     createColumns(
       SIDES.map((side) => {
-        const title = t(`kundli.kinds.${kind}.${charts[side].ascendant ? 'title' : 'moonTitle'}`);
+        const title = t(`kundli.kinds.${kind}.title`);
         const diagram = buildChartDiagram(charts[side], kind);
         return createFigure(
           `${names[side]} · ${title}`,
@@ -168,7 +168,10 @@ function createChartBlocks(
       }),
     ),
   );
-  return [createHeading(t('match.charts.title')), ...rows];
+  const notes = SIDES.filter((side) => !charts[side].ascendant).map((side) =>
+    createParagraph(`${names[side]}: ${t('match.charts.moonFirst')}`, { isMuted: true }),
+  );
+  return [createHeading(t('match.charts.title')), ...rows, ...notes];
 }
 
 export function createMatchReport(formatter: Formatter, input: MatchReportInput): PdfDocument {
