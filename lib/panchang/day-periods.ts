@@ -7,14 +7,16 @@ const DAY_CHOGHADIYA_CYCLE = ['udveg', 'char', 'labh', 'amrit', 'kaal', 'shubh',
 const NIGHT_CHOGHADIYA_CYCLE = ['shubh', 'amrit', 'char', 'rog', 'kaal', 'labh', 'udveg'] as const;
 
 export type ChoghadiyaName = (typeof DAY_CHOGHADIYA_CYCLE)[number];
-export type ChoghadiyaQuality = 'good' | 'neutral' | 'unfavourable';
+export type PeriodQuality = 'good' | 'neutral' | 'unfavourable';
 
 export interface Choghadiya extends Interval {
   name: ChoghadiyaName;
-  quality: ChoghadiyaQuality;
+  quality: PeriodQuality;
 }
 
 export interface DayPeriods {
+  /** Sunrise to sunset. */
+  daytime: Interval;
   rahuKaal: Interval;
   yamaganda: Interval;
   gulika: Interval;
@@ -32,7 +34,7 @@ const GULIKA_EIGHTHS = [7, 6, 5, 4, 3, 2, 1];
 const FIRST_DAY_CHOGHADIYAS = ['udveg', 'amrit', 'rog', 'labh', 'shubh', 'char', 'kaal'] as const;
 const FIRST_NIGHT_CHOGHADIYAS = ['shubh', 'char', 'kaal', 'udveg', 'amrit', 'rog', 'labh'] as const;
 
-const CHOGHADIYA_QUALITIES: Record<ChoghadiyaName, ChoghadiyaQuality> = {
+const CHOGHADIYA_QUALITIES: Record<ChoghadiyaName, PeriodQuality> = {
   amrit: 'good',
   shubh: 'good',
   labh: 'good',
@@ -69,6 +71,7 @@ export function computeDayPeriods(day: SolarDay): DayPeriods | null {
   if (!rahuKaal) return null;
   const { daytime, night, weekdayIndex } = day;
   return {
+    daytime: toInterval(daytime),
     rahuKaal: toInterval(rahuKaal),
     yamaganda: toInterval(getPart(daytime, getItem(YAMAGANDA_EIGHTHS, weekdayIndex), 8)),
     gulika: toInterval(getPart(daytime, getItem(GULIKA_EIGHTHS, weekdayIndex), 8)),

@@ -22,16 +22,21 @@ export interface BlockedPeriod extends DateRange {
   blocker: MuhuratBlocker;
 }
 
+export function isMuhuratRange({ startDate, endDate }: DateRange): boolean {
+  return startDate <= endDate && countDaysBetween(startDate, endDate) < MAX_MUHURAT_DAY_COUNT;
+}
+
 function listQueryDates({ startDate, endDate }: DateRange): string[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  if (dayCount < 1 || dayCount > MAX_MUHURAT_DAY_COUNT) {
+  if (!isMuhuratRange({ startDate, endDate })) {
     throw new RangeError(
       `startDate ${startDate} to endDate ${endDate} must span 1 to ${MAX_MUHURAT_DAY_COUNT} days`,
     );
   }
   assertPanchangDate(startDate);
   assertPanchangDate(endDate);
-  return createRange(dayCount).map((offset) => addDays(startDate, offset));
+  return createRange(countDaysBetween(startDate, endDate) + 1).map((offset) =>
+    addDays(startDate, offset),
+  );
 }
 
 /** The lookup keeps its last result, because a search moves through the days in order. */

@@ -1,6 +1,6 @@
 import { fromJulianDay, toJulianDay } from '../astronomy/julian-day';
 import { findSunEvents, type SunEvents } from '../astronomy/rise-set';
-import { addDays, getWeekdayIndex } from '../geo/civil-date';
+import { addDays, getWeekdayIndex, isCivilDate } from '../geo/civil-date';
 import type { GeoLocation } from '../geo/location';
 import { toInstant, toLocalDateTime } from '../geo/time-zone';
 import type { Span } from './span';
@@ -31,10 +31,14 @@ export interface SolarCalendar {
   getDayAt(julianDayUt: number): SolarDay;
 }
 
+export function isPanchangDate(text: string): boolean {
+  return isCivilDate(text) && FIRST_PANCHANG_DATE <= text && text <= LAST_PANCHANG_DATE;
+}
+
 export function assertPanchangDate(date: string): void {
-  if (date < FIRST_PANCHANG_DATE || date > LAST_PANCHANG_DATE) {
+  if (!isPanchangDate(date)) {
     throw new RangeError(
-      `date ${date} is outside the Panchang range [${FIRST_PANCHANG_DATE}, ${LAST_PANCHANG_DATE}]`,
+      `date ${date} is not a date in the Panchang range [${FIRST_PANCHANG_DATE}, ${LAST_PANCHANG_DATE}]`,
     );
   }
 }

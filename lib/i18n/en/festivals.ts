@@ -57,7 +57,6 @@ export const festivals = {
     annual: 'Festivals',
     recurring: 'Vrats',
   },
-  listTitle: 'In %{month}',
   noFestivals: {
     title: 'No yearly festival this month',
     message: 'The monthly vrats still fall in it.',
@@ -70,11 +69,11 @@ export const festivals = {
   times: {
     tithiStart: '%{tithi} begins',
     tithiEnd: '%{tithi} ends',
-    parana: 'Parana (break the fast)',
+    parana: 'Parana',
     bhadraEnd: 'Bhadra ends',
     ingress: 'Moment of Sankranti',
   },
-  paranaSummary: 'Parana %{date}, %{range}',
+  paranaSummary: 'Parana %{range}',
   moonriseSummary: 'Moonrise %{time}',
   dayParts: {
     arunodaya: 'Before dawn (arunodaya)',

@@ -8,18 +8,19 @@ export const muhurat = {
   },
   from: 'From',
   to: 'To',
-  rangeHint: 'Up to %{dayCount} days at a time.',
   person: "Rank for someone's Moon",
-  anyone: 'Anyone',
+  anyone: 'For anyone',
+  forPerson: 'For %{name}',
+  invalidRange: 'Choose an end date within %{dayCount} days from the start.',
   uncertainMoon: "%{name}'s birth time is unknown, so the Moon at noon is used.",
   resultCount: {
     one: '%{count} muhurat',
     other: '%{count} muhurats',
   },
   order: {
-    label: 'Order',
-    rank: 'Best',
-    date: 'By date',
+    label: 'Sort by',
+    rank: 'Rank',
+    date: 'Date',
   },
   best: 'Best muhurat',
   rank: 'No. %{rank}',
@@ -28,16 +29,24 @@ export const muhurat = {
     hours: '%{hours} h %{minutes} min',
   },
   reasons: {
-    nakshatra: '%{nakshatras} nakshatra suits this occasion',
-    favourableWeekday: '%{weekday} is a favoured day',
-    neutralWeekday: '%{weekday} is allowed, but not favoured',
-    favourableTara: '%{tara} tara is good for %{name}',
-    unfavourableTara: '%{tara} tara is weak for %{name}',
-    favourableMoon: "Moon is strong in the %{house} from %{name}'s Moon",
-    neutralMoon: "Moon gives no support in the %{house} from %{name}'s Moon",
+    nakshatra: {
+      one: '%{nakshatras} nakshatra suits this occasion',
+      other: '%{nakshatras} nakshatras suit this occasion',
+    },
+    weekday: {
+      favourable: '%{weekday} is a favoured day',
+      neutral: '%{weekday} is allowed, but not favoured',
+    },
+    tara: {
+      favourable: '%{tara} tara is good for %{name}',
+      caution: '%{tara} tara is weak for %{name}',
+    },
+    moon: {
+      favourable: "The Moon is strong in the %{house} from %{name}'s Moon",
+      neutral: "The Moon adds no strength in the %{house} from %{name}'s Moon",
+    },
     rahuKaal: 'Leave out Rahu Kaal, %{range}',
   },
-  showMore: 'Show more',
   blockedTitle: 'Days set aside',
   blockers: {
     venusAsta: {
@@ -71,7 +80,7 @@ export const muhurat = {
   },
   empty: {
     title: 'No muhurat on these dates',
-    blocked: 'Tradition sets days aside for %{blockers}.',
+    blocked: 'Tradition rules out days here because of %{blockers}.',
     noMatch: 'No day here has a suitable nakshatra, tithi and weekday together.',
     next: 'The next one is on %{date}.',
     searchFromNext: 'Search from %{date}',

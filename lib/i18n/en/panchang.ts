@@ -12,11 +12,8 @@ export const panchang = {
   changeCity: 'City: %{city}. Change',
   chooseCity: 'Panchang for which city?',
   date: 'Date',
-  changeDate: 'Date: %{date}. Change',
   timeWithDate: '%{time}, %{date}',
   until: 'until %{time}',
-  allDay: 'all day',
-  untilNextDay: 'into the next day',
   nakshatraName: '%{nakshatra} nakshatra',
   moonPhase: {
     waxing: 'Waxing Moon, %{percent}% lit',
@@ -28,7 +25,6 @@ export const panchang = {
   noEvent: 'None',
   moonSign: 'Moon sign',
   sunSign: 'Sun sign',
-  timelineLabel: 'Daylight from %{sunrise} to %{sunset}',
   polar: {
     midnightSun: 'The Sun stays up through the night here.',
     polarNight: 'The Sun does not rise here on this day.',
@@ -38,7 +34,7 @@ export const panchang = {
   beforeSunrise: 'Until sunrise at %{time}, the Panchang of the previous day still applies.',
   showPreviousDay: 'Show the previous day',
   periods: {
-    title: 'Good and bad hours',
+    title: 'Hours to use and avoid',
     abhijit: 'Abhijit',
     rahuKaal: 'Rahu Kaal',
     yamaganda: 'Yamaganda',

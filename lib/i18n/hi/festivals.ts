@@ -58,7 +58,6 @@ export const festivals: typeof english = {
     annual: 'त्योहार',
     recurring: 'व्रत',
   },
-  listTitle: '%{month} में',
   noFestivals: {
     title: 'इस महीने कोई वार्षिक त्योहार नहीं',
     message: 'मासिक व्रत इस महीने भी आते हैं।',
@@ -71,11 +70,11 @@ export const festivals: typeof english = {
   times: {
     tithiStart: '%{tithi} आरंभ',
     tithiEnd: '%{tithi} समाप्त',
-    parana: 'पारण का समय',
+    parana: 'पारण',
     bhadraEnd: 'भद्रा समाप्त',
     ingress: 'संक्रांति का क्षण',
   },
-  paranaSummary: 'पारण %{date}, %{range}',
+  paranaSummary: 'पारण %{range}',
   moonriseSummary: 'चंद्रोदय %{time}',
   dayParts: {
     arunodaya: 'अरुणोदय',

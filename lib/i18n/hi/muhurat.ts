@@ -10,17 +10,18 @@ export const muhurat: typeof english = {
   },
   from: 'कब से',
   to: 'कब तक',
-  rangeHint: 'एक बार में %{dayCount} दिन तक।',
   person: 'किसके चंद्रमा के हिसाब से',
   anyone: 'सबके लिए',
+  forPerson: '%{name} के लिए',
+  invalidRange: 'आख़िरी तारीख़ शुरुआत से %{dayCount} दिन के अंदर चुनें।',
   uncertainMoon: '%{name} का जन्म समय पता नहीं है, इसलिए दोपहर 12 बजे का चंद्रमा लिया गया है।',
   resultCount: {
     one: '%{count} मुहूर्त',
     other: '%{count} मुहूर्त',
   },
   order: {
-    label: 'क्रम',
-    rank: 'श्रेष्ठ',
+    label: 'सूची का क्रम',
+    rank: 'क्रम',
     date: 'तारीख़',
   },
   best: 'सबसे अच्छा मुहूर्त',
@@ -30,16 +31,24 @@ export const muhurat: typeof english = {
     hours: '%{hours} घंटे %{minutes} मिनट',
   },
   reasons: {
-    nakshatra: '%{nakshatras} नक्षत्र इस काम के लिए शुभ है',
-    favourableWeekday: '%{weekday} शुभ वार है',
-    neutralWeekday: '%{weekday} मान्य है, पर श्रेष्ठ नहीं',
-    favourableTara: '%{name} के लिए %{tara} तारा शुभ है',
-    unfavourableTara: '%{name} के लिए %{tara} तारा कमज़ोर है',
-    favourableMoon: '%{name} की राशि से %{house} में चंद्रमा बलवान है',
-    neutralMoon: '%{name} की राशि से %{house} में चंद्रमा का बल नहीं मिलता',
+    nakshatra: {
+      one: '%{nakshatras} नक्षत्र इस काम के लिए शुभ है',
+      other: '%{nakshatras} नक्षत्र इस काम के लिए शुभ हैं',
+    },
+    weekday: {
+      favourable: '%{weekday} शुभ वार है',
+      neutral: '%{weekday} मान्य है, पर श्रेष्ठ नहीं',
+    },
+    tara: {
+      favourable: '%{name} के लिए %{tara} तारा शुभ है',
+      caution: '%{name} के लिए %{tara} तारा कमज़ोर है',
+    },
+    moon: {
+      favourable: '%{name} की राशि से %{house} में चंद्रमा बलवान है',
+      neutral: '%{name} की राशि से %{house} में चंद्रमा का बल नहीं मिलता',
+    },
     rahuKaal: 'राहु काल छोड़ दें: %{range}',
   },
-  showMore: 'और दिखाएँ',
   blockedTitle: 'वर्जित दिन',
   blockers: {
     venusAsta: {

@@ -13,11 +13,8 @@ export const panchang: typeof english = {
   changeCity: 'शहर: %{city}। बदलें',
   chooseCity: 'किस शहर का पंचांग?',
   date: 'तारीख़',
-  changeDate: 'तारीख़: %{date}। बदलें',
   timeWithDate: '%{time}, %{date}',
   until: '%{time} तक',
-  allDay: 'पूरे दिन',
-  untilNextDay: 'अगले दिन तक',
   nakshatraName: '%{nakshatra} नक्षत्र',
   moonPhase: {
     waxing: 'बढ़ता चाँद, %{percent}% रोशन',
@@ -29,7 +26,6 @@ export const panchang: typeof english = {
   noEvent: 'नहीं',
   moonSign: 'चंद्र राशि',
   sunSign: 'सूर्य राशि',
-  timelineLabel: 'दिन %{sunrise} से %{sunset} तक',
   polar: {
     midnightSun: 'यहाँ इन दिनों रात में भी सूरज नहीं डूबता।',
     polarNight: 'इस दिन यहाँ सूरज नहीं उगता।',

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import {
+  listFestivalsInRange,
+  omitDuplicateObservances,
+  type Festival,
+} from '@/lib/panchang/festivals';
+import { useHomeCity } from '@/lib/stores/home-city';
+
+/** Returns the home city's festivals and vrats from `startDate` through `endDate`. */
+export function useFestivals(startDate: string, endDate: string): Festival[] {
+  const city = useHomeCity();
+  return useMemo(
+    () => omitDuplicateObservances(listFestivalsInRange({ ...city, startDate, endDate })),
+    [city, startDate, endDate],
+  );
+}
