@@ -1,16 +1,20 @@
 import { useWindowDimensions, View } from 'react-native';
 import { MenuButton } from '@/components/navigation/MenuButton';
+import { SharePdfButton } from '@/components/pdf/SharePdfButton';
 import { PersonSwitcher } from '@/components/people/PersonSwitcher';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Caption, Heading } from '@/components/ui/Text';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { createKundliReport } from '@/lib/pdf/kundli/report';
 import { formatBirthSummary } from '@/lib/people/person';
+import { useChartStyle } from '@/lib/stores/chart-style';
 import type { SectionProps } from './section-props';
 
 const MIN_WIDTH_FOR_AVATAR = 380;
 
-export function KundliHeader({ person }: Pick<SectionProps, 'person'>) {
+export function KundliHeader({ person, chart }: Pick<SectionProps, 'person' | 'chart'>) {
+  const chartStyle = useChartStyle(person);
   const formatter = useI18n();
   const { width } = useWindowDimensions();
   return (
@@ -29,6 +33,11 @@ export function KundliHeader({ person }: Pick<SectionProps, 'person'>) {
           </Caption>
         </View>
       </PersonSwitcher>
+      <SharePdfButton
+        createDocument={() =>
+          createKundliReport(formatter, { person, chart, chartStyle, now: new Date() })
+        }
+      />
       <MenuButton />
     </View>
   );

@@ -32,7 +32,7 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
       scrollViewRef={scrollViewRef}
       header={
         <>
-          <KundliHeader person={person} />
+          <KundliHeader person={person} chart={chart} />
           <ChipTabs
             label={t('kundli.sections.label')}
             options={SECTIONS.map(({ key, labelKey }) => ({ value: key, label: t(labelKey) }))}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Banner } from '@/components/ui/Banner';
-import { describeMoonChanges } from '@/lib/i18n/descriptions/birth-chart';
+import { describeUnknownTime } from '@/lib/i18n/descriptions/birth-chart';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { SectionProps } from './section-props';
 
@@ -12,9 +12,7 @@ export function UnknownTimeBanner({ person, chart }: Pick<SectionProps, 'person'
       tone="notice"
       icon="time-outline"
       title={t('kundli.unknownTime.title')}
-      message={[t('kundli.unknownTime.message'), ...describeMoonChanges(formatter, chart)].join(
-        ' ',
-      )}
+      message={describeUnknownTime(formatter, chart)}
       action={{
         label: t('kundli.unknownTime.action'),
         onPress: () => router.push(`/people/${person.id}`),

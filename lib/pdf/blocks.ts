@@ -106,12 +106,13 @@ export function createFactGrid(facts: readonly PdfFact[]): Block {
 export function createTable(
   columns: readonly string[],
   rows: readonly (readonly string[])[],
+  { hasEqualColumns = false } = {},
 ): Block {
   const rowHeights = [columns, ...rows].map(
     (cells) => ROW_PADDING + estimateTextHeight(cells.join('    ')),
   );
   return {
-    content: html`<table><thead><tr>${columns.map((column) => html`<th>${column}</th>`)}</tr></thead><tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`,
+    content: html`<table class="${hasEqualColumns && 'equal'}"><thead><tr>${columns.map((column) => html`<th>${column}</th>`)}</tr></thead><tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`,
     height: sumValues(rowHeights),
   };
 }
@@ -125,9 +126,9 @@ export function createFigure(caption: string, picture: Html, size = 316): Block 
 }
 
 /** Sets narrow blocks side by side. */
-export function createColumns(blocks: readonly Block[]): Block {
+export function createColumns(blocks: readonly Block[], columnCount = blocks.length): Block {
   return {
-    content: html`<div class="columns">${blocks.map(({ content }) => html`<div>${content}</div>`)}</div>`,
+    content: html`<div class="columns" style="grid-template-columns: repeat(${columnCount}, 1fr)">${blocks.map(({ content }) => html`<div>${content}</div>`)}</div>`,
     height: Math.max(...blocks.map(({ height }) => height)),
   };
 }

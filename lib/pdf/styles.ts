@@ -23,7 +23,7 @@ main { min-height: ${PAGE_BODY_HEIGHT}px }
 footer { display: flex; justify-content: space-between; gap: 24px; margin-top: 16px; padding-top: 6px; border-top: 1px solid ${colors.border}; font-size: 10.5px; color: ${colors.mutedForeground}; white-space: nowrap }
 footer span:first-child { overflow: hidden; text-overflow: ellipsis }
 .block { margin-bottom: ${BLOCK_GAP}px; page-break-inside: avoid }
-.muted, th, dt { color: ${colors.mutedForeground}; font-weight: normal }
+.muted, dt { color: ${colors.mutedForeground}; font-weight: normal }
 .note { padding: 10px 14px; border-radius: 10px; background: ${colors.muted} }
 .banner { padding: 28px; border-radius: 16px; text-align: center; color: ${HERO_COLORS.foreground}; background: linear-gradient(160deg, ${HERO_GRADIENT.join(', ')}) }
 .banner p { font-size: 14px; line-height: 24px }
@@ -34,12 +34,12 @@ dl div { display: flex; justify-content: space-between; gap: 12px; padding: 3px 
 dt { flex-shrink: 0 }
 dd { font-weight: 600; text-align: right }
 table { width: 100%; border-collapse: collapse; font-size: 11.5px; overflow-wrap: normal }
+table.equal { table-layout: fixed }
 th, td { padding: 3px 6px; text-align: left; vertical-align: top }
-th { border-bottom: 1px solid ${colors.border} }
-td:first-child { font-weight: 600 }
+th { border-bottom: 1px solid ${colors.border}; color: ${colors.primary}; font-weight: 600 }
+td:first-child { font-weight: 500 }
 tbody tr:nth-child(even) { background: ${colors.background} }
-.columns { display: flex; justify-content: center; gap: 20px }
-.columns > * { flex: 1; min-width: 0 }
+.columns { display: grid; gap: 20px }
 figcaption { padding-bottom: 4px; font-size: 13.5px; font-weight: 600; text-align: center }
 svg { display: block }
 `);

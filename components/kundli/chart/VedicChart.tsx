@@ -1,7 +1,11 @@
 import { useMemo, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import type { ChartStyle } from '@/lib/chart-drawing/frames';
-import { describeChalitExtent } from '@/lib/i18n/descriptions/birth-chart';
+import {
+  formatChartTitle,
+  formatHouses,
+  describeChalitExtent,
+} from '@/lib/i18n/descriptions/birth-chart';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { listAspectedHouses } from '@/lib/jyotish/aspects';
 import type { ChartKind } from '@/lib/jyotish/chart-types';
@@ -24,7 +28,7 @@ interface VedicChartProps extends Pick<SectionProps, 'person' | 'chart'> {
 /** One chart with its legend and the sheets that a tap opens. */
 export function VedicChart({ person, chart, kind, chartStyle, transitInstant }: VedicChartProps) {
   const formatter = useI18n();
-  const { t, formatDate, formatHouse, formatList, formatTime } = formatter;
+  const { t, formatDate, formatTime } = formatter;
   const [openHouse, setOpenHouse] = useState<House>();
   const [selectedPlanet, setSelectedPlanet] = useState<Planet>();
   const [isPlanetSheetOpen, setIsPlanetSheetOpen] = useState(false);
@@ -32,9 +36,7 @@ export function VedicChart({ person, chart, kind, chartStyle, transitInstant }: 
     const natalDiagram = buildChartDiagram(chart, kind);
     return transitInstant ? addTransits(natalDiagram, transitInstant) : natalDiagram;
   }, [chart, kind, transitInstant]);
-  const title = t(
-    kind === 'd1' && !chart.ascendant ? 'kundli.kinds.d1.moonTitle' : `kundli.kinds.${kind}.title`,
-  );
+  const title = formatChartTitle(formatter, chart, kind);
   const birthTime = person.birthTime === null ? '' : `, ${formatTime(person.birthTime)}`;
 
   function openPlanet(planet: Planet) {
@@ -47,7 +49,7 @@ export function VedicChart({ person, chart, kind, chartStyle, transitInstant }: 
     const houses = listAspectedHouses(planet, getPlanetHouse(diagram, planet));
     return t('kundli.aspectsShown', {
       body: t(`zodiac.bodies.${planet}`),
-      houses: formatList(houses.map(formatHouse)),
+      houses: formatHouses(formatter, houses),
     });
   }
 

@@ -7,7 +7,11 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/Sheet';
 import { Term, TermButton } from '@/components/ui/Term';
 import { Text } from '@/components/ui/Text';
-import { describePosition, formatLongitude } from '@/lib/i18n/descriptions/birth-chart';
+import {
+  describePosition,
+  formatHouses,
+  formatLongitude,
+} from '@/lib/i18n/descriptions/birth-chart';
 import { formatAngle } from '@/lib/i18n/numbers';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { listAspectedHouses } from '@/lib/jyotish/aspects';
@@ -15,7 +19,7 @@ import { computeAvasthas } from '@/lib/jyotish/avastha';
 import type { BirthChart, PlanetPosition } from '@/lib/jyotish/chart-types';
 import { listRuledHouses } from '@/lib/jyotish/house-facts';
 import { getVargaLongitude } from '@/lib/jyotish/vargas';
-import { getPlanet, getSign, type House, type Planet } from '@/lib/jyotish/zodiac';
+import { getPlanet, getSign, type Planet } from '@/lib/jyotish/zodiac';
 import { DignityBadge } from './DignityBadge';
 
 interface PlanetProps {
@@ -50,26 +54,25 @@ function PlanetBadges({ planet }: Pick<PlanetProps, 'planet'>) {
 
 function PlacementFacts({ chart, planet }: PlanetProps) {
   const formatter = useI18n();
-  const { t, formatList, formatHouse } = formatter;
+  const { t } = formatter;
   const ruledHouses = chart.ascendant
     ? listRuledHouses(planet.body, chart.ascendant.signIndex)
     : [];
   const aspectedHouses = planet.house ? listAspectedHouses(planet.body, planet.house) : [];
-  const formatHouses = (houses: House[]) => formatList(houses.map(formatHouse));
   return (
     <ListCard>
       {ruledHouses.length > 0 && (
         <FactRow
           term="houseLord"
           label={t('kundli.planet.rules')}
-          value={formatHouses(ruledHouses)}
+          value={formatHouses(formatter, ruledHouses)}
         />
       )}
       {aspectedHouses.length > 0 && (
         <FactRow
           term="aspect"
           label={t('kundli.planet.aspects')}
-          value={formatHouses(aspectedHouses)}
+          value={formatHouses(formatter, aspectedHouses)}
         />
       )}
       {(['d9', 'd10'] as const).map((varga) => (

@@ -1,13 +1,31 @@
 import { computeSripatiHouses } from '../../astronomy/houses';
 import { getItem } from '../../collections';
 import { resolveLocalTime, toLocalDateTimeAtOffset } from '../../geo/time-zone';
-import type { BirthChart, ZodiacPosition } from '../../jyotish/chart-types';
+import type { BirthChart, ChartKind, ZodiacPosition } from '../../jyotish/chart-types';
 import { getKpLords } from '../../jyotish/kp';
 import { computeMoonDayRange, type MoonSpan } from '../../jyotish/sensitivity';
 import { getPlanet, getSignIndex, type House } from '../../jyotish/zodiac';
 import type { Formatter } from '../formatter';
 import { formatAngle, type AnglePrecision } from '../numbers';
 import { formatClock } from './clock';
+
+export function formatChartTitle({ t }: Formatter, chart: BirthChart, kind: ChartKind): string {
+  return t(
+    kind === 'd1' && !chart.ascendant ? 'kundli.kinds.d1.moonTitle' : `kundli.kinds.${kind}.title`,
+  );
+}
+
+/** Returns, for example, "2nd, 7th and 11th houses". */
+export function formatHouses({ t, formatList }: Formatter, houses: readonly House[]): string {
+  const ordinals = formatList(houses.map((house) => t(`zodiac.ordinals.${house}`)));
+  return t('kundli.houseList', { ordinals, count: houses.length });
+}
+
+export function describeUnknownTime(formatter: Formatter, chart: BirthChart): string {
+  return [formatter.t('kundli.unknownTime.message'), ...describeMoonChanges(formatter, chart)].join(
+    ' ',
+  );
+}
 
 export function formatLongitude(
   { formatSign }: Formatter,
@@ -47,7 +65,7 @@ export function describeMoon(
 }
 
 /** Returns one sentence for each change of the Moon's sign or nakshatra on the day of birth. */
-export function describeMoonChanges(
+function describeMoonChanges(
   { t, formatSign, formatNakshatra, formatTime }: Formatter,
   chart: BirthChart,
 ): string[] {

@@ -5,6 +5,7 @@ export const kundli = {
     planets: 'Planets',
   },
   chartKind: 'Chart',
+  houseList: { one: '%{ordinals} house', other: '%{ordinals} houses' },
   none: 'None',
   or: 'or',
   kinds: {

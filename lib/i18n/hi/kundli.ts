@@ -7,6 +7,7 @@ export const kundli: typeof english = {
     planets: 'ग्रह',
   },
   chartKind: 'कुंडली का प्रकार',
+  houseList: { one: '%{ordinals} भाव', other: '%{ordinals} भाव' },
   none: 'कोई नहीं',
   or: 'या',
   kinds: {

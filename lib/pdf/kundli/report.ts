@@ -1,0 +1,124 @@
+import type { Person } from '../../api/people';
+import type { ChartStyle } from '../../chart-drawing/frames';
+import {
+  describeMethod,
+  describeMoon,
+  describeUnknownTime,
+} from '../../i18n/descriptions/birth-chart';
+import {
+  listAvakhadaRows,
+  listBirthPanchangRows,
+  listGhatakRows,
+} from '../../i18n/descriptions/chakras';
+import { createChartDates } from '../../i18n/descriptions/chart-dates';
+import { describeDashaMethod } from '../../i18n/descriptions/dashas';
+import type { Formatter } from '../../i18n/formatter';
+import type { BirthChart } from '../../jyotish/chart-types';
+import { formatPlaceName } from '../../people/person';
+import {
+  createBanner,
+  createFactGrid,
+  createHeading,
+  createNote,
+  createParagraph,
+  type Block,
+} from '../blocks';
+import { renderDocument, type PdfDocument } from '../document';
+import { createPdfFileName } from '../file-name';
+import {
+  createChalitBlocks,
+  createChartBlocks,
+  createChartFigure,
+  createMarkLegend,
+  createPlanetBlocks,
+} from './chart-pages';
+import { createDashaBlocks, createSadeSatiBlocks } from './period-pages';
+import { createDoshaBlocks, createHouseBlocks, createYogaBlocks } from './reading-pages';
+
+const COVER_CHART_SIZE = 420;
+
+interface KundliReportInput {
+  person: Person;
+  chart: BirthChart;
+  chartStyle: ChartStyle;
+  now: Date;
+}
+
+function createCoverBlocks(
+  formatter: Formatter,
+  { person, chart, chartStyle }: KundliReportInput,
+): Block[] {
+  const { t, formatDate, formatTime, formatSign } = formatter;
+  const moon = describeMoon(formatter, chart);
+  const birthDate = formatDate(person.birthDate, 'long');
+  return [
+    createBanner({
+      brand: `${t('common.appName')} · ${t('pdf.kundli.title')}`,
+      title: person.name,
+      lines: [
+        person.birthTime === null ? birthDate : `${birthDate} · ${formatTime(person.birthTime)}`,
+        formatPlaceName(person, formatter),
+      ],
+    }),
+    createChartFigure(formatter, chart, 'd1', chartStyle, COVER_CHART_SIZE),
+    createMarkLegend(formatter, chartStyle),
+    createFactGrid([
+      {
+        label: t('kundli.summary.lagna'),
+        value: chart.ascendant ? formatSign(chart.ascendant.signIndex) : t('pdf.kundli.unknown'),
+      },
+      { label: t('kundli.summary.moonSign'), value: moon.sign },
+      { label: t('kundli.summary.nakshatra'), value: moon.nakshatra },
+      { label: t('people.editor.gender'), value: t(`people.genders.${person.gender}`) },
+    ]),
+    ...(chart.ascendant
+      ? []
+      : [createNote(`${t('kundli.unknownTime.title')}: ${describeUnknownTime(formatter, chart)}`)]),
+  ];
+}
+
+function createChakraBlocks(formatter: Formatter, { person, chart }: KundliReportInput): Block[] {
+  const { t } = formatter;
+  return [
+    createHeading(t('kundliSections.chakras.panchangTitle'), { startsPage: true }),
+    createFactGrid(listBirthPanchangRows(formatter, chart)),
+    createHeading(t('kundliSections.chakras.avakhadaTitle')),
+    createFactGrid(listAvakhadaRows(formatter, chart)),
+    createHeading(t('kundliSections.chakras.ghatakTitle')),
+    createFactGrid(listGhatakRows(formatter, chart, person.gender)),
+    createParagraph(t('kundliSections.chakras.ghatakNote'), { isMuted: true }),
+  ];
+}
+
+function createMethodBlocks(formatter: Formatter, { chart, now }: KundliReportInput): Block[] {
+  const { t } = formatter;
+  const date = createChartDates(formatter, chart).formatInstant(now, 'long');
+  return [
+    createHeading(t('kundli.method.title')),
+    createFactGrid(describeMethod(formatter, chart)),
+    createParagraph(describeDashaMethod(formatter), { isMuted: true }),
+    createNote(`${t('common.disclaimer')} ${t('pdf.kundli.preparedOn', { date })}`),
+  ];
+}
+
+export function createKundliReport(formatter: Formatter, input: KundliReportInput): PdfDocument {
+  const { person, chart, chartStyle, now } = input;
+  const blocks = [
+    ...createCoverBlocks(formatter, input),
+    ...createChakraBlocks(formatter, input),
+    ...createChartBlocks(formatter, chart, chartStyle),
+    ...createPlanetBlocks(formatter, chart),
+    ...createDashaBlocks(formatter, chart, now),
+    ...(chart.ascendant
+      ? [...createHouseBlocks(formatter, chart), ...createChalitBlocks(formatter, chart)]
+      : []),
+    ...createYogaBlocks(formatter, chart, person.gender),
+    ...createDoshaBlocks(formatter, chart),
+    ...createSadeSatiBlocks(formatter, chart, now),
+    ...createMethodBlocks(formatter, input),
+  ];
+  return {
+    fileName: createPdfFileName('Kundli', person.name),
+    html: renderDocument(formatter, `${formatter.t('pdf.kundli.title')} · ${person.name}`, blocks),
+  };
+}
