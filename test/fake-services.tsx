@@ -20,6 +20,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: 'http://api.test',
     tokenStore: createMemoryTokenStore('test-token'),
+    palmCamera: { captureJpeg: jest.fn(), clearCache: jest.fn() },
     pdfSharer: { share: jest.fn(), clear: jest.fn() },
     headingSensor: { subscribe: () => jest.fn() },
     DateTimePicker: FakeDateTimePicker,

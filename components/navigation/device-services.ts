@@ -1,5 +1,6 @@
 import { SystemDateTimePicker } from '@/components/ui/SystemDateTimePicker';
 import { deviceHeadingSensor } from '@/lib/services/heading-sensor';
+import { devicePalmCamera } from '@/lib/services/palm-camera';
 import { devicePdfSharer } from '@/lib/services/pdf-sharer';
 import { secureTokenStore } from '@/lib/services/token-store';
 
@@ -7,6 +8,7 @@ import { secureTokenStore } from '@/lib/services/token-store';
 export function createDeviceServices() {
   return {
     tokenStore: secureTokenStore,
+    palmCamera: devicePalmCamera,
     pdfSharer: devicePdfSharer,
     headingSensor: deviceHeadingSensor,
     DateTimePicker: SystemDateTimePicker,

@@ -7,10 +7,12 @@ interface MeterProps {
   /** From 0 to 1. The bar is decorative, so state the value in text beside it. */
   fraction: number;
   color?: ColorName;
+  /** Replaces `color` with a token that is the same in both themes. */
+  fillColor?: string;
   className?: string;
 }
 
-export function Meter({ fraction, color = 'primary', className }: MeterProps) {
+export function Meter({ fraction, color = 'primary', fillColor, className }: MeterProps) {
   const { colors } = useTheme();
   const percentage = Math.min(1, Math.max(0, fraction)) * 100;
   return (
@@ -20,7 +22,7 @@ export function Meter({ fraction, color = 'primary', className }: MeterProps) {
     >
       <View
         className="h-full rounded-full"
-        style={{ width: `${percentage}%`, backgroundColor: colors[color] }}
+        style={{ width: `${percentage}%`, backgroundColor: fillColor ?? colors[color] }}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserHeadingSensor } from './browser-heading-sensor';
+import { browserPalmCamera } from './browser-palm-camera';
 import { browserPdfSharer } from './browser-pdf-sharer';
 import { browserTokenStore } from './browser-token-store';
 
@@ -7,6 +8,7 @@ import { browserTokenStore } from './browser-token-store';
 export function createBrowserServices() {
   return {
     tokenStore: browserTokenStore,
+    palmCamera: browserPalmCamera,
     pdfSharer: browserPdfSharer,
     headingSensor: browserHeadingSensor,
     DateTimePicker: BrowserDateTimePicker,

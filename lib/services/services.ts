@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { HeadingSensor } from './heading-sensor';
+import type { PalmCamera } from './palm-camera';
 import type { PdfSharer } from './pdf-sharer';
 import type { TokenStore } from './token-store';
 
@@ -8,6 +9,7 @@ import type { TokenStore } from './token-store';
 export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
+  palmCamera: PalmCamera;
   pdfSharer: PdfSharer;
   headingSensor: HeadingSensor;
   DateTimePicker: ComponentType<DateTimePickerProps>;

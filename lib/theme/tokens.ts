@@ -75,6 +75,9 @@ export const PALM_LINE_COLORS = {
   sun: '#f5a524',
 } as const;
 
+/** A drawn hand on `HERO_GRADIENT`. Opaque, because the hand is made of overlapping shapes. */
+export const HAND_SILHOUETTE_FILL = '#16374d';
+
 export const FONT_FAMILIES = {
   regular: 'NotoSansDevanagari_400Regular',
   medium: 'NotoSansDevanagari_500Medium',
