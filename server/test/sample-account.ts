@@ -117,7 +117,13 @@ export async function createSampleAccount({ createTestUser, providers }) {
     body: { personId: self.id, hand: 'left', photoKept: true },
   });
   await perform('uploadScanPhoto', { ...scan, body: SAMPLE_PHOTO, contentType: 'image/jpeg' });
-  for (const operationId of ['analyzeScan', 'getScanPhoto', 'deleteScanPhoto', 'deleteScan']) {
+  for (const operationId of [
+    'getScan',
+    'analyzeScan',
+    'getScanPhoto',
+    'deleteScanPhoto',
+    'deleteScan',
+  ]) {
     requests[operationId] = scan;
   }
 

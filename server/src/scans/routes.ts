@@ -7,13 +7,20 @@ import { defineRoute } from '../http/define-route.js';
 import { IdParamsSchema } from '../http/schemas.js';
 import { MAX_PHOTO_BYTES } from '../palm/photo.js';
 import { analyzeScan } from './analysis.js';
-import type { PalmScan } from './model.js';
+import type { FinishedScan, PalmScan } from './model.js';
 import { deleteScanPhoto, readKeptPhoto, saveScanPhoto } from './photos.js';
-import { ScanInputSchema, ScanSchema } from './schemas.js';
-import { createScan, deleteScan, listFinishedScans } from './service.js';
+import { composePalmReading } from './reading/palm-reading.js';
+import { ScanInputSchema, ScanSchema, ScanSummarySchema } from './schemas.js';
+import { createScan, deleteScan, getOwnedScan, listFinishedScans } from './service.js';
 
 function serializeScan(scan: PalmScan) {
-  return scan.get();
+  const { analysis } = scan;
+  return { ...scan.get(), result: analysis && { analysis, reading: composePalmReading(analysis) } };
+}
+
+function summarizeScan(scan: FinishedScan) {
+  const foundLines = scan.analysis.lines.filter(({ found }) => found).map(({ type }) => type);
+  return { ...scan.get(), foundLines };
 }
 
 export const scanRoutes = [
@@ -22,8 +29,19 @@ export const scanRoutes = [
     path: '/scans',
     operationId: 'listScans',
     summary: "List the account's finished scans, newest first",
-    response: z.object({ scans: z.array(ScanSchema) }),
-    handler: async ({ user }) => ({ scans: (await listFinishedScans(user.id)).map(serializeScan) }),
+    response: z.object({ scans: z.array(ScanSummarySchema) }),
+    handler: async ({ user }) => ({ scans: (await listFinishedScans(user.id)).map(summarizeScan) }),
+  }),
+
+  defineRoute({
+    method: 'get',
+    path: '/scans/:id',
+    operationId: 'getScan',
+    summary: 'Get a scan with its lines and its reading in both languages',
+    params: IdParamsSchema,
+    response: ScanSchema,
+    errors: ['notFound'],
+    handler: async ({ user, params }) => serializeScan(await getOwnedScan(user.id, params.id)),
   }),
 
   defineRoute({

@@ -5,7 +5,9 @@ import {
   completedPalmAnalysisSchema,
   handSideSchema,
   palmFailureCauseSchema,
+  palmLineTypeSchema,
 } from '../palm/analysis-schemas.js';
+import { PalmReadingSchema } from './reading/palm-reading.js';
 
 export const ScanStatusSchema = z.enum(['capturing', 'analyzing', 'done', 'failed']);
 export type ScanStatus = z.infer<typeof ScanStatusSchema>;
@@ -24,13 +26,20 @@ export const PalmAnalysisSchema = completedPalmAnalysisSchema
   .omit({ status: true, hand: true })
   .meta({ id: 'PalmAnalysis' });
 
+const scanShape = { id: z.uuid(), ...ScanInputSchema.shape, createdAt: InstantSchema };
+
 export const ScanSchema = z
   .object({
-    id: z.uuid(),
-    ...ScanInputSchema.shape,
+    ...scanShape,
     status: ScanStatusSchema,
     failureCause: z.union([ScanFailureCauseSchema, z.null()]),
-    analysis: z.union([PalmAnalysisSchema, z.null()]).describe('Set when `status` is done.'),
-    createdAt: InstantSchema,
+    result: z
+      .object({ analysis: PalmAnalysisSchema, reading: PalmReadingSchema })
+      .nullable()
+      .describe('Set when `status` is done.'),
   })
   .meta({ id: 'Scan' });
+
+export const ScanSummarySchema = z
+  .object({ ...scanShape, foundLines: z.array(palmLineTypeSchema) })
+  .meta({ id: 'ScanSummary' });
