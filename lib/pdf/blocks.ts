@@ -1,5 +1,5 @@
 import { html, type Html } from './html';
-import { TEXT_LINE_HEIGHT } from './styles';
+import { BLOCK_GAP, TEXT_LINE_HEIGHT } from './styles';
 
 /** A part of a report that is never split across pages. */
 export interface Block {
@@ -17,7 +17,9 @@ export interface PdfFact {
 
 /** Characters in a full line of body text on the narrowest page, with room for wrapping. */
 const LINE_LENGTH = 104;
-const ROW_PADDING = 7;
+const FACT_PADDING = 7;
+const CELL_PADDING = 3.5;
+const SHORT_TITLE_LENGTH = 24;
 
 function estimateTextHeight(text: string, lineLength = LINE_LENGTH): number {
   return Math.max(1, Math.ceil(text.length / lineLength)) * TEXT_LINE_HEIGHT;
@@ -43,11 +45,12 @@ export function createBanner({
   title: string;
   lines: string[];
 }): Block {
+  const isLong = title.length > SHORT_TITLE_LENGTH;
   return {
-    content: html`<div class="banner"><p class="brand">${brand}</p><h1>${title}</h1>${lines.map((line) => html`<p>${line}</p>`)}</div>`,
+    content: html`<div class="banner"><p class="brand">${brand}</p><h1 class="${isLong && 'long'}">${title}</h1>${lines.map((line) => html`<p>${line}</p>`)}</div>`,
     height:
       80 +
-      48 * Math.ceil(title.length / 30) +
+      (isLong ? 32 * Math.ceil(title.length / 36) : 48) +
       sumValues(lines.map((line) => estimateTextHeight(line, 80) * 1.2)),
   };
 }
@@ -93,7 +96,7 @@ export function createEntry({
 export function createFactGrid(facts: readonly PdfFact[]): Block {
   const rowHeights = splitIntoChunks(facts, 2).map(
     (pair) =>
-      ROW_PADDING +
+      FACT_PADDING +
       Math.max(...pair.map(({ label, value }) => estimateTextHeight(label + value, 44))),
   );
   return {
@@ -109,7 +112,7 @@ export function createTable(
   { hasEqualColumns = false } = {},
 ): Block {
   const rowHeights = [columns, ...rows].map(
-    (cells) => ROW_PADDING + estimateTextHeight(cells.join('    ')),
+    (cells) => CELL_PADDING + estimateTextHeight(cells.join('    ')),
   );
   return {
     content: html`<table class="${hasEqualColumns && 'equal'}"><thead><tr>${columns.map((column) => html`<th>${column}</th>`)}</tr></thead><tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`,
@@ -122,6 +125,14 @@ export function createFigure(caption: string, picture: Html, size = 316): Block 
   return {
     content: html`<figure style="width: ${size}px; margin: 0 auto"><figcaption>${caption}</figcaption>${picture}</figure>`,
     height: size + 4 + estimateTextHeight(caption, size / 8),
+  };
+}
+
+/** Keeps `blocks` together on one page. */
+export function createGroup(blocks: readonly Block[]): Block {
+  return {
+    content: html`${blocks.map(({ content }) => html`<div class="block">${content}</div>`)}`,
+    height: sumValues(blocks.map(({ height }) => height + BLOCK_GAP)),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Formatter } from '../i18n/formatter';
-import type { Block } from './blocks';
+import { createGroup, type Block } from './blocks';
 import { html } from './html';
 import { BLOCK_GAP, PAGE_BODY_HEIGHT, STYLES } from './styles';
 
@@ -37,7 +37,7 @@ export function renderDocument(
 ): string {
   const pages = paginateBlocks(blocks).map(
     (page, index, { length: pageCount }) =>
-      html`<section class="page"><main>${page.map(({ content }) => html`<div class="block">${content}</div>`)}</main><footer><span>${t('common.appName')} · ${title}</span><span>${t('pdf.pageNumber', { number: index + 1, total: pageCount })}</span></footer></section>`,
+      html`<section class="page"><main>${createGroup(page).content}</main><footer><span>${t('common.appName')} · ${title}</span><span>${t('pdf.pageNumber', { number: index + 1, total: pageCount })}</span></footer></section>`,
   );
   return html`<!doctype html><html lang="${language}"><head><meta charset="utf-8" /><title>${title}</title><style>${STYLES}</style></head><body>${pages}</body></html>`
     .markup;

@@ -15,6 +15,7 @@ export const STYLES = new Html(`
 body { color: ${colors.foreground}; font: 12.5px/${TEXT_LINE_HEIGHT}px -apple-system, Roboto, 'Noto Sans', 'Noto Sans Devanagari', sans-serif; overflow-wrap: anywhere }
 h1, h2 { font-family: Georgia, 'Noto Serif', 'Noto Serif Devanagari', serif }
 h1 { font-size: 32px; line-height: 48px }
+h1.long { font-size: 20px; line-height: 32px }
 h2 { height: 40px; padding-top: 6px; font-size: 19px; line-height: 30px; color: ${colors.primary}; border-bottom: 1px solid ${colors.chartLine} }
 h3 { font-size: 13.5px }
 .page { padding: 44px 44px 0; page-break-after: always }
@@ -35,7 +36,7 @@ dt { flex-shrink: 0 }
 dd { font-weight: 600; text-align: right }
 table { width: 100%; border-collapse: collapse; font-size: 11.5px; overflow-wrap: normal }
 table.equal { table-layout: fixed }
-th, td { padding: 3px 6px; text-align: left; vertical-align: top }
+th, td { padding: 1.5px 6px; text-align: left; vertical-align: top }
 th { border-bottom: 1px solid ${colors.border}; color: ${colors.primary}; font-weight: 600 }
 td:first-child { font-weight: 500 }
 tbody tr:nth-child(even) { background: ${colors.background} }

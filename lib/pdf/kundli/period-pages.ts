@@ -19,6 +19,7 @@ import { getPlanet } from '../../jyotish/zodiac';
 import {
   createColumns,
   createEntry,
+  createGroup,
   createHeading,
   createNote,
   createParagraph,
@@ -27,7 +28,7 @@ import {
   type Block,
 } from '../blocks';
 
-const SATURN_ROWS_PER_TABLE = 14;
+const SATURN_ROWS_PER_TABLE = 18;
 
 function createDashaSystemBlocks(
   formatter: Formatter,
@@ -54,13 +55,15 @@ function createDashaSystemBlocks(
       dates.formatRange(period, 'year'),
     ]);
     return [
-      heading,
-      createNote(
-        t('kundliSections.dashas.unknownTime', {
-          count: Math.ceil(computeDashaUncertaintyYears(chart, system)),
-        }),
-      ),
-      createTable([t('glossary.mahadasha.name'), t('pdf.kundli.dates')], rows),
+      createGroup([
+        heading,
+        createNote(
+          t('kundliSections.dashas.unknownTime', {
+            count: Math.ceil(computeDashaUncertaintyYears(chart, system)),
+          }),
+        ),
+        createTable([t('glossary.mahadasha.name'), t('pdf.kundli.dates')], rows),
+      ]),
     ];
   }
 
@@ -116,7 +119,6 @@ function createSaturnBlocks(
   return [
     createHeading(
       `${t('glossary.sadeSati.name')} · ${t('kundliSections.shared.moonIn', { sign: formatSign(moonSignIndex) })}`,
-      { startsPage: true },
     ),
     createEntry({ title, paragraphs: [detail] }),
     ...splitIntoChunks(rows, SATURN_ROWS_PER_TABLE).map((chunk) =>

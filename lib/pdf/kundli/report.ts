@@ -18,6 +18,7 @@ import { formatPlaceName } from '../../people/person';
 import {
   createBanner,
   createFactGrid,
+  createGroup,
   createHeading,
   createNote,
   createParagraph,
@@ -35,7 +36,7 @@ import {
 import { createDashaBlocks, createSadeSatiBlocks } from './period-pages';
 import { createDoshaBlocks, createHouseBlocks, createYogaBlocks } from './reading-pages';
 
-const COVER_CHART_SIZE = 420;
+const COVER_CHART_SIZE = 470;
 
 interface KundliReportInput {
   person: Person;
@@ -115,7 +116,7 @@ export function createKundliReport(formatter: Formatter, input: KundliReportInpu
     ...createYogaBlocks(formatter, chart, person.gender),
     ...createDoshaBlocks(formatter, chart),
     ...createSadeSatiBlocks(formatter, chart, now),
-    ...createMethodBlocks(formatter, input),
+    createGroup(createMethodBlocks(formatter, input)),
   ];
   return {
     fileName: createPdfFileName('Kundli', person.name),
