@@ -74,10 +74,6 @@ export interface ChartDiagram {
   placements: DiagramPlacement[];
 }
 
-/** The time from `start` up to, but excluding, `end`. */
-export interface Interval {
-  start: Date;
-  end: Date;
-}
+export type { Interval } from '../panchang/span';
 
 export type Gender = 'male' | 'female' | 'other';

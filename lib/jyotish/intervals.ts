@@ -1,8 +1,6 @@
 import type { Interval } from './chart-types';
 
-export function containsInstant({ start, end }: Interval, instant: Date): boolean {
-  return start.getTime() <= instant.getTime() && instant.getTime() < end.getTime();
-}
+export { containsInstant } from '../panchang/span';
 
 export function overlaps(first: Interval, second: Interval): boolean {
   return (

@@ -42,7 +42,11 @@ export interface TimingQuery {
 type DashaSpan = Interval & Pick<TimingWindow, 'dasha' | 'reasons'>;
 
 const ADULT_AGE = 18;
-const EARLIEST_AGES: Record<TimingTopic, number> = { marriage: 21, career: 18, jobChange: 18 };
+export const EARLIEST_AGES: Record<TimingTopic, number> = {
+  marriage: 21,
+  career: 18,
+  jobChange: 18,
+};
 const MIN_WINDOW_MS = 30 * MILLISECONDS_PER_DAY;
 const MAHADASHA_WEIGHT = 0.5;
 const STRONG_SCORE = 7;
@@ -60,7 +64,7 @@ export function getTimingStart(chart: BirthChart, topic: TimingTopic, now: Date)
   return earliest > now ? earliest : now;
 }
 
-/** Returns the antardashas whose lord signifies `topic`. */
+/** Returns the antardashas whose own lord or mahadasha lord signifies `topic`. */
 function listDashaSpans(
   chart: BirthChart,
   ascendant: ZodiacPosition,
@@ -75,9 +79,11 @@ function listDashaSpans(
 
   return listAntardashas(createDashaSeed(chart), range).flatMap(
     ({ start, end, lord, mahadashaLord }) => {
-      const antardashaReasons = listReasons('antardasha', lord);
-      if (antardashaReasons.length === 0) return [];
-      const reasons = [...antardashaReasons, ...listReasons('mahadasha', mahadashaLord)];
+      const reasons = [
+        ...listReasons('antardasha', lord),
+        ...listReasons('mahadasha', mahadashaLord),
+      ];
+      if (reasons.length === 0) return [];
       return [{ start, end, dasha: { mahadashaLord, antardashaLord: lord }, reasons }];
     },
   );
@@ -93,7 +99,7 @@ function rateReasons(reasons: TimingReason[]): Pick<TimingWindow, 'score' | 'str
 }
 
 /**
- * Returns, best first, the spans in which a Vimshottari antardasha and Jupiter's transit both bear
+ * Returns, best first, the spans in which the Vimshottari dasha and Jupiter's transit both bear
  * on `topic`. Dasha dates need the birth time, so without one only the transit counts.
  */
 export function findTimingWindows({

@@ -9,6 +9,7 @@ import type { ChartKind } from '@/lib/jyotish/chart-types';
 import { listChartKinds } from '@/lib/jyotish/diagram';
 import { setChartStyle, useChartStyle } from '@/lib/stores/chart-style';
 import type { SectionProps } from '../section-props';
+import { WesternView } from '../sections/western/WesternView';
 import { ChartSummary } from './ChartSummary';
 import { MethodCard } from './MethodCard';
 import { RunningDashaCard } from './RunningDashaCard';
@@ -16,12 +17,25 @@ import { SensitivityCard } from './SensitivityCard';
 import { VedicChart } from './VedicChart';
 
 const CHART_STYLES = ['north', 'south'] as const;
+const ZODIACS = ['vedic', 'western'] as const;
 
 export function ChartsSection({ person, chart, now }: SectionProps) {
   const { t } = useI18n();
   const chartStyle = useChartStyle(person);
   const [kind, setKind] = useState<ChartKind>('d1');
   const [showsTransits, setShowsTransits] = useState(false);
+  const [zodiac, setZodiac] = useState<(typeof ZODIACS)[number]>('vedic');
+  const zodiacControl = (
+    <SegmentedControl
+      label={t('kundli.zodiacs.label')}
+      options={ZODIACS.map((value) => ({ value, label: t(`kundli.zodiacs.${value}`) }))}
+      value={zodiac}
+      onChange={setZodiac}
+      className="ml-auto"
+    />
+  );
+  if (zodiac === 'western') return <WesternView chart={chart} controls={zodiacControl} />;
+
   return (
     <>
       <SegmentedControl
@@ -41,7 +55,7 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
         chartStyle={chartStyle}
         transitInstant={showsTransits && kind === 'd1' ? now : null}
       />
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <SegmentedControl
           label={t('people.editor.chartStyle')}
           options={CHART_STYLES.map((value) => ({
@@ -51,6 +65,7 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
           value={chartStyle}
           onChange={(value) => setChartStyle(person, value)}
         />
+        {zodiacControl}
       </View>
       {kind === 'd1' ? (
         <ListCard>

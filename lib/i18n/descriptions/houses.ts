@@ -10,6 +10,9 @@ export interface HouseDescription {
   title: string;
   /** Its sign and lord. */
   subtitle: string;
+  /** One paragraph each on the sign, the lord, and the occupants and aspects. */
+  paragraphs: string[];
+  /** The paragraphs as one text. */
   summary: string;
   occupantNotes: { planet: Planet; text: string }[];
 }
@@ -44,13 +47,12 @@ export function describeHouse(
   const { t, formatSign } = formatter;
   const { house, signIndex, occupants } = facts;
   const sign = formatSign(signIndex);
-  const sentences = [
-    t('kundliSections.houses.sign', {
-      sign,
-      themes: t(`interpretations.houses.${house}.themes`),
-      manner: t(`kundliSections.houses.manners.${getSign(signIndex)}`),
-    }),
-    ...describeLord(formatter, chart, facts),
+  const signSentence = t('kundliSections.houses.sign', {
+    sign,
+    themes: t(`interpretations.houses.${house}.themes`),
+    manner: t(`kundliSections.houses.manners.${getSign(signIndex)}`),
+  });
+  const planetSentences = [
     occupants.length > 0
       ? t('kundliSections.houses.occupants', { planets: formatPlanets(formatter, occupants) })
       : t('kundliSections.houses.empty'),
@@ -63,10 +65,16 @@ export function describeHouse(
         }),
       ),
   ];
+  const paragraphs = [
+    signSentence,
+    describeLord(formatter, chart, facts).join(' '),
+    planetSentences.join(' '),
+  ];
   return {
     title: t(`interpretations.houses.${house}.title`),
     subtitle: t('kundliSections.houses.subtitle', { sign, lord: t(`zodiac.bodies.${facts.lord}`) }),
-    summary: sentences.join(' '),
+    paragraphs,
+    summary: paragraphs.join(' '),
     occupantNotes: occupants.map((planet) => ({
       planet,
       text: t(`interpretations.planetInHouse.${planet}.${house}`),

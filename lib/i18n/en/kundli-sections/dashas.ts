@@ -5,12 +5,12 @@ export const dashas = {
   nextMahadasha: '%{planet} mahadasha begins in %{date}',
   nextMahadashaAround: '%{planet} mahadasha begins around %{date}',
   timeline: 'Timeline of mahadashas from %{range}',
-  meaningTitle: 'What this period brings',
   levels: {
     mahadasha: '%{planet} mahadasha',
     antardasha: '%{planet} antardasha',
     pratyantardasha: '%{planet} pratyantardasha',
   },
+  showEarlier: 'Show %{count} earlier periods',
   balance: 'Balance at birth',
   balanceValue: '%{planet}, %{years} y %{months} m %{days} d',
   method:

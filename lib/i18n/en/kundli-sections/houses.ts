@@ -1,5 +1,5 @@
 export const houses = {
-  emphasis: 'Where this chart gathers',
+  emphasis: 'Where the planets gather',
   planetCount: {
     one: '%{count} planet in the %{house}',
     other: '%{count} planets in the %{house}',

@@ -1,5 +1,4 @@
 export const lalKitab = {
-  chartTitle: 'Lal Kitab',
   chartNote: 'Each planet keeps its house, and the first house is always read as Aries.',
   needsTime:
     'Lal Kitab reads planets by their houses alone, and the houses change about every two hours.',

@@ -13,6 +13,5 @@ export const sadeSati = {
   ages: 'Age %{range}',
   saturnIn: 'Saturn in %{sign}',
   retrogradeEntry: 'Retrograde re-entry',
-  remedy: 'A simple remedy',
   note: 'Saturn sometimes moves backwards into the sign it has just left, so a phase can return for a few months. Dates are for the place of birth.',
 };

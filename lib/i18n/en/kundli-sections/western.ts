@@ -1,7 +1,6 @@
 export const western = {
   wheel: 'Western chart wheel: %{placements}',
   houseSystem: 'House system',
-  houseSystems: { placidus: 'Placidus', wholeSign: 'Whole Sign' },
   ascendantMark: 'AC',
   midheavenMark: 'MC',
   tropicalNote: 'Tropical signs run %{angle} ahead of Vedic ones',
@@ -12,8 +11,8 @@ export const western = {
   planetsTitle: 'Planets',
   aspectsTitle: 'Aspects',
   orb: '%{meaning} · %{angle} from exact',
-  flowing: 'Flowing',
-  tense: 'Tense',
+  aspectLegend:
+    'In the wheel, solid lines join planets that work together with ease, and dashed lines those in tension. The closest come first.',
   aspects: {
     conjunction: 'Conjunction',
     sextile: 'Sextile',

@@ -7,12 +7,12 @@ export const dashas: typeof english = {
   nextMahadasha: '%{planet} की महादशा %{date} में शुरू होगी',
   nextMahadashaAround: '%{planet} की महादशा %{date} के आसपास शुरू होगी',
   timeline: 'महादशाओं की समय-रेखा, %{range}',
-  meaningTitle: 'इस दौर में क्या है',
   levels: {
     mahadasha: '%{planet} की महादशा',
     antardasha: '%{planet} की अंतर्दशा',
     pratyantardasha: '%{planet} की प्रत्यंतर्दशा',
   },
+  showEarlier: 'पिछली %{count} दशाएँ देखें',
   balance: 'जन्म के समय शेष दशा',
   balanceValue: '%{planet}, %{years} वर्ष %{months} माह %{days} दिन',
   method:

@@ -1,7 +1,7 @@
 import type { houses as english } from '../../en/kundli-sections/houses';
 
 export const houses: typeof english = {
-  emphasis: 'कुंडली का सबसे भरा भाव',
+  emphasis: 'जहाँ ग्रहों का जमावड़ा है',
   planetCount: { one: '%{house} में %{count} ग्रह', other: '%{house} में %{count} ग्रह' },
   all: 'बारह भाव',
   subtitle: '%{sign} · स्वामी %{lord}',

@@ -1,7 +1,6 @@
 import type { lalKitab as english } from '../../en/kundli-sections/lal-kitab';
 
 export const lalKitab: typeof english = {
-  chartTitle: 'लाल किताब',
   chartNote: 'हर ग्रह अपने भाव में रहता है और पहला भाव हमेशा मेष माना जाता है।',
   needsTime: 'लाल किताब ग्रहों को केवल उनके भाव से देखती है, और भाव लगभग हर दो घंटे में बदल जाते हैं।',
   debtsTitle: 'ऋण',

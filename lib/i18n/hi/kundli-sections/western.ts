@@ -3,7 +3,6 @@ import type { western as english } from '../../en/kundli-sections/western';
 export const western: typeof english = {
   wheel: 'पाश्चात्य कुंडली चक्र: %{placements}',
   houseSystem: 'भाव पद्धति',
-  houseSystems: { placidus: 'प्लैसिडस', wholeSign: 'पूर्ण राशि' },
   ascendantMark: 'AC',
   midheavenMark: 'MC',
   tropicalNote: 'सायन राशियाँ वैदिक राशियों से %{angle} आगे हैं',
@@ -13,8 +12,8 @@ export const western: typeof english = {
   planetsTitle: 'ग्रह',
   aspectsTitle: 'दृष्टि संबंध',
   orb: '%{meaning} · %{angle} का अंतर',
-  flowing: 'सहज',
-  tense: 'तनाव वाले',
+  aspectLegend:
+    'चक्र में पूरी रेखाएँ सहज तालमेल वाले ग्रहों को जोड़ती हैं और टूटी रेखाएँ खिंचाव वाले ग्रहों को। सबसे सटीक संबंध पहले दिए गए हैं।',
   aspects: {
     conjunction: 'युति',
     sextile: 'लाभ योग',
