@@ -43,3 +43,10 @@ export function findTransit(
 ): Transit | undefined {
   return snapshot.transits.find((stay) => stay.planet === planet && containsDate(stay, date));
 }
+
+const ELEMENTS = ['fire', 'earth', 'air', 'water'] as const;
+export type Element = (typeof ELEMENTS)[number];
+
+export function getElement(signIndex: number): Element {
+  return getItem(ELEMENTS, signIndex % ELEMENTS.length);
+}

@@ -117,3 +117,7 @@ export const YogaKeySchema = z
   ])
   .meta({ id: 'YogaKey' });
 export type YogaKey = z.infer<typeof YogaKeySchema>;
+
+/** How the factors that bear on a subject or a day add up. */
+export const ToneSchema = z.enum(['supportive', 'mixed', 'demanding']).meta({ id: 'Tone' });
+export type Tone = z.infer<typeof ToneSchema>;

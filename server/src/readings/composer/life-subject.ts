@@ -1,0 +1,142 @@
+/** Gathers the factors of one area of life, weighs them, and writes the verdict and its reasons. */
+import { getItem } from '../chart-lookup.js';
+import type { ChartSnapshot } from '../snapshot-schemas.js';
+import type { CitedParagraph } from '../source-schemas.js';
+import { citePlacement, createParagraph } from '../sources.js';
+import { REASON_FRAMES } from '../text/frames.js';
+import { fillText, joinSentences } from '../text/localized-text.js';
+import { TIMING_FRAMES } from '../text/periods.js';
+import type { Planet, Tone } from '../vocabulary.js';
+import type { ComposerContext, Composition } from './context.js';
+import type { Factor, FactorEffect } from './factor.js';
+import {
+  createFocus,
+  listActivationFactors,
+  listHouseFactors,
+  type Focus,
+} from './house-factors.js';
+import { createHandShapeFactor, listLineFactors } from './palm-factors.js';
+import {
+  createMoonFactor,
+  createNakshatraFactor,
+  describeCondition,
+  listAscendantFactors,
+  listKarakaFactors,
+  listYogaFactors,
+} from './planet-factors.js';
+import { getTone } from './strength.js';
+import { SUBJECT_RULES, type LifeSubject } from './subjects.js';
+
+const MAX_FACTOR_COUNT = 6;
+const MIN_CONFLICT_POINTS = 0.5;
+const SUPPORTIVE_POINTS = 1.25;
+const DEMANDING_POINTS = -1;
+
+function listDefiningFactors(subject: LifeSubject, { snapshot, palm }: ComposerContext): Factor[] {
+  if (subject === 'wellbeing') return [createMoonFactor(snapshot)];
+  if (subject !== 'personality') return [];
+  return [
+    ...listAscendantFactors(snapshot),
+    createNakshatraFactor(snapshot),
+    ...(palm ? [createHandShapeFactor(palm, snapshot)] : []),
+  ];
+}
+
+/** Returns the weightiest factors, strongest first. */
+function gatherFactors(subject: LifeSubject, focus: Focus, context: ComposerContext): Factor[] {
+  const { palmLine } = focus.rule;
+  return [
+    ...listDefiningFactors(subject, context),
+    ...listHouseFactors(focus),
+    ...listYogaFactors(context.snapshot, focus.rule.yogas),
+    ...listKarakaFactors(focus),
+    ...(context.palm && palmLine ? listLineFactors(context.palm, palmLine) : []),
+  ]
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, MAX_FACTOR_COUNT);
+}
+
+/** `effects` is sorted from the most supportive to the most demanding. */
+function writeVerdict(
+  { rule, frameIndex }: Focus,
+  tone: Tone,
+  effects: FactorEffect[],
+): CitedParagraph {
+  const verdict = rule.text.verdicts[tone];
+  const support = getItem(effects, 0);
+  const friction = getItem(effects, effects.length - 1);
+
+  if (support.points >= MIN_CONFLICT_POINTS && friction.points <= -MIN_CONFLICT_POINTS) {
+    const conflict = fillText(rule.text.conflict, {
+      support: support.label,
+      friction: friction.label,
+    });
+    return createParagraph(joinSentences(verdict, conflict), [support.source, friction.source]);
+  }
+  const strongest = support.points >= -friction.points ? support : friction;
+  const reason = fillText(getItem(REASON_FRAMES, frameIndex), { factor: strongest.label });
+  return createParagraph(joinSentences(verdict, reason), [strongest.source]);
+}
+
+function writeFactor(
+  snapshot: ChartSnapshot,
+  { text, sources, planet }: Factor,
+  describedPlanets: Set<Planet>,
+): CitedParagraph {
+  if (!planet || describedPlanets.has(planet)) return createParagraph(text, sources);
+  describedPlanets.add(planet);
+  const condition = describeCondition(snapshot, planet);
+  return createParagraph(joinSentences(text, condition?.text), [
+    ...sources,
+    ...(condition?.sources ?? []),
+  ]);
+}
+
+function mergeFactors(factors: Factor[]): CitedParagraph[] {
+  if (factors.length === 0) return [];
+  const text = joinSentences(...factors.map((factor) => factor.text));
+  return [
+    createParagraph(
+      text,
+      factors.flatMap(({ sources }) => sources),
+    ),
+  ];
+}
+
+/** Returns the note that replaces a subject for a child, or null if the subject can be read. */
+export function findAgeNote(
+  subject: LifeSubject,
+  { snapshot, isAdult }: ComposerContext,
+): CitedParagraph | null {
+  if (isAdult || !SUBJECT_RULES[subject].isForAdultsOnly) return null;
+  return createParagraph(TIMING_FRAMES.child, [citePlacement(snapshot, 'moon')]);
+}
+
+/**
+ * The first paragraph is the verdict, and the last says what activates the subject now, if anything
+ * does. A planet's condition is told once: it is skipped for, then added to, `describedPlanets`.
+ */
+export function composeLifeSubject(
+  subject: LifeSubject,
+  context: ComposerContext,
+  describedPlanets = new Set<Planet>(),
+): Composition {
+  const ageNote = findAgeNote(subject, context);
+  if (ageNote) return { tone: 'mixed', paragraphs: [ageNote] };
+
+  const focus = createFocus(subject, context.snapshot);
+  const factors = gatherFactors(subject, focus, context);
+  const effects = factors
+    .flatMap(({ effect }) => effect ?? [])
+    .sort((first, second) => second.points - first.points);
+  const totalPoints = effects.reduce((total, { points }) => total + points, 0);
+  const tone = getTone(totalPoints, SUPPORTIVE_POINTS, DEMANDING_POINTS);
+  return {
+    tone,
+    paragraphs: [
+      writeVerdict(focus, tone, effects),
+      ...factors.map((factor) => writeFactor(context.snapshot, factor, describedPlanets)),
+      ...mergeFactors(listActivationFactors(focus)),
+    ],
+  };
+}

@@ -1,0 +1,120 @@
+/** The sentences that state a fact of the chart. An interpretation follows each. */
+import { text } from './localized-text.js';
+
+export const HOUSE_PHRASES = {
+  ascendant: text('your {house}', '{house}'),
+  moon: text('the {house} from your Moon', 'चंद्रमा से {house}'),
+  moonSign: text('your Moon sign', 'आपकी चंद्र राशि'),
+};
+
+/** Subjects take these in turn, so that the sections of one reading open differently. */
+export const LORD_FRAMES = [
+  text(
+    'For {topic} we look to {house}, which {planet} rules.',
+    '{topic} के लिए {house} को देखा जाता है, जिसका स्वामी {planet} है।',
+  ),
+  text(
+    'As ruler of {house}, {planet} sets the tone for {topic}.',
+    '{house} का स्वामी होने से {planet} {topic} का रंग तय करता है।',
+  ),
+  text(
+    '{Planet} rules {house}, and so has the main say in {topic}.',
+    '{house} का स्वामी {planet} है, इसलिए {topic} पर सबसे ज़्यादा असर उसी का है।',
+  ),
+];
+
+export const OCCUPANT_FRAMES = [
+  text('{Planet} stands in {house}, in {sign}.', '{planet} {house} में, {sign} में बैठा है।'),
+  text('{House} also holds {planet}, in {sign}.', '{house} में {planet} भी है, {sign} में।'),
+  text('{Planet} is in {house} as well, in {sign}.', '{planet} भी {house} में है, {sign} में।'),
+];
+
+export const FACT_FRAMES = {
+  ascendant: text('{Sign} was rising when you were born.', 'आपका लग्न {sign} है।'),
+  moonSign: text('Your Moon is in {sign}.', 'आपका चंद्रमा {sign} में है।'),
+  birthNakshatra: text('Your birth star is {nakshatra}.', 'आपका जन्म नक्षत्र {nakshatra} है।'),
+  lordPlacement: text(
+    '{Planet} itself sits in {house}, in {sign}.',
+    '{planet} ख़ुद {house} में, {sign} में है।',
+  ),
+  dispositor: text(
+    '{Planet} rules your Moon sign and colours how you cope.',
+    'आपकी चंद्र राशि का स्वामी {planet} है, और मन के सँभलने के ढंग पर उसी की छाप है।',
+  ),
+  moonCompanion: text('{Planet} shares your Moon’s sign.', '{planet} आपके चंद्रमा के साथ बैठा है।'),
+  aspect: text('{Planet} casts its aspect on {house}.', '{house} पर {planet} की दृष्टि है।'),
+  karaka: text(
+    '{Planet}, the natural significator here, is in {house}, in {sign}.',
+    'इस विषय का कारक {planet} {house} में, {sign} में है।',
+  ),
+  yoga: text(
+    'Your chart has {yoga}, formed by {planets}.',
+    'आपकी कुंडली में {planets} से {yoga} बनता है।',
+  ),
+  noYoga: text(
+    'None of the major yogas is formed in your chart. That is no lack: the placements themselves say more.',
+    'आपकी कुंडली में कोई प्रमुख योग नहीं बनता। यह कोई कमी नहीं: ग्रहों की अपनी स्थिति इससे ज़्यादा बताती है।',
+  ),
+  activeLord: text(
+    'This part of life is in the foreground now: {planet}, which rules it, runs your {level} until {end}.',
+    'जीवन का यह हिस्सा अभी सामने है: इसके स्वामी {planet} की {level} {end} तक चल रही है।',
+  ),
+  activeOccupant: text(
+    'What {planet} does here is especially noticeable now, since its {level} runs until {end}.',
+    'यहाँ {planet} का असर अभी ख़ास तौर पर दिखेगा, क्योंकि उसकी {level} {end} तक चल रही है।',
+  ),
+  jupiterTransit: text(
+    'Until {end}, Jupiter is passing through {house}, a once-in-twelve-years lift for {topic}.',
+    '{end} तक गुरु {house} से गुज़र रहा है; {topic} के लिए ऐसा सहारा बारह साल में एक बार आता है।',
+  ),
+  saturnTransit: text(
+    'Until {end}, Saturn is passing through {house}, so this area asks for more patience than it normally would.',
+    '{end} तक शनि {house} से गुज़र रहा है, इसलिए यह पक्ष अभी हमेशा से ज़्यादा धीरज माँगता है।',
+  ),
+  planet: text(
+    '{Planet} is at {degree}° of {sign}, in {house}, in the nakshatra {nakshatra}.',
+    '{planet} {sign} राशि में {degree}° पर, {house} में और {nakshatra} नक्षत्र में है।',
+  ),
+  planetMeaning: text(
+    'It stands for {themes}, and in this house it directs them towards {theme}.',
+    'यह {themes} का कारक है, और इस भाव में उन्हें {theme} की ओर ले जाता है।',
+  ),
+  ruledHouses: text('It rules {houses}.', 'यह {houses} का स्वामी है।'),
+  house: text(
+    '{House} falls in {sign}, and its lord {planet} is in {lordHouse}.',
+    '{house} में {sign} राशि है, और उसका स्वामी {planet} {lordHouse} में है।',
+  ),
+  houseLink: text('That ties {theme} to {lordTheme}.', 'इससे {theme} का नाता {lordTheme} से जुड़ता है।'),
+  occupiedHouse: text('It holds {planets}.', 'इस भाव में {planets} की मौजूदगी है।'),
+  emptyHouse: text(
+    'No planet occupies it, which is ordinary: an empty house is read through its lord.',
+    'इसमें कोई ग्रह नहीं है, जो सामान्य बात है: ख़ाली भाव उसके स्वामी से पढ़ा जाता है।',
+  ),
+  unknownTime: text(
+    'Your birth time is not known, so houses are counted from your Moon in {sign}, and dashas are left out.',
+    'आपके जन्म का समय पता नहीं है, इसलिए भाव {sign} राशि के चंद्रमा से गिने गए हैं और दशाएँ शामिल नहीं हैं।',
+  ),
+  uncertainMoonSign: text(
+    'The Moon moved from {first} to {second} on the day you were born. This follows its place at noon, so hold the points about houses lightly.',
+    'आपके जन्म के दिन चंद्रमा {first} से {second} राशि में गया था। यहाँ दोपहर की स्थिति ली गई है, इसलिए भावों वाली बातों को पक्का न मानें।',
+  ),
+  uncertainNakshatra: text(
+    'The Moon passed through {nakshatras} on the day you were born; at noon it was in {nakshatra}.',
+    'आपके जन्म के दिन चंद्रमा {nakshatras} से गुज़रा; दोपहर में वह {nakshatra} में था।',
+  ),
+};
+
+/** Names a factor inside a verdict. In Hindi a postposition follows. */
+export const FACTOR_LABELS = {
+  lord: text('the position of {planet} as ruler of {house}', '{house} के स्वामी {planet} की स्थिति'),
+  occupant: text('{planet} in {house}', '{house} में बैठे {planet}'),
+  aspect: text('the aspect of {planet} on {house}', '{house} पर {planet} की दृष्टि'),
+  placement: text('{planet} in {sign}', '{sign} राशि के {planet}'),
+};
+
+/** For a verdict whose factors do not conflict. Subjects take these in turn. */
+export const REASON_FRAMES = [
+  text('That comes chiefly from {factor}.', 'यह बात सबसे ज़्यादा {factor} से आती है।'),
+  text('The clearest sign of it is {factor}.', 'इसका सबसे साफ़ संकेत {factor} से मिलता है।'),
+  text('{Factor} weighs most in this.', 'इसमें सबसे ज़्यादा वज़न {factor} का है।'),
+];
