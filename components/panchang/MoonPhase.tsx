@@ -11,13 +11,13 @@ const DISC_RADIUS = 36;
 
 /** The larger maria as seen from the north: x, y and radius. */
 const MARIA = [
-  [-11, -15, 9],
-  [7, -14, 6],
-  [14, -3, 7],
-  [26, -9, 3.5],
-  [-21, -1, 9],
-  [-9, 13, 6],
-  [21, 9, 4],
+  [-11, -17, 13],
+  [6, -15, 9],
+  [13, -4, 11],
+  [26, -10, 5],
+  [-22, -3, 14],
+  [-10, 12, 10],
+  [22, 8, 7],
 ] as const;
 
 interface MoonProps {
@@ -45,6 +45,10 @@ export function MoonPhase({ instant, size }: MoonProps) {
             <Stop offset={0.6} stopColor={MOON_COLORS.lit} stopOpacity={0.12 + 0.3 * litFraction} />
             <Stop offset={1} stopColor={MOON_COLORS.lit} stopOpacity={0} />
           </RadialGradient>
+          <RadialGradient id={`${id}mare`}>
+            <Stop offset={0.45} stopColor={MOON_COLORS.maria} />
+            <Stop offset={1} stopColor={MOON_COLORS.maria} stopOpacity={0} />
+          </RadialGradient>
           <ClipPath id={`${id}lit`}>
             <Path d={litPath} />
           </ClipPath>
@@ -59,7 +63,7 @@ export function MoonPhase({ instant, size }: MoonProps) {
               cx={x * orientation}
               cy={y * orientation}
               r={radius}
-              fill={MOON_COLORS.maria}
+              fill={`url(#${id}mare)`}
             />
           ))}
         </G>

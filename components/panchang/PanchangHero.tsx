@@ -16,13 +16,12 @@ import { useCityClock } from './use-city-clock';
 interface PeriodTileProps {
   period: 'abhijit' | 'rahuKaal';
   timeText: string;
-  note?: string;
 }
 
-function PeriodTile({ period, timeText, note }: PeriodTileProps) {
+function PeriodTile({ period, timeText }: PeriodTileProps) {
   const { t } = useI18n();
   return (
-    <TermButton term={period} className="grow rounded-xl bg-foreground/10 px-3 py-2">
+    <TermButton term={period} className="flex-1 rounded-xl bg-foreground/10 px-3 py-2">
       <View className="flex-row items-center gap-1.5">
         <View
           className={mergeClasses(
@@ -33,7 +32,6 @@ function PeriodTile({ period, timeText, note }: PeriodTileProps) {
         <Caption>{t(`panchang.periods.${period}`)}</Caption>
       </View>
       <Text weight="semibold">{timeText}</Text>
-      {note !== undefined && <Caption>{note}</Caption>}
     </TermButton>
   );
 }
@@ -68,14 +66,13 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
       {periods ? (
         <>
           <DayTimeline periods={periods} now={now} clock={clock} />
-          <View className="flex-row flex-wrap gap-2 pt-1">
-            <PeriodTile
-              period="abhijit"
-              timeText={clock.formatInterval(periods.abhijit)}
-              note={periods.isAbhijitObserved ? undefined : t('panchang.periods.abhijitWednesday')}
-            />
+          <View className="flex-row gap-2 pt-1">
+            <PeriodTile period="abhijit" timeText={clock.formatInterval(periods.abhijit)} />
             <PeriodTile period="rahuKaal" timeText={clock.formatInterval(periods.rahuKaal)} />
           </View>
+          {!periods.isAbhijitObserved && (
+            <Caption>{t('panchang.periods.abhijitWednesday')}</Caption>
+          )}
         </>
       ) : (
         <View className="mt-1 rounded-xl bg-foreground/10 px-3 py-2">

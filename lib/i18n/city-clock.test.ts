@@ -10,11 +10,13 @@ function parseIst(dayAndTime) {
 }
 
 it('rounds to the nearest minute', () => {
-  expect(createClock('en').formatInstant(parseIst('10T07:16:31'))).toBe('7:17 am');
+  expect(createClock('en').formatInstant(parseIst('10T07:16:31'))).toBe('7:17\u00a0am');
 });
 
 it('adds the date to a time after midnight', () => {
-  expect(createClock('en').formatInstant(parseIst('11T02:05:00'))).toBe('2:05 am, 11 Jan');
+  expect(createClock('en').formatInstant(parseIst('11T02:05:00'))).toBe(
+    '2:05\u00a0am, 11\u00a0Jan',
+  );
 });
 
 it.each([
@@ -24,7 +26,6 @@ it.each([
   ['en', '10T22:50', '11T00:34', '10:50 pm – 12:34 am, 11 Jan'],
   ['en', '11T00:34', '11T02:15', '12:34 – 2:15 am, 11 Jan'],
 ])('formats an interval in %s from %s to %s', (language, start, end, expectedText) => {
-  expect(createClock(language).formatInterval({ start: parseIst(start), end: parseIst(end) })).toBe(
-    expectedText,
-  );
+  const text = createClock(language).formatInterval({ start: parseIst(start), end: parseIst(end) });
+  expect(text.replaceAll('\u00a0', ' ')).toBe(expectedText);
 });

@@ -5,6 +5,11 @@ import type { Formatter } from './formatter';
 const MINUTE_MS = 60_000;
 const CLOCK_PATTERN = /\d+:\d\d/;
 
+/** Keeps a time or a date on one line. */
+function replaceBreakingSpaces(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /**
  * Formats instants in the zone `tzName`, to the nearest minute as almanacs do. A time that is not
  * on `displayedDate` carries its own date.
@@ -17,11 +22,14 @@ export function createCityClock(
   function localize(instant: Date) {
     const roundedInstant = new Date(Math.round(instant.getTime() / MINUTE_MS) * MINUTE_MS);
     const { date, time } = toLocalDateTime(roundedInstant, tzName);
-    return { date, text: formatTime(time) };
+    return { date, text: replaceBreakingSpaces(formatTime(time)) };
   }
 
   function appendDate(text: string, date: string): string {
-    return t('panchang.timeWithDate', { time: text, date: formatDate(date, 'dayMonth') });
+    return t('panchang.timeWithDate', {
+      time: text,
+      date: replaceBreakingSpaces(formatDate(date, 'dayMonth')),
+    });
   }
 
   function appendOtherDate(text: string, date: string): string {

@@ -7,7 +7,7 @@ import { toOptionalInstant } from './instant';
 import { getLimbIndex, listLimbSpans, type Limb } from './limbs';
 import {
   findLunation,
-  getPurnimantaMonth,
+  getMonths,
   getSamvatYears,
   type LunarMonth,
   type MonthSystem,
@@ -83,10 +83,7 @@ export function computePanchangDay({
     karanas: listLimbEntries('karana', day),
     moonSigns: listLimbEntries('moonSign', day),
     sunSignIndex: getLimbIndex('sunSign', day.start),
-    months: {
-      amanta: { index: lunation.index, isAdhika: lunation.isAdhika },
-      purnimanta: getPurnimantaMonth(lunation, getLimbIndex('tithi', day.start)),
-    },
+    months: getMonths(lunation, getLimbIndex('tithi', day.start)),
     ...getSamvatYears(lunation),
     periods: computeDayPeriods(day),
   };

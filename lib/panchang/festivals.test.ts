@@ -5,6 +5,7 @@ import { addDays, countDaysBetween } from '../geo/civil-date';
 import { toInstant, toLocalDateTime } from '../geo/time-zone';
 import { ANNUAL_FESTIVALS } from './festival-definitions';
 import { listFestivals, listFestivalsInRange, omitDuplicateObservances } from './festivals';
+import { getLunarMonthName } from './names';
 
 const KANPUR = { tzName: 'Asia/Kolkata', latitude: 26.4499, longitude: 80.3319 };
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 25 };
@@ -91,6 +92,13 @@ describe('parana', () => {
     const { parana } = findOnDate('ekadashi', '2026-07-10').ekadashi;
     expect(toLocalDateTime(parana.start, DELHI.tzName).time > '13:00').toBe(true);
   });
+});
+
+it('gives Diwali the same date in amanta Ashwina as in purnimanta Kartika', () => {
+  const monthIndexes = ['amanta', 'purnimanta'].map(
+    (monthSystem) => findOnDate('diwali', '2026-11-08', { ...DELHI, monthSystem }).month.index,
+  );
+  expect(monthIndexes.map(getLunarMonthName)).toEqual(['ashwina', 'kartika']);
 });
 
 it('makes Raksha Bandhan 2023 wait for Bhadra, which ends at night', () => {

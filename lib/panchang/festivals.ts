@@ -23,10 +23,11 @@ import { toOptionalInstant } from './instant';
 import {
   findLunation,
   findTithiSpan,
-  getPurnimantaMonth,
+  getMonths,
   listLunations,
   type LunarMonth,
   type Lunation,
+  type MonthSystem,
 } from './lunar-month';
 import { getLunarMonthName, getPaksha, LUNAR_MONTHS } from './names';
 import { getParanaSpan } from './parana';
@@ -46,7 +47,7 @@ export interface LunarFestival {
   key: AnnualFestivalKey | MonthlyVratKey;
   date: string;
   reason: DateReason;
-  /** Purnimanta. */
+  /** In the month system of the query. */
   month: LunarMonth;
   tithiIndex: number;
   tithi: Interval;
@@ -75,6 +76,11 @@ export interface DateRange {
   startDate: string;
   /** Inclusive. */
   endDate: string;
+}
+
+interface FestivalQuery extends GeoLocation, DateRange {
+  /** Changes only the names of months, never a date. The default is purnimanta. */
+  monthSystem?: MonthSystem;
 }
 
 const ANNUAL_KEYS = Object.keys(ANNUAL_FESTIVALS) as AnnualFestivalKey[];
@@ -120,22 +126,27 @@ function isObservedInLunation(key: AnnualFestivalKey, lunation: Lunation): boole
   return !lunation.isAdhika;
 }
 
+function getEkadashiName({ index, isAdhika }: LunarMonth, tithiIndex: number): EkadashiName {
+  return EKADASHI_NAMES[isAdhika ? 'adhika' : getLunarMonthName(index)][getPaksha(tithiIndex)];
+}
+
 function createLunarFestival(
   key: LunarFestival['key'],
   { tithiIndex, rule }: TithiObservance,
   lunation: Lunation,
   calendar: SolarCalendar,
+  monthSystem: MonthSystem,
 ): LunarFestival {
   const tithi = findTithiOccurrence(calendar, lunation, tithiIndex);
   const { day, reason, dayPart, bhadraEnd } = FESTIVAL_RULES[rule](tithi);
-  const month = getPurnimantaMonth(lunation, tithiIndex);
+  const months = getMonths(lunation, tithiIndex);
   const riteSpan = dayPart ? getDayPartSpan(day, dayPart) : day;
   return {
     calendar: 'lunar',
     key,
     date: day.date,
     reason,
-    month,
+    month: months[monthSystem],
     tithiIndex,
     tithi: toInterval(tithi.span),
     rite: dayPart && dayPart !== 'daytime' ? { dayPart, ...toInterval(riteSpan) } : null,
@@ -148,9 +159,7 @@ function createLunarFestival(
     ekadashi:
       key === 'ekadashi'
         ? {
-            name: EKADASHI_NAMES[month.isAdhika ? 'adhika' : getLunarMonthName(month.index)][
-              getPaksha(tithiIndex)
-            ],
+            name: getEkadashiName(months.purnimanta, tithiIndex),
             parana: toInterval(
               getParanaSpan(calendar.getNextDay(day), findTithiSpan(lunation, tithiIndex + 1)),
             ),
@@ -159,14 +168,18 @@ function createLunarFestival(
   };
 }
 
-function listLunarFestivals(lunation: Lunation, calendar: SolarCalendar): LunarFestival[] {
+function listLunarFestivals(
+  lunation: Lunation,
+  calendar: SolarCalendar,
+  monthSystem: MonthSystem,
+): LunarFestival[] {
   return [
     ...ANNUAL_KEYS.filter((key) => isObservedInLunation(key, lunation)).map((key) =>
-      createLunarFestival(key, ANNUAL_FESTIVALS[key], lunation, calendar),
+      createLunarFestival(key, ANNUAL_FESTIVALS[key], lunation, calendar, monthSystem),
     ),
     ...MONTHLY_KEYS.flatMap((key) =>
       MONTHLY_VRATS[key].map((observance) =>
-        createLunarFestival(key, observance, lunation, calendar),
+        createLunarFestival(key, observance, lunation, calendar, monthSystem),
       ),
     ),
   ];
@@ -198,8 +211,9 @@ function compareFestivals(first: Festival, second: Festival): number {
 export function listFestivalsInRange({
   startDate,
   endDate,
+  monthSystem = 'purnimanta',
   ...location
-}: GeoLocation & DateRange): Festival[] {
+}: FestivalQuery): Festival[] {
   assertPanchangDate(startDate);
   assertPanchangDate(endDate);
   const calendar = createSolarCalendar(location);
@@ -208,7 +222,9 @@ export function listFestivalsInRange({
     end: calendar.getDay(endDate).end + SEARCH_MARGIN_DAYS,
   };
   return [
-    ...listLunations(range).flatMap((lunation) => listLunarFestivals(lunation, calendar)),
+    ...listLunations(range).flatMap((lunation) =>
+      listLunarFestivals(lunation, calendar, monthSystem),
+    ),
     ...listSolarFestivals(range, calendar),
   ]
     .filter(({ date }) => startDate <= date && date <= endDate)

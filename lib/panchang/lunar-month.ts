@@ -71,6 +71,13 @@ export function getPurnimantaMonth(lunation: Lunation, tithiIndex: number): Luna
   return { index: (index + (isKshaya ? 2 : 1)) % 12, isAdhika };
 }
 
+export function getMonths(lunation: Lunation, tithiIndex: number): Record<MonthSystem, LunarMonth> {
+  return {
+    amanta: { index: lunation.index, isAdhika: lunation.isAdhika },
+    purnimanta: getPurnimantaMonth(lunation, tithiIndex),
+  };
+}
+
 /** Both eras advance at the new Moon that starts Chaitra. */
 export function getSamvatYears(lunation: Lunation): { vikramSamvat: number; shakaSamvat: number } {
   // The estimate lies within a month of the start of Chaitra, far from 1 January.

@@ -71,19 +71,28 @@ export function findMuhuratWindows(query: MuhuratQuery): MuhuratWindow[] {
   return listQueryDates(query).flatMap(createDayJudge(query).listWindows).sort(compareWindows);
 }
 
-/** Returns the periods that rule out whole days of the range, cut to it, in order of start. */
+/** Returns the periods that rule out days of the range, with their full extent, in order. */
 export function listBlockedPeriods(query: MuhuratQuery): BlockedPeriod[] {
   const { isBlocked } = createDayJudge(query);
+
+  function findLastBlockedDate(blocker: MuhuratBlocker, blockedDate: string, step: 1 | -1): string {
+    let date = blockedDate;
+    while (isBlocked(blocker, addDays(date, step))) date = addDays(date, step);
+    return date;
+  }
+
   const periods: BlockedPeriod[] = [];
   for (const date of listQueryDates(query)) {
     for (const blocker of MUHURAT_RULES[query.eventType].blockers) {
-      if (!isBlocked(blocker, date)) continue;
-      const previousDate = addDays(date, -1);
-      const openPeriod = periods.find(
-        (period) => period.blocker === blocker && period.endDate === previousDate,
+      const isListed = periods.some(
+        (period) => period.blocker === blocker && date <= period.endDate,
       );
-      if (openPeriod) openPeriod.endDate = date;
-      else periods.push({ blocker, startDate: date, endDate: date });
+      if (isListed || !isBlocked(blocker, date)) continue;
+      periods.push({
+        blocker,
+        startDate: findLastBlockedDate(blocker, date, -1),
+        endDate: findLastBlockedDate(blocker, date, 1),
+      });
     }
   }
   return periods;

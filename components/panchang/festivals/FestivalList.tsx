@@ -29,6 +29,10 @@ function FestivalRow({ festival, isToday, onPress }: FestivalRowProps) {
     if (festival.calendar === 'lunar' && festival.moonrise) {
       return t('festivals.moonriseSummary', { time: clock.formatInstant(festival.moonrise) });
     }
+    // Their names already state the month and the tithi.
+    if (festival.key === 'purnima' || festival.key === 'amavasya') {
+      return t('festivals.tithiSummary', { time: clock.formatInstant(festival.tithi.end) });
+    }
     return formatFestivalBasis(formatter, festival);
   }
 

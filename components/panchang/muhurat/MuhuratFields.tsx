@@ -34,7 +34,7 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
             aria-checked={isSelected}
             onPress={() => form.setEventType(eventType)}
             className={mergeClasses(
-              'flex-1 items-center gap-1 rounded-card border px-0.5 pb-2 pt-2.5',
+              'shrink grow items-center gap-1 rounded-card border px-1.5 pb-2 pt-2.5',
               isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
             )}
           >

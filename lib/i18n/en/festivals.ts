@@ -74,6 +74,7 @@ export const festivals = {
     ingress: 'Moment of Sankranti',
   },
   paranaSummary: 'Parana %{range}',
+  tithiSummary: 'Tithi lasts until %{time}',
   moonriseSummary: 'Moonrise %{time}',
   dayParts: {
     arunodaya: 'Before dawn (arunodaya)',

@@ -3,7 +3,7 @@ export const muhurat = {
   events: {
     wedding: 'Wedding',
     grihaPravesh: 'Griha pravesh',
-    vehicle: 'New vehicle',
+    vehicle: 'Vehicle',
     newStart: 'New start',
   },
   from: 'From',
@@ -80,7 +80,7 @@ export const muhurat = {
   },
   empty: {
     title: 'No muhurat on these dates',
-    blocked: 'Tradition rules out days here because of %{blockers}.',
+    blocked: 'Set aside by tradition: %{blockers}.',
     noMatch: 'No day here has a suitable nakshatra, tithi and weekday together.',
     next: 'The next one is on %{date}.',
     searchFromNext: 'Search from %{date}',

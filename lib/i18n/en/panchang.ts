@@ -39,7 +39,7 @@ export const panchang = {
     rahuKaal: 'Rahu Kaal',
     yamaganda: 'Yamaganda',
     gulika: 'Gulika',
-    abhijitWednesday: 'Not used on Wednesdays',
+    abhijitWednesday: 'Abhijit is not used on Wednesdays.',
   },
   choghadiya: {
     title: 'Choghadiya',

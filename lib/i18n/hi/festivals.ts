@@ -75,6 +75,7 @@ export const festivals: typeof english = {
     ingress: 'संक्रांति का क्षण',
   },
   paranaSummary: 'पारण %{range}',
+  tithiSummary: 'तिथि %{time} तक',
   moonriseSummary: 'चंद्रोदय %{time}',
   dayParts: {
     arunodaya: 'अरुणोदय',

@@ -5,7 +5,7 @@ export const muhurat: typeof english = {
   events: {
     wedding: 'विवाह',
     grihaPravesh: 'गृह प्रवेश',
-    vehicle: 'नया वाहन',
+    vehicle: 'वाहन',
     newStart: 'नई शुरुआत',
   },
   from: 'कब से',

@@ -40,7 +40,7 @@ export const panchang: typeof english = {
     rahuKaal: 'राहु काल',
     yamaganda: 'यमगण्ड',
     gulika: 'गुलिक काल',
-    abhijitWednesday: 'बुधवार को मान्य नहीं',
+    abhijitWednesday: 'बुधवार को अभिजित मान्य नहीं होता।',
   },
   choghadiya: {
     title: 'चौघड़िया',
