@@ -1,5 +1,5 @@
 // Prints the values of src/palm/reference-distributions.ts.
-// Usage: npm run palm:calibrate -- <photo directory>...
+// Usage: npm run calibrate:palm -- <photo directory>...
 import { MOUNT_PLANETS, PALM_LINE_TYPES } from '../../src/palm/analysis-schemas.js';
 import type { Point } from '../../src/palm/geometry.js';
 import type { Distribution } from '../../src/palm/grading.js';

@@ -1,95 +1,101 @@
 import type { PalmLineType } from './analysis-schemas.js';
-import {
-  computeCreaseMap,
-  type CreaseMap,
-  FRAME_PIXEL_COUNT,
-  ORIENTATION_COUNT,
-} from './crease-map.js';
+import { computeCreaseMap, type CreaseMap, sampleCreaseMap, suppressCrease } from './crease-map.js';
 import {
   type AffineTransform,
   computePolylineLength,
-  listSegments,
   type Point,
   resamplePolyline,
 } from './geometry.js';
-import { FRAME_SIZE } from './palm-frame.js';
-import {
-  type Corridor,
-  createSearchGraph,
-  findBestPath,
-  getCreaseMapIndex,
-} from './path-search.js';
-import { type DecodedPhoto, warpPhoto } from './photo.js';
+import { CORRIDORS } from './line-corridors.js';
+import { refineLineEnds } from './line-ends.js';
+import { type CreasePath, createSearchGraph, findBestPath } from './path-search.js';
+import type { DecodedPhoto } from './photo.js';
 import { computeMean } from './statistics.js';
+
+/**
+ * Head and life must score this fraction of the heart line. On a palm with clear lines, a weaker
+ * path is a chain of minor creases.
+ */
+const MIN_SCORE_RELATIVE_TO_HEART = 0.45;
+/**
+ * Head and life may share one crease left of this x. It keeps a reduced response there, so the
+ * second line follows it only when it has no crease of its own.
+ */
+const SHARED_ORIGIN_MAX_X = 160;
+const SHARED_ORIGIN_RESPONSE = 2;
+/** Nearly every palm has a life line, so an assignment without one must win by this margin. */
+const LIFE_LINE_PRIOR = 5;
+
+const SEARCH_GRAPHS = {
+  heart: createSearchGraph(CORRIDORS.heart),
+  head: createSearchGraph(CORRIDORS.head),
+  life: createSearchGraph(CORRIDORS.life),
+  fate: createSearchGraph(CORRIDORS.fate),
+  sun: createSearchGraph(CORRIDORS.sun),
+};
 
 export interface TracedLine {
   /** In the palm frame. */
   points: Point[];
-  /** The typical crease response along the line, in multiples of the palm's texture. */
+  /** The mean crease response along the line's core, in multiples of the palm's texture. */
   contrast: number;
-  score: number;
 }
+
 export type TracedLines = Partial<Record<PalmLineType, TracedLine>>;
 
-const SUPPRESSION_RADIUS = 5;
+/** The lines found so far, and the creases that they leave for the others. */
+interface Assignment {
+  paths: Map<PalmLineType, CreasePath>;
+  remainingMap: CreaseMap;
+  /** The sum of each path's score above its minimum. */
+  totalMargin: number;
+}
 
-// prettier-ignore
-const CORRIDORS: Record<PalmLineType, Corridor> = {
-  heart: { axis: [[340, 195], [287, 179], [245, 160], [208, 135], [178, 106], [152, 66]], spreadProfile: [10, 9, 9, 9, 11, 14], costProfile: [1.4, 0.7, 0.7, 0.7, 1.4, 1.4] },
-  head: { axis: [[82, 120], [133, 137], [175, 160], [215, 190], [255, 224], [305, 266]], spreadProfile: [9, 9, 9, 10, 14, 20], costProfile: [0.7, 0.7, 0.7, 0.7, 1.4, 1.4] },
-  life: { axis: [[82, 124], [130, 146], [162, 181], [182, 230], [189, 285], [185, 358]], spreadProfile: [9, 9, 10, 11, 14, 20], costProfile: [0.7, 0.7, 0.7, 0.7, 0.7, 1.4] },
-  fate: { axis: [[216, 345], [207, 270], [203, 200], [201, 140], [201, 85]], spreadProfile: [15, 11, 9, 9, 10], costProfile: [1, 1, 1, 1.2, 1.2] },
-  sun: { axis: [[238, 230], [244, 160], [252, 92]], spreadProfile: [10, 9], costProfile: [1.1, 1.1] },
-};
-
-function listCreaseMapIndexes(points: Point[]): number[] {
-  return listSegments(resamplePolyline(points, 1)).map(([start, end]) =>
-    getCreaseMapIndex(start, end, 0.5),
+function assignLine(assignment: Assignment, type: PalmLineType): Assignment {
+  const { paths, remainingMap, totalMargin } = assignment;
+  const isHeadOrLife = type === 'head' || type === 'life';
+  const heartScore = paths.get('heart')?.score ?? 0;
+  const minScore = Math.max(
+    CORRIDORS[type].minScore,
+    isHeadOrLife ? MIN_SCORE_RELATIVE_TO_HEART * heartScore : 0,
   );
-}
-
-function suppressLine(
-  creaseMap: CreaseMap,
-  points: Point[],
-  isShared: (x: number) => boolean,
-): void {
-  for (const index of listCreaseMapIndexes(points)) {
-    if (isShared(index % FRAME_SIZE)) continue;
-    for (let turn = -1; turn <= 1; turn++) {
-      const center = (index + (turn + ORIENTATION_COUNT) * FRAME_PIXEL_COUNT) % creaseMap.length;
-      for (let row = -SUPPRESSION_RADIUS; row <= SUPPRESSION_RADIUS; row++) {
-        const halfWidth = Math.floor(Math.sqrt(SUPPRESSION_RADIUS ** 2 - row ** 2));
-        const rowCenter = center + row * FRAME_SIZE;
-        creaseMap.fill(0, rowCenter - halfWidth, rowCenter + halfWidth + 1);
-      }
-    }
+  const path = findBestPath(SEARCH_GRAPHS[type], remainingMap);
+  if (path.score < minScore || computePolylineLength(path.points) < CORRIDORS[type].minLength) {
+    return assignment;
   }
+  return {
+    paths: new Map(paths).set(type, path),
+    remainingMap: suppressCrease(remainingMap, path.points, ([x]) =>
+      isHeadOrLife && x < SHARED_ORIGIN_MAX_X ? SHARED_ORIGIN_RESPONSE : 0,
+    ),
+    totalMargin: totalMargin + path.score - minScore,
+  };
 }
 
-const SEARCHES = [
-  { type: 'heart', minLength: 90, minScore: 8 },
-  { type: 'life', minLength: 100, minScore: 8 },
-  { type: 'head', minLength: 90, minScore: 8 },
-  { type: 'fate', minLength: 70, minScore: 4 },
-  { type: 'sun', minLength: 45, minScore: 4 },
-] as const;
-const searches = SEARCHES.map((search) => ({
-  ...search,
-  graph: createSearchGraph(CORRIDORS[search.type]),
-}));
+/** The head, life and fate corridors overlap, so the first line traced can take another's crease. */
+function assignOverlappingLines(assignment: Assignment): Assignment {
+  const lifeFirst = assignLine(assignLine(assignment, 'life'), 'head');
+  const head = assignLine(assignment, 'head');
+  const headFirst = assignLine(head, 'life');
+  const better = headFirst.totalMargin > lifeFirst.totalMargin ? headFirst : lifeFirst;
+  const withLife = assignLine(better, 'fate');
+  // The start of the head line and the lower fate line can add up to a false life line.
+  const withoutLife = assignLine(head, 'fate');
+  return withoutLife.totalMargin > withLife.totalMargin + LIFE_LINE_PRIOR ? withoutLife : withLife;
+}
 
+/** Finds the lines of the palm that `frameToPhoto` locates. A line that is not found is omitted. */
 export function traceLines(photo: DecodedPhoto, frameToPhoto: AffineTransform): TracedLines {
-  const creaseMap = computeCreaseMap(warpPhoto(photo, frameToPhoto, FRAME_SIZE, [1]));
-  const remaining = creaseMap.slice();
+  const creaseMap = computeCreaseMap(photo, frameToPhoto);
+  const heart = assignLine({ paths: new Map(), remainingMap: creaseMap, totalMargin: 0 }, 'heart');
+  const { paths } = assignLine(assignOverlappingLines(heart), 'sun');
+
   const lines: TracedLines = {};
-  for (const { type, graph, minLength, minScore } of searches) {
-    const { points, score } = findBestPath(graph, remaining);
-    if (score < minScore || computePolylineLength(points) < minLength) continue;
-    const contrast = computeMean(
-      listCreaseMapIndexes(points).map((index) => creaseMap[index] ?? 0),
-    );
-    lines[type] = { points, score, contrast };
-    suppressLine(remaining, points, (x) => type === 'life' && x < 135);
+  for (const [type, { points, corePoints }] of paths) {
+    lines[type] = {
+      points: refineLineEnds(creaseMap, points),
+      contrast: computeMean(sampleCreaseMap(creaseMap, resamplePolyline(corePoints, 1))),
+    };
   }
   return lines;
 }

@@ -1,10 +1,9 @@
 import { type AffineTransform, fitTransform, getPoint, type Point } from './geometry.js';
 
 /**
- * Lines are traced and measured in the palm frame: a square image of the palm with the fingers up
- * and the thumb on the left, whichever hand the photo shows.
+ * Lines are traced and measured in the palm frame: pixel coordinates in which the fingers point up,
+ * the thumb is on the left and the palm has this width, whichever hand the photo shows.
  */
-export const FRAME_SIZE = 400;
 export const FRAME_PALM_WIDTH = 250;
 
 const FRAME_LANDMARKS: { index: number; position: Point }[] = [

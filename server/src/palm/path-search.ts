@@ -1,50 +1,53 @@
-import { type CreaseMap, FRAME_PIXEL_COUNT, getOrientationIndex } from './crease-map.js';
+import { type CreaseMap, getCreaseMapIndex } from './crease-map.js';
 import {
   computeDistance,
   getPoint,
-  interpolatePoints,
   type Point,
   resamplePolyline,
   smoothPolyline,
 } from './geometry.js';
-import { FRAME_SIZE } from './palm-frame.js';
-import { clampValue } from './statistics.js';
+import type { Corridor } from './line-corridors.js';
 
-const STEP_LENGTH = 6;
+/** In frame pixels; a slope is the change of offset over one step. */
+export const STEP_LENGTH = 6;
 const MAX_OFFSET = 40;
 const MAX_SLOPE = 5;
 const MAX_SLOPE_CHANGE = 2;
+/** In multiples of the corridor's spread. */
+const MAX_DEVIATION = 4;
+
+/** The reward saturates here, so a long faint crease outscores a short deep one. */
 const MAX_REWARD = 2;
-const BEND_COST = 0.4;
-const OFFSET_COST = 0.1;
+const BEND_COST = 0.9;
 const SLOPE_COST = 0.015;
+const DEVIATION_COST = 0.8;
+/** The deviation cost is that of a Student's t distribution, which tolerates an unusual palm. */
+const DEGREES_OF_FREEDOM = 8;
+
 const OFFSET_COUNT = 2 * MAX_OFFSET + 1;
 const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
 const STATES_PER_STEP = OFFSET_COUNT * SLOPE_COUNT;
-
-/** Where a line can run, in the palm frame. Profiles are evenly spaced from start to end. */
-export interface Corridor {
-  axis: Point[];
-  /** Standard deviation of the line's distance from the axis. */
-  spreadProfile: number[];
-  /** The reward that a step must exceed to extend the line. */
-  costProfile: number[];
-}
+const NO_STATE = -1;
 
 /**
  * A corridor's states. A state is one step of a path: its index along the axis, the offset from
- * the axis at which it ends, and the change of offset (slope) over the step.
+ * the axis at which it ends, and its slope.
  */
 export interface SearchGraph {
   /** The frame position at each step boundary and offset. */
   nodes: Point[][];
   /** Two crease map indexes per state. */
   sampleIndexes: Int32Array;
+  /** Infinity for a state that leaves the corridor. */
   costs: Float32Array;
+  lastStartStep: number;
+  firstEndStep: number;
 }
 
 export interface CreasePath {
   points: Point[];
+  /** The part of `points` within the corridor's core; all of them if it has none. */
+  corePoints: Point[];
   score: number;
 }
 
@@ -68,13 +71,6 @@ function listNodes(axis: Point[]): Point[][] {
   });
 }
 
-export function getCreaseMapIndex(start: Point, end: Point, fraction: number): number {
-  const [x, y] = interpolatePoints(start, end, fraction);
-  const orientation = getOrientationIndex(end[0] - start[0], end[1] - start[1]);
-  const toPixel = (coordinate: number) => clampValue(Math.floor(coordinate), 0, FRAME_SIZE - 1);
-  return orientation * FRAME_PIXEL_COUNT + toPixel(y) * FRAME_SIZE + toPixel(x);
-}
-
 function decodeState(state: number) {
   return {
     step: Math.floor(state / STATES_PER_STEP),
@@ -83,7 +79,8 @@ function decodeState(state: number) {
   };
 }
 
-export function createSearchGraph({ axis, spreadProfile, costProfile }: Corridor): SearchGraph {
+export function createSearchGraph(corridor: Corridor): SearchGraph {
+  const { axis, spreadProfile, costProfile, coreRange: [coreStart, coreEnd] = [1, 0] } = corridor;
   const nodes = listNodes(axis);
   const stepCount = nodes.length - 1;
   const costs = new Float32Array(stepCount * STATES_PER_STEP).fill(Infinity);
@@ -92,61 +89,71 @@ export function createSearchGraph({ axis, spreadProfile, costProfile }: Corridor
     const { step, offsetIndex, slope } = decodeState(state);
     const start = nodes[step]?.[offsetIndex - slope];
     const end = nodes[step + 1]?.[offsetIndex];
-    if (!start || !end) continue;
     const fraction = step / (stepCount - 1);
     const deviation = (offsetIndex - MAX_OFFSET) / interpolateProfile(spreadProfile, fraction);
-    if (Math.abs(deviation) > 4) continue;
+    if (!start || !end || Math.abs(deviation) > MAX_DEVIATION) continue;
     costs[state] =
       interpolateProfile(costProfile, fraction) +
-      OFFSET_COST * deviation ** 2 +
+      DEVIATION_COST * Math.log1p(deviation ** 2 / DEGREES_OF_FREEDOM) +
       SLOPE_COST * slope ** 2;
     sampleIndexes[2 * state] = getCreaseMapIndex(start, end, 0.25);
     sampleIndexes[2 * state + 1] = getCreaseMapIndex(start, end, 0.75);
   }
-  return { nodes, sampleIndexes, costs };
+  const lastStartStep = Math.floor(coreStart * stepCount);
+  const firstEndStep = Math.floor(coreEnd * stepCount);
+  return { nodes, sampleIndexes, costs, lastStartStep, firstEndStep };
 }
 
-/** The highest-scoring smooth path through `graph`, with both ends free (Viterbi algorithm). */
-export function findBestPath(graph: SearchGraph, creaseMap: CreaseMap): CreasePath {
-  const { nodes, sampleIndexes, costs } = graph;
+/** The Viterbi algorithm: the best score of a path that ends in each state, and its last link. */
+function scoreStates(graph: SearchGraph, creaseMap: CreaseMap) {
+  const { sampleIndexes, costs, lastStartStep } = graph;
   const scores = new Float32Array(costs.length).fill(-Infinity);
-  const predecessors = new Int32Array(costs.length).fill(-1);
-  let bestState = -1;
-  let bestScore = 0;
+  const predecessors = new Int32Array(costs.length).fill(NO_STATE);
   for (let state = 0; state < costs.length; state++) {
     const cost = costs[state] ?? Infinity;
     if (cost === Infinity) continue;
-    const slopeIndex = state % SLOPE_COUNT;
-    const sameSlopeState = state - STATES_PER_STEP - (slopeIndex - MAX_SLOPE) * SLOPE_COUNT;
-    const maxChange = Math.min(MAX_SLOPE_CHANGE, SLOPE_COUNT - 1 - slopeIndex);
-    let score = 0;
+    let score = state < (lastStartStep + 1) * STATES_PER_STEP ? 0 : -Infinity;
     if (state >= STATES_PER_STEP) {
-      for (let change = -Math.min(MAX_SLOPE_CHANGE, slopeIndex); change <= maxChange; change++) {
-        const candidate = (scores[sameSlopeState + change] ?? 0) - BEND_COST * change * change;
+      const slopeIndex = state % SLOPE_COUNT;
+      const unbentState = state - STATES_PER_STEP - (slopeIndex - MAX_SLOPE) * SLOPE_COUNT;
+      const minChange = Math.max(-MAX_SLOPE_CHANGE, 0 - slopeIndex);
+      const maxChange = Math.min(MAX_SLOPE_CHANGE, SLOPE_COUNT - 1 - slopeIndex);
+      for (let change = minChange; change <= maxChange; change++) {
+        const candidate = (scores[unbentState + change] ?? 0) - BEND_COST * change * change;
         if (candidate > score) {
           score = candidate;
-          predecessors[state] = sameSlopeState + change;
+          predecessors[state] = unbentState + change;
         }
       }
     }
-    const response =
-      ((creaseMap[sampleIndexes[2 * state] ?? 0] ?? 0) +
-        (creaseMap[sampleIndexes[2 * state + 1] ?? 0] ?? 0)) /
-      2;
-    // The reward saturates, so a long faint crease outscores a short deep one.
-    score += response / Math.sqrt(1 + (response * response) / MAX_REWARD ** 2) - cost;
-    scores[state] = score;
-    if (score > bestScore) {
-      bestScore = score;
-      bestState = state;
-    }
+    const firstSample = creaseMap[sampleIndexes[2 * state] ?? 0] ?? 0;
+    const secondSample = creaseMap[sampleIndexes[2 * state + 1] ?? 0] ?? 0;
+    const response = (firstSample + secondSample) / 2;
+    scores[state] = score + response / Math.sqrt(1 + (response / MAX_REWARD) ** 2) - cost;
+  }
+  return { scores, predecessors };
+}
+
+/** The highest-scoring smooth path through `graph` that spans its core. */
+export function findBestPath(graph: SearchGraph, creaseMap: CreaseMap): CreasePath {
+  const { nodes, lastStartStep, firstEndStep } = graph;
+  const { scores, predecessors } = scoreStates(graph, creaseMap);
+  let bestState = firstEndStep * STATES_PER_STEP;
+  for (let state = bestState; state < scores.length; state++) {
+    if ((scores[state] ?? 0) > (scores[bestState] ?? 0)) bestState = state;
   }
 
-  const points: Point[] = [];
-  for (let state = bestState; state >= 0; state = predecessors[state] ?? -1) {
+  const last = decodeState(bestState);
+  const rawPoints = [getPoint(nodes[last.step + 1] ?? [], last.offsetIndex)];
+  for (let state = bestState; state !== NO_STATE; state = predecessors[state] ?? NO_STATE) {
     const { step, offsetIndex, slope } = decodeState(state);
-    if (state === bestState) points.push(getPoint(nodes[step + 1] ?? [], offsetIndex));
-    points.push(getPoint(nodes[step] ?? [], offsetIndex - slope));
+    rawPoints.unshift(getPoint(nodes[step] ?? [], offsetIndex - slope));
   }
-  return { points: smoothPolyline(points.reverse(), 2), score: bestScore };
+  const points = smoothPolyline(rawPoints, 6);
+  const firstStep = last.step + 2 - points.length;
+  const corePoints =
+    lastStartStep < firstEndStep
+      ? points.slice(lastStartStep - firstStep, firstEndStep + 2 - firstStep)
+      : points;
+  return { points, corePoints, score: scores[bestState] ?? -Infinity };
 }

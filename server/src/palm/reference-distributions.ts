@@ -2,47 +2,47 @@ import type { MountPlanet, PalmLineType } from './analysis-schemas.js';
 import type { Distribution } from './grading.js';
 import type { Finger } from './hand-anatomy.js';
 
-// Printed by `npm run palm:calibrate`; see docs/palm-analysis.md for the photos.
+// Printed by `npm run calibrate:palm`; see docs/palm-analysis.md for the photos.
 
 export const LINE_DISTRIBUTIONS: Record<
   PalmLineType,
   Record<'length' | 'depth' | 'curvature', Distribution>
 > = {
   heart: {
-    length: { median: 0.73, spread: 0.1 },
-    depth: { median: 1.68, spread: 0.43 },
-    curvature: { median: 0.09, spread: 0.03 },
+    length: { median: 0.7, spread: 0.088 },
+    depth: { median: 1.63, spread: 0.5 },
+    curvature: { median: 0.079, spread: 0.026 },
   },
   head: {
-    length: { median: 0.819, spread: 0.094 },
-    depth: { median: 1.48, spread: 0.45 },
-    curvature: { median: 0.0865, spread: 0.029 },
+    length: { median: 0.777, spread: 0.09 },
+    depth: { median: 1.66, spread: 0.55 },
+    curvature: { median: 0.0732, spread: 0.03 },
   },
   life: {
-    length: { median: 1.04, spread: 0.095 },
-    depth: { median: 1.4, spread: 0.44 },
-    curvature: { median: 0.176, spread: 0.026 },
+    length: { median: 0.951, spread: 0.14 },
+    depth: { median: 1.56, spread: 0.56 },
+    curvature: { median: 0.154, spread: 0.032 },
   },
   fate: {
-    length: { median: 0.515, spread: 0.18 },
-    depth: { median: 1.25, spread: 0.29 },
-    curvature: { median: 0.0419, spread: 0.022 },
+    length: { median: 0.516, spread: 0.19 },
+    depth: { median: 1.31, spread: 0.33 },
+    curvature: { median: 0.0308, spread: 0.024 },
   },
   sun: {
-    length: { median: 0.29, spread: 0.047 },
-    depth: { median: 1.46, spread: 0.2 },
-    curvature: { median: 0.0288, spread: 0.0097 },
+    length: { median: 0.252, spread: 0.045 },
+    depth: { median: 1.47, spread: 0.14 },
+    curvature: { median: 0.0289, spread: 0.023 },
   },
 };
 
 export const MOUNT_AREA_DISTRIBUTIONS: Record<MountPlanet, Distribution> = {
-  jupiter: { median: 0.0705, spread: 0.0088 },
-  saturn: { median: 0.0458, spread: 0.0053 },
-  sun: { median: 0.077, spread: 0.0068 },
-  mercury: { median: 0.0558, spread: 0.0066 },
-  venus: { median: 0.235, spread: 0.019 },
-  mars: { median: 0.0466, spread: 0.0067 },
-  moon: { median: 0.124, spread: 0.01 },
+  jupiter: { median: 0.0701, spread: 0.0092 },
+  saturn: { median: 0.0469, spread: 0.0054 },
+  sun: { median: 0.0766, spread: 0.0065 },
+  mercury: { median: 0.0557, spread: 0.0067 },
+  venus: { median: 0.231, spread: 0.022 },
+  mars: { median: 0.0468, spread: 0.0058 },
+  moon: { median: 0.124, spread: 0.0091 },
 };
 
 export const FINGER_LENGTH_DISTRIBUTIONS: Record<Finger, Distribution> = {

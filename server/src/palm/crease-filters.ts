@@ -1,0 +1,120 @@
+/** The filters work on single-channel square images of this size. */
+export const MAP_SIZE = 320;
+export const MAP_PIXEL_COUNT = MAP_SIZE * MAP_SIZE;
+
+/** In pixels: the scale across a crease, and the smoothing along it. */
+const CREASE_SIGMA = 1.4;
+const SMOOTHING_SIGMA = 6;
+const EDGE_PENALTY = 0.4;
+
+interface Derivatives {
+  x: Float32Array;
+  y: Float32Array;
+  xx: Float32Array;
+  xy: Float32Array;
+  yy: Float32Array;
+}
+
+function convolveImage(image: Float32Array, kernel: Float32Array, stride: number): Float32Array {
+  const margin = ((kernel.length - 1) / 2) * stride;
+  const output = new Float32Array(image.length).fill(NaN);
+  for (let index = margin; index < image.length - margin; index++) {
+    let sum = 0;
+    for (let tap = 0; tap < kernel.length; tap++) {
+      sum += (kernel[tap] ?? 0) * (image[index - margin + tap * stride] ?? 0);
+    }
+    output[index] = sum;
+  }
+  return output;
+}
+
+function blurImage(image: Float32Array, sigma: number): Float32Array {
+  const radius = Math.ceil(2.5 * sigma);
+  const weights = Float32Array.from({ length: 2 * radius + 1 }, (_, tap) =>
+    Math.exp(-((tap - radius) ** 2) / (2 * sigma * sigma)),
+  );
+  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  const kernel = weights.map((weight) => weight / totalWeight);
+  return convolveImage(convolveImage(image, kernel, 1), kernel, MAP_SIZE);
+}
+
+/** Scale-normalised Gaussian derivatives; 0 wherever the kernel reaches outside the photo. */
+export function computeDerivatives(image: Float32Array): Derivatives {
+  const blurred = blurImage(image, CREASE_SIGMA);
+  const x = new Float32Array(MAP_PIXEL_COUNT);
+  const y = x.slice();
+  const xx = x.slice();
+  const xy = x.slice();
+  const yy = x.slice();
+  const firstScale = CREASE_SIGMA / 2;
+  const secondScale = CREASE_SIGMA * CREASE_SIGMA;
+  for (let index = MAP_SIZE + 1; index < MAP_PIXEL_COUNT - MAP_SIZE - 1; index++) {
+    const center = blurred[index] ?? 0;
+    const left = blurred[index - 1] ?? 0;
+    const right = blurred[index + 1] ?? 0;
+    const above = blurred[index - MAP_SIZE] ?? 0;
+    const below = blurred[index + MAP_SIZE] ?? 0;
+    const diagonalDifference =
+      (blurred[index + MAP_SIZE + 1] ?? 0) +
+      (blurred[index - MAP_SIZE - 1] ?? 0) -
+      (blurred[index + MAP_SIZE - 1] ?? 0) -
+      (blurred[index - MAP_SIZE + 1] ?? 0);
+    if (Number.isNaN(diagonalDifference)) continue;
+    x[index] = firstScale * (right - left);
+    y[index] = firstScale * (below - above);
+    xx[index] = secondScale * (left + right - 2 * center);
+    yy[index] = secondScale * (above + below - 2 * center);
+    xy[index] = (secondScale * diagonalDifference) / 4;
+  }
+  return { x, y, xx, xy, yy };
+}
+
+/**
+ * Fills `response` with the strength of a dark valley that runs along `angle`: the second
+ * derivative across it, less a penalty on the first, which is large at a shadow's edge.
+ */
+export function writeValleyResponse(
+  response: Float32Array,
+  derivatives: Derivatives,
+  angle: number,
+): void {
+  const { x, y, xx, xy, yy } = derivatives;
+  const normalX = -Math.sin(angle);
+  const normalY = Math.cos(angle);
+  for (let index = 0; index < MAP_PIXEL_COUNT; index++) {
+    const curvature =
+      normalX * normalX * (xx[index] ?? 0) +
+      2 * normalX * normalY * (xy[index] ?? 0) +
+      normalY * normalY * (yy[index] ?? 0);
+    const gradient = normalX * (x[index] ?? 0) + normalY * (y[index] ?? 0);
+    const strength = curvature - EDGE_PENALTY * Math.abs(gradient);
+    // Equals Math.max(0, strength) without a branch, which noise would make unpredictable.
+    response[index] = (strength + Math.abs(strength)) / 2;
+  }
+}
+
+/** A forward and a backward exponential filter along `angle`, in place. */
+export function smoothAlongAngle(response: Float32Array, angle: number): void {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  const isHorizontal = Math.abs(cosine) > Math.abs(sine);
+  const majorStride = isHorizontal ? 1 : MAP_SIZE;
+  const shear = isHorizontal ? sine / cosine : cosine / sine;
+  const minorStride = (isHorizontal ? MAP_SIZE : 1) * Math.sign(shear);
+  const decay = Math.exp((-Math.SQRT2 * Math.hypot(1, shear)) / SMOOTHING_SIGMA);
+  const diagonalWeight = decay * Math.abs(shear);
+  const straightWeight = decay - diagonalWeight;
+  for (const direction of [1, -1]) {
+    const straightOffset = -direction * majorStride;
+    const diagonalOffset = straightOffset - direction * minorStride;
+    for (let step = 1; step < MAP_SIZE - 1; step++) {
+      const lineStart = (direction > 0 ? step : MAP_SIZE - 1 - step) * majorStride;
+      for (let position = 1; position < MAP_SIZE - 1; position++) {
+        const index = lineStart + position * (isHorizontal ? MAP_SIZE : 1);
+        response[index] =
+          (1 - decay) * (response[index] ?? 0) +
+          straightWeight * (response[index + straightOffset] ?? 0) +
+          diagonalWeight * (response[index + diagonalOffset] ?? 0);
+      }
+    }
+  }
+}
