@@ -32,6 +32,12 @@ describe('the day', () => {
     expect(screen.getByText('12 January 2027')).toBeOnTheScreen();
   });
 
+  it('returns to today from another date', async () => {
+    await renderApp('/panchang?date=2026-05-25');
+    await pressButton('Today');
+    expect(screen.getByText('10 January 2027')).toBeOnTheScreen();
+  });
+
   it('shows today for a link with an impossible date', async () => {
     await renderApp('/panchang?date=2027-02-30');
     expect(screen.getByText('10 January 2027')).toBeOnTheScreen();

@@ -44,12 +44,12 @@ defineScene('panchang-festivals', async ({ page, t, capture }) => {
     .last()
     .click();
   await capture('4-ekadashi');
-  await openPanchang(page, 'section=festivals&date=2029-06-01');
+  await openPanchang(page, 'section=festivals&date=2028-12-01');
   await page
     .getByRole('radio', { name: t('festivals.filter.annual') })
     .last()
     .click();
-  await capture('5-filtered', 1100);
+  await capture('5-none', 1100);
 });
 
 defineScene('panchang-muhurat', async ({ page, t, capture }) => {

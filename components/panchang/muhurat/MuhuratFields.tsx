@@ -34,7 +34,7 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
             aria-checked={isSelected}
             onPress={() => form.setEventType(eventType)}
             className={mergeClasses(
-              'shrink grow items-center gap-1 rounded-card border px-1.5 pb-2 pt-2.5',
+              'flex-1 items-center justify-center gap-0.5 rounded-card border py-2',
               isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
             )}
           >

@@ -1,17 +1,15 @@
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
 import { ListCard } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { Caption } from '@/components/ui/Text';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { findMuhuratWindows, listBlockedPeriods, type MuhuratQuery } from '@/lib/panchang/muhurat';
 import type { MuhuratWindow } from '@/lib/panchang/muhurat-ranking';
 import { BlockedPeriodList } from './BlockedPeriodList';
 import { NoMuhuratCard } from './NoMuhuratCard';
-import { WindowDetails, WindowRow } from './WindowDetails';
+import { WindowCard, WindowRow } from './WindowViews';
 
 const ORDERS = ['rank', 'date'] as const;
 
@@ -48,12 +46,7 @@ export function MuhuratResults({
     <>
       {bestWindow ? (
         <>
-          <HeroCard>
-            <Caption weight="semibold" color="primary">
-              {t('muhurat.best')}
-            </Caption>
-            <WindowDetails window={bestWindow} personName={personName} />
-          </HeroCard>
+          <WindowCard label={t('muhurat.best')} window={bestWindow} personName={personName} />
           <SectionHeading
             title={t('muhurat.resultCount', { count: rankedWindows.length })}
             term="muhurat"
@@ -83,9 +76,11 @@ export function MuhuratResults({
       {blockedPeriods.length > 0 && <BlockedPeriodList periods={blockedPeriods} />}
       {openWindow && (
         <Sheet title={t(`muhurat.events.${query.eventType}`)} onClose={() => setOpenWindow(null)}>
-          <HeroCard>
-            <WindowDetails window={openWindow} personName={personName} />
-          </HeroCard>
+          <WindowCard
+            label={t('muhurat.rank', { rank: rankedWindows.indexOf(openWindow) + 1 })}
+            window={openWindow}
+            personName={personName}
+          />
           <Button
             variant="secondary"
             label={t('festivals.openDay')}

@@ -51,11 +51,11 @@ export const muhurat = {
   blockers: {
     venusAsta: {
       name: 'Venus combust',
-      meaning: "Venus is lost in the Sun's glare.",
+      meaning: "Venus is lost in the Sun's glare. The dates are approximate.",
     },
     jupiterAsta: {
       name: 'Jupiter combust',
-      meaning: "Jupiter is lost in the Sun's glare.",
+      meaning: "Jupiter is lost in the Sun's glare. The dates are approximate.",
     },
     adhika: {
       name: 'Adhika month',

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { Caption, Heading, Text } from '@/components/ui/Text';
@@ -17,28 +18,34 @@ const REASON_ICONS: Record<ReasonTone, { name: IconName; color: ColorName }> = {
   caution: { name: 'alert-circle', color: 'accent' },
 };
 
-/** A window's date, times and reasons, for a hero background. */
-export function WindowDetails({
-  window,
-  personName,
-}: {
+interface WindowCardProps {
+  label: string;
   window: MuhuratWindow;
   personName: string;
-}) {
+}
+
+/** A window's date, times and reasons. */
+export function WindowCard({ label, window, personName }: WindowCardProps) {
   const formatter = useI18n();
   const { t, formatDate } = formatter;
   const clock = useCityClock(window.date);
+  const tithiNames = window.tithiIndexes.map((index) => formatTithi(t, index));
   return (
-    <>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Heading>{formatDate(window.date, 'weekdayDayMonth')}</Heading>
-          <Text weight="semibold">{clock.formatInterval(window)}</Text>
-          <Caption>{`${formatDuration(t, window)} · ${window.tithiIndexes.map((index) => formatTithi(t, index)).join(', ')}`}</Caption>
+    <HeroCard>
+      <View>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Caption weight="semibold" color="primary">
+              {label}
+            </Caption>
+            <Heading>{formatDate(window.date, 'long')}</Heading>
+          </View>
+          <View className="-my-2 -mr-2">
+            <MoonPhase instant={window.start} size={60} />
+          </View>
         </View>
-        <View className="-mr-2">
-          <MoonPhase instant={window.start} size={64} />
-        </View>
+        <Text weight="semibold">{clock.formatInterval(window)}</Text>
+        <Caption>{`${formatDuration(t, window)} · ${tithiNames.join(', ')}`}</Caption>
       </View>
       <View className="gap-1 rounded-xl bg-foreground/10 px-3 py-2">
         {listWindowReasons(window, personName, formatter, clock).map(({ tone, text }) => (
@@ -52,7 +59,7 @@ export function WindowDetails({
           </View>
         ))}
       </View>
-    </>
+    </HeroCard>
   );
 }
 
