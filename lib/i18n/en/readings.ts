@@ -1,1 +1,3 @@
-export const readings = {};
+import { sources } from './readings/sources';
+
+export const readings = { sources };

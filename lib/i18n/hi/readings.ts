@@ -1,3 +1,4 @@
 import type { readings as english } from '../en/readings';
+import { sources } from './readings/sources';
 
-export const readings: typeof english = {};
+export const readings: typeof english = { sources };

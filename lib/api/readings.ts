@@ -1,0 +1,4 @@
+import type { components } from './generated/schema';
+
+export type Source = components['schemas']['Source'];
+export type CitedParagraph = components['schemas']['CitedParagraph'];
