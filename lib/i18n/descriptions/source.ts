@@ -80,9 +80,9 @@ export function formatSourceLabel(formatter: Formatter, source: Source): string 
         ? t(`glossary.${source.dosha}.name`)
         : t('readings.sources.labels.absentDosha', values);
     case 'palmLine':
-      return t(`palm.lines.${source.line}.name`);
+      return t(`readings.sources.palmLines.${source.line}`);
     case 'palmMount':
-      return t('palm.mountName', values);
+      return t('readings.sources.mountName', values);
     case 'handShape':
       return t(`readings.sources.handShapes.${source.element}`);
     default:
@@ -149,12 +149,6 @@ function listMeanings(formatter: Formatter, source: Source): SourceDescription['
     meanings.unshift({
       title: formatPlanet(formatter, source.planet),
       text: t(`interpretations.planets.${source.planet}`),
-    });
-  }
-  if (source.type === 'palmLine') {
-    meanings.push({
-      title: t(`palm.lines.${source.line}.name`),
-      text: t(`palm.lines.${source.line}.theme`),
     });
   }
   const term = findGlossaryTerm(source);
