@@ -8,6 +8,7 @@ import type { Route } from './http/define-route.js';
 import { healthRoute } from './http/health-route.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { peopleRoutes } from './people/routes.js';
+import { readingRoutes } from './readings/routes.js';
 import { scanRoutes } from './scans/routes.js';
 
 export const ROUTES: readonly Route[] = [
@@ -20,5 +21,6 @@ export const ROUTES: readonly Route[] = [
   ...billingRoutes,
   ...peopleRoutes,
   ...scanRoutes,
+  ...readingRoutes,
   ...entitlementRoutes,
 ];

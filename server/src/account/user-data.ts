@@ -5,6 +5,7 @@ import { OneOffPurchase, Subscription } from '../billing/models.js';
 import { Entitlement } from '../entitlements/model.js';
 import { DeviceToken, NotificationPreferences } from '../notifications/models.js';
 import { Person } from '../people/model.js';
+import { Reading } from '../readings/model.js';
 import { PalmScan } from '../scans/model.js';
 import { User } from './model.js';
 
@@ -30,6 +31,7 @@ export const USER_DATA_TABLES: readonly UserDataTable[] = [
   { model: Subscription, secretAttributes: ['storeKey'] },
   { model: Person },
   { model: PalmScan },
+  { model: Reading },
   { model: Entitlement },
   { model: OneOffPurchase, secretAttributes: ['storeKey'] },
 ];

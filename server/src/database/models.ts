@@ -6,6 +6,7 @@ import { initializeBillingModels } from '../billing/models.js';
 import { initializeEntitlementModel } from '../entitlements/model.js';
 import { initializeNotificationModels } from '../notifications/models.js';
 import { initializePersonModel } from '../people/model.js';
+import { initializeReadingModel } from '../readings/model.js';
 import { initializePalmScanModel } from '../scans/model.js';
 
 export function initializeModels(sequelize: Sequelize): void {
@@ -14,6 +15,7 @@ export function initializeModels(sequelize: Sequelize): void {
   initializeNotificationModels(sequelize);
   initializePersonModel(sequelize);
   initializePalmScanModel(sequelize);
+  initializeReadingModel(sequelize);
   initializeEntitlementModel(sequelize);
   initializeBillingModels(sequelize);
 }
