@@ -4,6 +4,7 @@ import { StackHeader } from '@/components/navigation/Headers';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
 import { PersonPickerSheet } from '@/components/people/PersonPickerSheet';
 import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
@@ -60,7 +61,7 @@ function SideButton({ side, person, onPress }: SideButtonProps) {
 
 function MatchSetup({ adults }: { adults: Person[] }) {
   const { t } = useI18n();
-  const { ids, beginPicking, selectPerson, swapSides } = useSideSelection(adults);
+  const { ids, addedChild, beginPicking, selectPerson, swapSides } = useSideSelection(adults);
   const [pickerSide, setPickerSide] = useState<Side | null>(null);
   const couple = findCouple(adults, ids);
 
@@ -82,6 +83,7 @@ function MatchSetup({ adults }: { adults: Person[] }) {
 
   return (
     <>
+      {addedChild && <Banner message={t('match.setup.childAdded', { name: addedChild.name })} />}
       <HeroCard className="gap-0">
         <Text color="mutedForeground" className="pb-3">
           {t('match.setup.intro')}

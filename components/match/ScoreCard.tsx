@@ -34,6 +34,12 @@ function RingArc({ score, color, opacity }: { score: number; color: string; opac
   );
 }
 
+/** Returns the largest size at which `score`, from "19" to "12.5–27.5", fits inside the ring. */
+function getScoreSize(score: string) {
+  if (score.length <= 4) return 'display';
+  return score.length <= 7 ? 'title' : 'body';
+}
+
 /** The solid arc is the lowest possible total, and the faint arc the highest. */
 function ScoreRing({ range }: { range: ScoreRange }) {
   const { t } = useI18n();
@@ -52,11 +58,7 @@ function ScoreRing({ range }: { range: ScoreRange }) {
         <RingArc score={range.highest} color={colors.primary} opacity={0.45} />
         <RingArc score={range.lowest} color={colors.primary} opacity={1} />
       </Svg>
-      <Text
-        size={range.lowest === range.highest ? 'display' : 'body'}
-        weight="serif"
-        allowFontScaling={false}
-      >
+      <Text size={getScoreSize(score)} weight="serif" allowFontScaling={false}>
         {score}
       </Text>
       <Caption allowFontScaling={false} className="-mt-1">

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Person } from '@/lib/api/people';
+import { usePeople, type Person } from '@/lib/api/people';
 import type { Couple, Side } from '@/lib/jyotish/match/moon-profile';
 
 type SideIds = Couple<string | undefined>;
@@ -23,12 +23,14 @@ function swapIds({ bride, groom }: SideIds): SideIds {
 
 /** Holds who takes each side. An adult who is added from a side's picker takes that side. */
 export function useSideSelection(adults: readonly Person[]) {
+  const people = usePeople().data ?? [];
   const [chosenIds, setChosenIds] = useState<SideIds | null>(null);
-  const [lastPicker, setLastPicker] = useState<{ side: Side; listedIds: string[] } | null>(null);
+  const [lastPicker, setLastPicker] = useState<{ side: Side; knownIds: string[] } | null>(null);
 
-  const addedAdult = lastPicker && adults.find(({ id }) => !lastPicker.listedIds.includes(id));
+  const addedPerson = lastPicker && people.find(({ id }) => !lastPicker.knownIds.includes(id));
+  const isAdultAdded = addedPerson && adults.includes(addedPerson);
   const baseIds = chosenIds ?? getDefaultIds(adults);
-  const ids = addedAdult ? { ...baseIds, [lastPicker.side]: addedAdult.id } : baseIds;
+  const ids = isAdultAdded ? { ...baseIds, [lastPicker.side]: addedPerson.id } : baseIds;
 
   function setIds(newIds: SideIds) {
     setChosenIds(newIds);
@@ -37,10 +39,11 @@ export function useSideSelection(adults: readonly Person[]) {
 
   return {
     ids,
+    addedChild: isAdultAdded ? null : addedPerson,
     swapSides: () => setIds(swapIds(ids)),
     beginPicking(side: Side) {
       setChosenIds(ids);
-      setLastPicker({ side, listedIds: adults.map(({ id }) => id) });
+      setLastPicker({ side, knownIds: people.map(({ id }) => id) });
     },
     selectPerson(side: Side, personId: string) {
       const isOnOtherSide = swapIds(ids)[side] === personId;

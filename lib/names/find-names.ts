@@ -38,23 +38,20 @@ export function findNakshatraNames(
   return { names, alternatives };
 }
 
-/** Searches the whole table: names that start with `query`, then other matches in name or meaning. */
+/** Searches the whole table: the start of a name, then the start of a word of its meaning, then any part of either. */
 export function searchNames(query: string, gender: GenderFilter): BabyName[] {
-  const queryKey = toSearchKey(query);
+  const nameQuery = toSearchKey(query);
   const meaningQuery = query.trim().toLowerCase().replace(/\s+/g, ' ');
-  const prefixMatches: BabyName[] = [];
-  const otherMatches: BabyName[] = [];
-  for (const name of listNamesOfGender(gender)) {
-    if (name.searchKeys.some((key) => key.startsWith(queryKey))) {
-      prefixMatches.push(name);
-    } else if (
-      name.searchKeys.some((key) => key.includes(queryKey)) ||
-      Object.values(name.meaning).some((meaning) => meaning.toLowerCase().includes(meaningQuery))
-    ) {
-      otherMatches.push(name);
-    }
-  }
-  return [...prefixMatches, ...otherMatches];
+  const names = listNamesOfGender(gender);
+  const matches = [
+    ...names.filter(({ searchKeys }) => searchKeys.some((key) => key.startsWith(nameQuery))),
+    ...names.filter(({ meaningText }) => meaningText.includes(` ${meaningQuery}`)),
+    ...names.filter(
+      ({ searchKeys, meaningText }) =>
+        meaningText.includes(meaningQuery) || searchKeys.some((key) => key.includes(nameQuery)),
+    ),
+  ];
+  return [...new Set(matches)];
 }
 
 /** Returns the names of `ids` in that order, skipping an id that the table no longer has. */

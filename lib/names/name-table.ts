@@ -19,6 +19,8 @@ export interface BabyName {
   syllableKey: string;
   /** Both spellings in the form of `toSearchKey`. */
   searchKeys: string[];
+  /** Both meanings in lower case, each word preceded by a space. */
+  meaningText: string;
 }
 
 const ROW_GROUPS = [
@@ -38,13 +40,15 @@ function parseRow(row: string): BabyName {
   const latin = getItem(columns, 1);
   const gender = GENDERS_BY_CODE[getItem(columns, 2)];
   if (!gender) throw new RangeError(`the gender code of ${latin} is not b, g or u`);
+  const meaning = { en: getItem(columns, 3), hi: getItem(columns, 4) };
   return {
     devanagari,
     latin,
     gender,
-    meaning: { en: getItem(columns, 3), hi: getItem(columns, 4) },
+    meaning,
     syllableKey: getSyllableKey(devanagari),
     searchKeys: [toSearchKey(devanagari), toSearchKey(latin)],
+    meaningText: ` ${meaning.en.toLowerCase()} ${meaning.hi}`,
   };
 }
 

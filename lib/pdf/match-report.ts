@@ -121,7 +121,6 @@ function createFactorBlocks(formatter: Formatter, { match, names }: MatchReportI
       ),
     ),
     createHeading(t('match.tabs.poruthams')),
-    createParagraph(describeMatch(formatter, match, names).poruthamSummary),
     ...match.poruthams.map((porutham) =>
       createFactorEntry(
         formatter,
@@ -171,13 +170,14 @@ function createChartBlocks(
   const notes = SIDES.filter((side) => !charts[side].ascendant).map((side) =>
     createParagraph(`${names[side]}: ${t('match.charts.moonFirst')}`, { isMuted: true }),
   );
-  return [createHeading(t('match.charts.title')), ...rows, ...notes];
+  return [createHeading(t('match.charts.title'), { startsPage: true }), ...rows, ...notes];
 }
 
 export function createMatchReport(formatter: Formatter, input: MatchReportInput): PdfDocument {
   const { t } = formatter;
   const { names, match } = input;
-  const { total, headline, strengths, unknownTimeNote } = describeMatch(formatter, match, names);
+  const { total, headline, strengths, unknownTimeNote, poruthamSummary, manglikSummary } =
+    describeMatch(formatter, match, names);
   const title = formatter.formatList([names.bride, names.groom]);
   const blocks = [
     createBanner({
@@ -192,6 +192,8 @@ export function createMatchReport(formatter: Formatter, input: MatchReportInput)
     ...(unknownTimeNote === null ? [] : [createNote(unknownTimeNote)]),
     createHeading(t('match.tabs.kootas')),
     createKootaTable(formatter, input),
+    createEntry({ title: t('match.tabs.poruthams'), paragraphs: [poruthamSummary] }),
+    createEntry({ title: t('match.manglik.title'), paragraphs: [manglikSummary] }),
     createNote(`${t('match.closingNote')} ${t('common.disclaimer')}`),
     ...createFactorBlocks(formatter, input),
     ...createManglikBlocks(formatter, input),

@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/States';
-import { Caption } from '@/components/ui/Text';
+import { HeroCard } from '@/components/ui/HeroCard';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Sheet } from '@/components/ui/Sheet';
+import { Caption, Heading, Text } from '@/components/ui/Text';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { getNameSyllable } from '@/lib/jyotish/moon-attributes';
 import { findNakshatraNames } from '@/lib/names/find-names';
 import { BirthStarSheet, type BirthInput } from './BirthStarSheet';
-import { NakshatraSheet } from './NakshatraSheet';
+import { NakshatraGrid } from './NakshatraGrid';
 import { GenderFilterRow, NameList, type GenderFilterProps } from './NameList';
 import { SyllableCard, type StarSelection } from './SyllableCard';
 
@@ -52,19 +54,19 @@ export function NakshatraNames({
     onChangeStar(selectedStar);
   }
 
-  const birthButton = (
-    <Button
-      variant={star ? 'plain' : 'primary'}
-      icon="calendar-outline"
-      label={t('tools.names.fromBirth')}
-      onPress={() => setOpenSheet('birth')}
-      className={star ? '-my-2' : undefined}
+  const openBirthSheet = () => setOpenSheet('birth');
+  const nakshatraGrid = (
+    <NakshatraGrid
+      selectedIndex={star?.nakshatraIndex}
+      onSelect={(nakshatraIndex) => selectStar({ nakshatraIndex, pada: null, birthPada: null })}
     />
   );
 
   return (
     <>
+      {/* The key returns the list to its top when the nakshatra changes. */}
       <NameList
+        key={star?.nakshatraIndex}
         names={listedNames}
         header={
           star && (
@@ -74,7 +76,13 @@ export function NakshatraNames({
                 onSelectPada={(pada) => onChangeStar({ ...star, pada })}
                 onPressNakshatra={() => setOpenSheet('nakshatra')}
               />
-              {birthButton}
+              <Button
+                variant="plain"
+                icon="calendar-outline"
+                label={t('tools.names.fromBirth')}
+                onPress={openBirthSheet}
+                className="-my-2"
+              />
               <GenderFilterRow {...genderFilter} nameCount={listedNames.length} />
               {alternatives.length > 0 && (
                 <FewNamesBanner star={star} hasNames={names.length > 0} />
@@ -86,27 +94,26 @@ export function NakshatraNames({
           star ? <Caption className="px-1 pt-1">{t('tools.names.soundNote')}</Caption> : undefined
         }
         emptyState={
-          <View className="gap-2">
-            <EmptyState
-              icon="star-outline"
-              title={t('tools.names.start.title')}
-              message={t('tools.names.start.message')}
-            />
-            {birthButton}
-            <Button
-              variant="secondary"
-              label={t('tools.names.chooseNakshatra')}
-              onPress={() => setOpenSheet('nakshatra')}
-            />
+          <View className="gap-3">
+            <HeroCard>
+              <Heading>{t('tools.names.start.title')}</Heading>
+              <Text color="mutedForeground">{t('tools.names.start.message')}</Text>
+              <Button
+                icon="calendar-outline"
+                label={t('tools.names.fromBirth')}
+                onPress={openBirthSheet}
+                className="mt-1"
+              />
+            </HeroCard>
+            <SectionHeading title={t('tools.names.chooseNakshatra')} term="nakshatra" />
+            {nakshatraGrid}
           </View>
         }
       />
       {openSheet === 'nakshatra' && (
-        <NakshatraSheet
-          selectedIndex={star?.nakshatraIndex}
-          onSelect={(nakshatraIndex) => selectStar({ nakshatraIndex, pada: null, birthPada: null })}
-          onClose={() => setOpenSheet(null)}
-        />
+        <Sheet title={t('tools.names.chooseNakshatra')} onClose={() => setOpenSheet(null)}>
+          {nakshatraGrid}
+        </Sheet>
       )}
       {openSheet === 'birth' && (
         <BirthStarSheet

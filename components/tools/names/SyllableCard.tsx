@@ -63,7 +63,7 @@ export function SyllableCard({ star, onSelectPada, onPressNakshatra }: SyllableC
   return (
     <HeroCard className="gap-1">
       <Term
-        term="pada"
+        term={star.birthPada === null ? 'nakshatra' : 'pada'}
         label={
           star.birthPada === null
             ? t('tools.names.nakshatra')

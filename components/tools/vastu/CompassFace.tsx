@@ -52,6 +52,7 @@ export function CompassFace({ size, highlightedZone, children }: CompassFaceProp
   return (
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="-100 -100 200 200" style={StyleSheet.absoluteFill}>
+        <Circle r={ZONE_OUTER_RADIUS + 1} fill={colors.background} fillOpacity={0.7} />
         {createRange(360 / TICK_DEGREES).map((index) => (
           <Line
             key={index}
@@ -67,7 +68,7 @@ export function CompassFace({ size, highlightedZone, children }: CompassFaceProp
             <Path
               d={ZONE_PATH}
               fill={colors[getZoneColor(zone)]}
-              fillOpacity={zone === highlightedZone ? 1 : 0.24}
+              fillOpacity={zone === highlightedZone ? 1 : 0.3}
             />
             {index % 2 === 0 && (
               <Path

@@ -80,7 +80,9 @@ export function VastuScreen() {
         <RoomVerdict key={placement.room} {...placement} />
       ))}
       {angle !== null && <Caption className="px-1">{t('tools.vastu.calibration.hint')}</Caption>}
-      {!isStarting && <Term term="vastu" className="self-start px-1" />}
+      {!isStarting && (
+        <Term term="vastu" label={t('tools.vastu.about')} className="self-start px-1" />
+      )}
       {checkedZone && <RoomCheckSheet zone={checkedZone} onClose={finishRoomCheck} />}
     </Screen>
   );

@@ -85,6 +85,7 @@ function formatAttribute(formatter: Formatter, attribute: MoonAttribute, moon: M
 
 /** The placeholders that every reason may use. */
 function createMessageValues({ names, moons }: NamedMoons, values: Couple<string>) {
+  const signCounts = [countSigns(moons.bride, moons.groom), countSigns(moons.groom, moons.bride)];
   return {
     bride: names.bride,
     groom: names.groom,
@@ -92,7 +93,7 @@ function createMessageValues({ names, moons }: NamedMoons, values: Couple<string
     groomValue: values.groom,
     nakshatraCount: countNakshatras(moons.bride, moons.groom),
     signCount: countSigns(moons.bride, moons.groom),
-    reverseSignCount: countSigns(moons.groom, moons.bride),
+    signPair: signCounts.sort((first, second) => first - second).join('/'),
   };
 }
 

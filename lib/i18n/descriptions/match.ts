@@ -1,5 +1,5 @@
 import type { Match, PoruthamResult, ScoreRange } from '../../jyotish/match/match';
-import { SIDES, type Couple, type MoonProfile } from '../../jyotish/match/moon-profile';
+import type { Couple, MoonProfile } from '../../jyotish/match/moon-profile';
 import type { Formatter } from '../formatter';
 
 const HIGHLIGHT_COUNT = 2;
@@ -43,9 +43,7 @@ function describeStrengths({ t, formatList }: Formatter, match: Match): string {
 }
 
 function describeUnknownTimes({ t, formatList }: Formatter, match: Match, names: Couple<string>) {
-  const unknownNames = SIDES.filter((side) => match.possibleMoons[side].length > 1).map(
-    (side) => names[side],
-  );
+  const unknownNames = match.unknownTimeSides.map((side) => names[side]);
   if (unknownNames.length === 0) return null;
   const { lowest, highest } = match.totalRange;
   return t(`match.summary.${lowest === highest ? 'unknownTimeSameTotal' : 'unknownTimeRange'}`, {

@@ -83,9 +83,9 @@ export const matchKootas = {
     meaning:
       'Bhakoot looks at how far apart the two Moon signs are. It stands for running a home and making plans together.',
     scored:
-      'Counted each way, %{brideValue} and %{groomValue} stand %{signCount}/%{reverseSignCount} from each other. Only 2/12, 5/9 and 6/8 lose the points.',
+      'Counted each way, %{brideValue} and %{groomValue} stand %{signPair} from each other. Only 2/12, 5/9 and 6/8 lose the points.',
     notScored:
-      'Counted each way, %{brideValue} and %{groomValue} stand %{signCount}/%{reverseSignCount} from each other. Tradition calls this Bhakoot dosha and gives no points.',
+      'Counted each way, %{brideValue} and %{groomValue} stand %{signPair} from each other. Tradition calls this Bhakoot dosha and gives no points.',
     full: 'Your priorities at home are likely to point the same way.',
     low: 'Your priorities at home may differ, so plan together. Half of all sign pairs score this.',
   },

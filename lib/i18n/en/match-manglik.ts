@@ -11,7 +11,8 @@ export const matchManglik = {
   references: { ascendant: 'the ascendant', moon: 'the Moon', venus: 'Venus' },
   counted: 'Mars is in the %{house} from %{reference}, which counts as Manglik.',
   notCounted: 'Mars is in the %{house} from %{reference}, which does not count.',
-  unknownTime: 'Without a birth time, Mars cannot be checked from the ascendant.',
+  unknownTime:
+    'Without a birth time, Mars cannot be checked from the ascendant, and the Moon is taken at 12 noon.',
   note: 'Some traditions also count Mars in the %{house} from %{reference}, as it is here.',
   notesTitle: 'In other traditions',
   cancellationsTitle: 'What softens it',

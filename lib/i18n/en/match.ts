@@ -30,13 +30,13 @@ export const match = {
       'No birth time is saved for %{names}. Over that day the total can be from %{lowest} to %{highest}. At 12 noon it is %{total}.',
     unknownTimeSameTotal:
       'No birth time is saved for %{names}, but the total is %{total} at every hour of that day.',
-    poruthams: '%{metCount} of 10 agree',
+    poruthams: '%{metCount} of 10 met',
     uncertainPoruthams:
-      '%{metCount} of 10 agree, and %{uncertainCount} more may, depending on the birth time',
+      '%{metCount} of 10 met, and up to %{uncertainCount} more, depending on the birth time',
   },
   poruthamStatuses: {
-    met: 'Agrees',
-    notMet: 'Differs',
+    met: 'Met',
+    notMet: 'Not met',
     uncertain: 'Depends',
   },
   lordRelations: {
@@ -54,7 +54,7 @@ export const match = {
       'You share a birth star but not a Moon sign, so tradition treats this dosha as cancelled.',
     differentNakshatra:
       'You share a Moon sign but not a birth star, so tradition treats this dosha as cancelled.',
-    pointsStay: 'The points are not added back here, though some almanacs add them.',
+    pointsStay: 'The points are not added back to the total.',
   },
   manglikComparisons: {
     neither: 'Neither of you is Manglik.',
@@ -64,7 +64,7 @@ export const match = {
     groom:
       '%{groom} is Manglik and %{bride} is not. This is common, and is read as a difference in drive.',
     unknown:
-      'A full Manglik comparison needs both birth times. What can be checked is shown below.',
+      'A full Manglik comparison needs both birth times. Only the check from the Moon is made without one.',
   },
   tabs: {
     kootas: '8 kootas',
@@ -95,6 +95,7 @@ export const match = {
       'A few rules count from one side to the other, so the sides can change the score. Anyone can take either side.',
     submit: 'See the match',
     adultsOnly: 'Matching is for adults only',
+    childAdded: '%{name} is saved, but is under 18 and cannot be matched.',
     recent: 'Recent matches',
     recentEmpty: 'Matches you open will be listed here.',
     remove: 'Remove %{couple} from recent matches',

@@ -4,6 +4,7 @@ export const toolsVastu = {
   instruction: 'Stand in the middle of your home and point the top of the phone at a room.',
   dialLabel: 'Compass, facing %{zone}',
   elementLabel: '%{element} element',
+  about: 'What is Vastu?',
   suits: 'Suits',
   calibration: {
     title: 'The compass needs calibrating',

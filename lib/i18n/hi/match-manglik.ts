@@ -13,7 +13,8 @@ export const matchManglik: typeof english = {
   references: { ascendant: 'लग्न', moon: 'चंद्र', venus: 'शुक्र' },
   counted: 'मंगल %{reference} से %{house} में है, जो मांगलिक गिना जाता है।',
   notCounted: 'मंगल %{reference} से %{house} में है, जो मांगलिक नहीं गिना जाता।',
-  unknownTime: 'जन्म का समय पता न होने से मंगल को लग्न से नहीं देखा जा सकता।',
+  unknownTime:
+    'जन्म का समय पता न होने से मंगल को लग्न से नहीं देखा जा सकता, और चंद्र दोपहर 12 बजे का लिया गया है।',
   note: 'यहाँ मंगल %{reference} से %{house} में है, जिसे कुछ परंपराएँ मांगलिक गिनती हैं।',
   notesTitle: 'दूसरी परंपराओं में',
   cancellationsTitle: 'परिहार',

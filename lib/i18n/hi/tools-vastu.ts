@@ -6,6 +6,7 @@ export const toolsVastu: typeof english = {
   instruction: 'घर के बीच में खड़े हों और फ़ोन का ऊपरी सिरा किसी कमरे की ओर करें।',
   dialLabel: 'कंपास, रुख %{zone} की ओर',
   elementLabel: '%{element} तत्व',
+  about: 'वास्तु क्या है?',
   suits: 'इनके लिए शुभ',
   calibration: {
     title: 'कंपास को ठीक करना होगा',

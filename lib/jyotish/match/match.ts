@@ -5,9 +5,11 @@ import { computeTotal, KOOTAS, scoreKoota, type KootaScore } from './kootas';
 import {
   createMoonProfile,
   mapCouple,
+  SIDES,
   type Couple,
   type MoonPair,
   type MoonProfile,
+  type Side,
 } from './moon-profile';
 import { passesPorutham, PORUTHAMS, type Porutham } from './poruthams';
 import { listPossibleMoons } from './possible-moons';
@@ -38,6 +40,7 @@ export interface PoruthamResult {
 export interface Match {
   moons: MoonPair;
   possibleMoons: Couple<MoonProfile[]>;
+  unknownTimeSides: Side[];
   total: number;
   totalRange: ScoreRange;
   /** Null when `totalRange` spans more than one band. */
@@ -90,6 +93,7 @@ export function computeMatch(charts: Couple<BirthChart>): Match {
   return {
     moons,
     possibleMoons,
+    unknownTimeSides: SIDES.filter((side) => charts[side].details.birthTime === null),
     total: computeTotal(moons),
     totalRange,
     band: lowestBand === getScoreBand(totalRange.highest) ? lowestBand : null,

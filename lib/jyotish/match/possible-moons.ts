@@ -1,34 +1,38 @@
 import { normalizeDegrees } from '../../astronomy/angles';
-import { createRange, getItem } from '../../collections';
+import { getSiderealLongitude } from '../../astronomy/ephemeris';
+import { toJulianDay } from '../../astronomy/julian-day';
+import { createRange } from '../../collections';
 import type { BirthChart } from '../chart-types';
-import { computePlanetPositions } from '../positions';
-import { computeMoonDayRange } from '../sensitivity';
 import { getPlanet } from '../zodiac';
 import { createMoonProfile, type MoonProfile } from './moon-profile';
 
-/** Half a pada. Every boundary of a sign, nakshatra, pada or vashya is a multiple of it. */
+/** Half a pada. Every boundary of a sign, a nakshatra or a vashya is a multiple of it. */
 const SEGMENT_DEGREES = 360 / 216;
 
-function getMoonLongitude(instant: Date): number {
-  return getPlanet(computePlanetPositions(instant), 'moon').longitude;
+function hasSameScores(first: MoonProfile, second: MoonProfile | undefined): boolean {
+  return (
+    first.signIndex === second?.signIndex &&
+    first.nakshatraIndex === second.nakshatraIndex &&
+    first.vashya === second.vashya
+  );
 }
 
 /**
- * Returns the birth Moon or, when the birth time is unknown, one Moon for each segment that it
- * crosses on the day of birth, in order of time.
+ * Returns the birth Moon or, when the birth time is unknown, one Moon for each combination of
+ * sign, nakshatra and vashya on the day of birth, in order of time.
  */
 export function listPossibleMoons(chart: BirthChart): MoonProfile[] {
   if (chart.details.birthTime !== null) {
     return [createMoonProfile(getPlanet(chart.planets, 'moon').longitude)];
   }
-  const { signs } = computeMoonDayRange(chart);
-  const startLongitude = getMoonLongitude(getItem(signs, 0).start);
+  const noonJulianDay = toJulianDay(chart.instant);
+  const startLongitude = getSiderealLongitude('moon', noonJulianDay - 0.5);
   const dayArc = normalizeDegrees(
-    getMoonLongitude(getItem(signs, signs.length - 1).end) - startLongitude,
+    getSiderealLongitude('moon', noonJulianDay + 0.5) - startLongitude,
   );
   const firstSegment = Math.floor(startLongitude / SEGMENT_DEGREES);
   const lastSegment = Math.floor((startLongitude + dayArc) / SEGMENT_DEGREES);
-  return createRange(lastSegment - firstSegment + 1, firstSegment).map((segment) =>
-    createMoonProfile(normalizeDegrees((segment + 0.5) * SEGMENT_DEGREES)),
-  );
+  return createRange(lastSegment - firstSegment + 1, firstSegment)
+    .map((segment) => createMoonProfile(normalizeDegrees((segment + 0.5) * SEGMENT_DEGREES)))
+    .filter((moon, index, moons) => !hasSameScores(moon, moons[index - 1]));
 }

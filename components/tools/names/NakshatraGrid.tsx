@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { Caption, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { listNameSyllables } from '@/lib/jyotish/moon-attributes';
+import { NAKSHATRAS } from '@/lib/jyotish/zodiac';
+import { mergeClasses } from '@/lib/theme/class-names';
+
+interface NakshatraGridProps {
+  selectedIndex?: number;
+  onSelect: (nakshatraIndex: number) => void;
+}
+
+/** The 27 nakshatras with their syllables, in two columns. */
+export function NakshatraGrid({ selectedIndex, onSelect }: NakshatraGridProps) {
+  const { language, formatNakshatra } = useI18n();
+  const script = language === 'hi' ? 'devanagari' : 'latin';
+  return (
+    <View className="flex-row flex-wrap justify-between gap-y-2">
+      {NAKSHATRAS.map((nakshatra, index) => (
+        <Touchable
+          key={nakshatra}
+          onPress={() => onSelect(index)}
+          className={mergeClasses(
+            'w-[48.8%] justify-center rounded-card border px-3 py-2',
+            index === selectedIndex ? 'border-primary bg-primary/10' : 'border-border bg-card',
+          )}
+        >
+          <Text weight="semibold">{formatNakshatra(index)}</Text>
+          <Caption>
+            {listNameSyllables(index)
+              .map((syllable) => syllable[script])
+              .join(', ')}
+          </Caption>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
