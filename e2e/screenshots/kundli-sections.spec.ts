@@ -27,7 +27,7 @@ function defineSectionScene(sceneName: string, person: Person) {
   defineScene(sceneName, async ({ page, t, capture }) => {
     await openKundli(page, person);
     await page.getByRole('radio', { name: t('kundli.zodiacs.western') }).click();
-    await capture('0-western', TALL_HEIGHT);
+    await capture('0-western', 2 * TALL_HEIGHT);
     for (const [index, key] of SECTION_KEYS.entries()) {
       await page
         .getByRole('tab', { name: t(`kundliSections.shared.tabs.${key}`), exact: true })

@@ -101,7 +101,7 @@ export function HousesSection({ chart }: SectionProps) {
           accessible
           role="img"
           aria-label={formatPlacements(formatter, chart.planets)}
-          className="-mx-1 flex-row gap-0.5"
+          className="-mx-2 flex-row gap-0.5"
         >
           {houses.map((facts) => (
             <OccupantColumn key={facts.house} facts={facts} />

@@ -39,6 +39,16 @@ interface DatedProps {
   now: Date;
 }
 
+/** Two captions on one line; on a narrow screen the second moves down whole. */
+function CaptionPair({ first, second }: { first: string; second: string }) {
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-2">
+      <Caption>{first}</Caption>
+      <Caption>{second}</Caption>
+    </View>
+  );
+}
+
 function PeriodRow({ period, chart, now }: DatedProps & { period: SadeSatiPeriod }) {
   const formatter = useI18n();
   const { phase, sign, dates, reentry } = describeSadeSatiPeriod(formatter, chart, period);
@@ -53,7 +63,7 @@ function PeriodRow({ period, chart, now }: DatedProps & { period: SadeSatiPeriod
           )}
           {reentry !== null && <Badge label={reentry} color="saturn" />}
         </View>
-        <Caption>{`${dates} · ${sign}`}</Caption>
+        <CaptionPair first={dates} second={sign} />
       </View>
     </>
   );
@@ -81,7 +91,10 @@ function CycleRow({
           <Text weight="semibold">{t(`glossary.${cycle.kind}.name`)}</Text>
           {containsInstant(cycle, now) && <Badge label={t('common.now')} color="accent" />}
         </View>
-        <Caption>{`${dates.formatRange(cycle, 'monthYear')} · ${t('kundliSections.sadeSati.ages', { range: ageRange })}`}</Caption>
+        <CaptionPair
+          first={dates.formatRange(cycle, 'monthYear')}
+          second={t('kundliSections.sadeSati.ages', { range: ageRange })}
+        />
       </View>
     </>
   );

@@ -3,7 +3,7 @@ export const western = {
   houseSystem: 'House system',
   ascendantMark: 'AC',
   midheavenMark: 'MC',
-  tropicalNote: 'Tropical signs run %{angle} ahead of Vedic ones',
+  tropicalNote: 'Tropical zodiac, %{angle} ahead of Vedic',
   placidusUndefined:
     'Placidus houses are undefined this close to the pole, so the wheel shows Whole Sign houses.',
   unknownTime:
