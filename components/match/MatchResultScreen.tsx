@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
 import { SharePdfButton } from '@/components/pdf/SharePdfButton';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
@@ -26,6 +27,8 @@ import { ScoreCard } from './ScoreCard';
 import { useAdults } from './use-adults';
 
 const TABS = ['kootas', 'poruthams', 'manglik'] as const;
+/** In a narrower window, in points at the default text size, the full tab labels wrap. */
+const FULL_TAB_LABELS_MIN_WIDTH = 360;
 
 function MatchResult({ bride, groom }: Couple<Person>) {
   const formatter = useI18n();
@@ -33,6 +36,8 @@ function MatchResult({ bride, groom }: Couple<Person>) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('kootas');
   const [showsCharts, setShowsCharts] = useState(false);
   const chartStyle = useChartStyle(groom.isSelf ? groom : bride);
+  const { width, fontScale } = useWindowDimensions();
+  const tabLabels = width / fontScale < FULL_TAB_LABELS_MIN_WIDTH ? 'shortTabs' : 'tabs';
   const couple = { bride, groom };
   const names = getCoupleNames(couple);
   const charts = computeCoupleCharts(couple);
@@ -60,7 +65,7 @@ function MatchResult({ bride, groom }: Couple<Person>) {
       )}
       <SegmentedControl
         label={t('match.title')}
-        options={TABS.map((value) => ({ value, label: t(`match.tabs.${value}`) }))}
+        options={TABS.map((value) => ({ value, label: t(`match.${tabLabels}.${value}`) }))}
         value={tab}
         onChange={setTab}
       />

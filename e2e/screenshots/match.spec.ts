@@ -13,7 +13,7 @@ defineScene('match', async ({ page, t, language, capture }) => {
   await page.getByRole('button', { name: t('match.kootas.bhakoot.title') }).click();
   await capture('2-koota');
   await closeSheet();
-  await page.getByRole('radio', { name: t('match.tabs.poruthams') }).click();
+  await page.getByRole('radio', { name: t('match.shortTabs.poruthams') }).click();
   await capture('3-poruthams');
   await page.getByRole('button', { name: t('match.poruthams.rajju.title') }).click();
   await capture('4-porutham');
@@ -47,7 +47,7 @@ defineScene('match-unknown-time', async ({ page, t, language, capture }) => {
   const { reportPage } = await openSharedReport(page, t('pdf.download'));
   await printReport(reportPage, `screenshots/match-unknown-time-${language}.pdf`);
   await reportPage.close();
-  await page.getByRole('radio', { name: t('match.tabs.poruthams') }).click();
+  await page.getByRole('radio', { name: t('match.shortTabs.poruthams') }).click();
   await capture('3-poruthams', 1200);
   await page.getByRole('button', { name: t('common.back') }).click();
   await capture('4-recent');

@@ -158,7 +158,8 @@ function createChartBlocks(
   const rows = (['d1', 'd9'] as const).map((kind) =>
     createColumns(
       SIDES.map((side) => {
-        const title = t(`kundli.kinds.${kind}.title`);
+        const isMoonFirstD1 = kind === 'd1' && !charts[side].ascendant;
+        const title = t(isMoonFirstD1 ? 'kundli.kinds.d1.moonTitle' : `kundli.kinds.${kind}.title`);
         const diagram = buildChartDiagram(charts[side], kind);
         return createFigure(
           `${names[side]} · ${title}`,

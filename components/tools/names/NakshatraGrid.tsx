@@ -22,7 +22,7 @@ export function NakshatraGrid({ selectedIndex, onSelect }: NakshatraGridProps) {
           key={nakshatra}
           onPress={() => onSelect(index)}
           className={mergeClasses(
-            'w-[48.8%] justify-center rounded-card border px-3 py-2',
+            'w-[48.8%] rounded-card border px-3 py-2',
             index === selectedIndex ? 'border-primary bg-primary/10' : 'border-border bg-card',
           )}
         >

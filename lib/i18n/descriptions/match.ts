@@ -1,6 +1,7 @@
 import type { Match, PoruthamResult, ScoreRange } from '../../jyotish/match/match';
 import type { Couple, MoonProfile } from '../../jyotish/match/moon-profile';
 import type { Formatter } from '../formatter';
+import { formatAlternatives } from './placements';
 
 const HIGHLIGHT_COUNT = 2;
 
@@ -11,11 +12,6 @@ export function formatScoreRange({ lowest, highest }: ScoreRange): string {
 export function getPoruthamStatus({ pass, isCertain }: PoruthamResult) {
   if (!isCertain) return 'uncertain';
   return pass ? 'met' : 'notMet';
-}
-
-/** Lists each distinct value, as in "Chitra or Swati". */
-function formatAlternatives({ t }: Formatter, values: string[]): string {
-  return [...new Set(values)].reduce((first, second) => t('match.alternatives', { first, second }));
 }
 
 export function formatPossibleNakshatras(formatter: Formatter, moons: MoonProfile[]): string {

@@ -13,7 +13,6 @@ export const match = {
     bride: 'Bride',
     groom: 'Groom',
   },
-  alternatives: '%{first} or %{second}',
   outOf: 'out of %{max}',
   scoreLabel: '%{score} out of %{max}',
   bands: {
@@ -25,7 +24,7 @@ export const match = {
   },
   summary: {
     strengths: 'Strong in %{strengths}',
-    noStrengths: 'Each koota below tells its own part',
+    noStrengths: 'Read each koota for the detail',
     unknownTimeRange:
       'No birth time is saved for %{names}. Over that day the total can be from %{lowest} to %{highest}. At 12 noon it is %{total}.',
     unknownTimeSameTotal:
@@ -71,6 +70,7 @@ export const match = {
     poruthams: '10 poruthams',
     manglik: 'Manglik',
   },
+  shortTabs: { kootas: 'Kootas', poruthams: 'Poruthams', manglik: 'Manglik' },
   factor: {
     why: 'Why this result',
     reading: 'For the two of you',

@@ -14,7 +14,6 @@ export const match: typeof english = {
     bride: 'वधू',
     groom: 'वर',
   },
-  alternatives: '%{first} या %{second}',
   outOf: '%{max} में से',
   scoreLabel: '%{max} में से %{score}',
   bands: {
@@ -26,7 +25,7 @@ export const match: typeof english = {
   },
   summary: {
     strengths: '%{strengths} में अच्छा मेल',
-    noStrengths: 'नीचे हर कूट की अपनी बात है',
+    noStrengths: 'पूरी बात के लिए हर कूट पढ़ें',
     unknownTimeRange:
       '%{names} का जन्म समय पता नहीं है। उस दिन के हिसाब से %{lowest} से %{highest} तक गुण मिल सकते हैं। दोपहर 12 बजे के हिसाब से %{total} मिलते हैं।',
     unknownTimeSameTotal:
@@ -66,6 +65,7 @@ export const match: typeof english = {
     poruthams: '10 पोरुथम',
     manglik: 'मांगलिक',
   },
+  shortTabs: { kootas: 'कूट', poruthams: 'पोरुथम', manglik: 'मांगलिक' },
   factor: {
     why: 'ऐसा क्यों',
     reading: 'आप दोनों के लिए',
