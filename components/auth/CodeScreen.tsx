@@ -1,43 +1,35 @@
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/States';
-import { useSendEmailCode, useVerifyEmailCode } from '@/lib/api/auth';
-import { describeError, hasErrorCode } from '@/lib/api/errors';
+import { useSignIn } from '@/lib/api/auth';
+import { describeError } from '@/lib/api/errors';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { CODE_LENGTH } from './auth-input';
+import { CODE_LENGTH, isCodeError } from './auth-input';
 import { AuthScreen } from './AuthScreen';
 import { CodeInput } from './CodeInput';
 import { ResendPanel } from './ResendPanel';
-import { startResendCountdown, useSignInState } from './sign-in-state';
+import { useSignInState } from './sign-in-state';
 
 export function CodeScreen() {
   const { t } = useI18n();
-  const email = useSignInState((state) => state.email);
-  const sendCode = useSendEmailCode();
-  const verifyCode = useVerifyEmailCode();
+  const { email, pendingCredential } = useSignInState();
+  const signIn = useSignIn();
   const [code, setCode] = useState('');
-  const isCodeRejected = hasErrorCode(
-    verifyCode.error,
-    'codeIncorrect',
-    'codeExpired',
-    'codeLocked',
-  );
-  const submitCode = () => verifyCode.mutate({ email, code });
+  const isCodeRejected = isCodeError(signIn.error);
 
-  function changeCode(typedCode: string) {
-    if (typedCode === code || verifyCode.isPending) return;
-    setCode(typedCode);
-    if (typedCode.length === CODE_LENGTH) verifyCode.mutate({ email, code: typedCode });
-    else verifyCode.reset();
+  function submitCode(typedCode: string) {
+    signIn.mutate(
+      pendingCredential
+        ? { method: 'identity', credential: pendingCredential, code: typedCode }
+        : { method: 'code', email, code: typedCode },
+    );
   }
 
-  function resendCode() {
-    sendCode.mutate(email, {
-      onSuccess: () => {
-        startResendCountdown(email);
-        changeCode('');
-      },
-    });
+  function changeCode(typedCode: string) {
+    if (typedCode === code || signIn.isPending) return;
+    setCode(typedCode);
+    if (typedCode.length === CODE_LENGTH) submitCode(typedCode);
+    else signIn.reset();
   }
 
   return (
@@ -49,19 +41,18 @@ export function CodeScreen() {
         <Button
           label={t('common.continue')}
           disabled={code.length < CODE_LENGTH}
-          isBusy={verifyCode.isPending}
-          onPress={submitCode}
+          isBusy={signIn.isPending}
+          onPress={() => submitCode(code)}
         />
       }
     >
       <CodeInput
         code={code}
-        error={isCodeRejected ? describeError(verifyCode.error, t) : undefined}
+        error={isCodeRejected ? describeError(signIn.error, t) : undefined}
         onChange={changeCode}
       />
-      {!isCodeRejected && <ErrorBanner error={verifyCode.error} onRetry={submitCode} />}
-      <ErrorBanner error={sendCode.error} />
-      <ResendPanel countdownKey={email} isBusy={sendCode.isPending} onResend={resendCode} />
+      {!isCodeRejected && <ErrorBanner error={signIn.error} onRetry={() => submitCode(code)} />}
+      <ResendPanel email={email} purpose="signIn" onSent={() => changeCode('')} />
     </AuthScreen>
   );
 }

@@ -1,33 +1,25 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/States';
-import { TextField } from '@/components/ui/TextField';
-import { useSendEmailCode } from '@/lib/api/auth';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { parseEmail } from './auth-input';
 import { AuthScreen } from './AuthScreen';
-import { isResendCountdownRunning, startResendCountdown, useSignInState } from './sign-in-state';
+import { EmailField, useEmailField } from './EmailField';
+import { useSignInState } from './sign-in-state';
+import { useCodeRequest } from './use-code-request';
 
 export function EmailScreen() {
   const { t } = useI18n();
-  const sendCode = useSendEmailCode();
-  const [text, setText] = useState(() => useSignInState.getState().email);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const email = parseEmail(text);
+  const { requestCode, isSending, error } = useCodeRequest('signIn');
+  const { text, submitEmail, fieldProps } = useEmailField();
 
-  function submitEmail() {
-    setHasSubmitted(true);
-    if (email === null) return;
-    useSignInState.setState({ email });
-    // The code that was sent within the last minute still works.
-    if (isResendCountdownRunning(email)) return router.push('/sign-in/code');
-    sendCode.mutate(email, {
-      onSuccess: () => {
-        startResendCountdown(email);
-        router.push('/sign-in/code');
-      },
-    });
+  function sendCode() {
+    const email = submitEmail();
+    if (email) requestCode(email, () => router.push('/sign-in/code'));
+  }
+
+  function openPasswordScreen() {
+    useSignInState.setState({ email: text });
+    router.push('/sign-in/password');
   }
 
   return (
@@ -35,25 +27,15 @@ export function EmailScreen() {
       icon="mail-outline"
       title={t('auth.email.title')}
       message={t('auth.email.message')}
-      footer={
-        <Button label={t('auth.email.submit')} isBusy={sendCode.isPending} onPress={submitEmail} />
-      }
+      footer={<Button label={t('auth.email.submit')} isBusy={isSending} onPress={sendCode} />}
     >
-      <TextField
-        label={t('auth.email.label')}
-        placeholder="name@example.com"
-        error={hasSubmitted && email === null ? t('auth.email.invalid') : undefined}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={submitEmail}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        returnKeyType="send"
+      <EmailField {...fieldProps} autoFocus returnKeyType="send" onSubmitEditing={sendCode} />
+      <ErrorBanner error={error} onRetry={sendCode} />
+      <Button
+        variant="plain"
+        label={t('account.password.useInstead')}
+        onPress={openPasswordScreen}
       />
-      <ErrorBanner error={sendCode.error} onRetry={submitEmail} />
     </AuthScreen>
   );
 }

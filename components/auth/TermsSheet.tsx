@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { NoticeSheet } from '@/components/settings/NoticeSheet';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -16,6 +17,9 @@ const POINTS = [
 export function TermsSheet({ onAccept, onClose }: { onAccept: () => void; onClose: () => void }) {
   const { t } = useI18n();
   const [isUnderage, setIsUnderage] = useState(false);
+  const [isShowingPrivacy, setIsShowingPrivacy] = useState(false);
+  if (isShowingPrivacy)
+    return <NoticeSheet name="privacy" onClose={() => setIsShowingPrivacy(false)} />;
   return (
     <Sheet title={t('auth.terms.title')} onClose={onClose}>
       {isUnderage ? (
@@ -35,6 +39,10 @@ export function TermsSheet({ onAccept, onClose }: { onAccept: () => void; onClos
                 leading={<IconTile name={icon} color={color} />}
               />
             ))}
+            <ListRow
+              title={t('settings.notices.privacy.title')}
+              onPress={() => setIsShowingPrivacy(true)}
+            />
           </ListCard>
           <Button label={t('auth.terms.accept')} onPress={onAccept} />
           <Button

@@ -8,12 +8,16 @@ import { LanguageControl } from '@/components/settings/LanguageControl';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { NightSky } from '@/components/ui/HeroCard';
+import { ErrorBanner } from '@/components/ui/States';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import type { IdentityProvider } from '@/lib/services/identity';
+import { useServices } from '@/lib/services/services';
 import { useSession } from '@/lib/stores/session';
 import { useSignInState } from './sign-in-state';
 import { TermsSheet } from './TermsSheet';
+import { useIdentitySignIn } from './use-identity-sign-in';
 
 const WORDMARK_STYLE = { fontSize: 40, lineHeight: 64 };
 
@@ -22,13 +26,16 @@ export function WelcomeScreen() {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
-  const hasSessionExpired = useSession((session) => session.endReason === 'expired');
-  const [isShowingTerms, setIsShowingTerms] = useState(false);
+  const { identityProviders } = useServices();
+  const identitySignIn = useIdentitySignIn();
+  const endReason = useSession((session) => session.endReason);
+  const [chosenMethod, setChosenMethod] = useState<IdentityProvider | 'email' | null>(null);
 
-  function acceptTerms() {
+  function acceptTerms(method: IdentityProvider | 'email') {
     useSignInState.setState({ hasAcceptedTerms: true });
-    setIsShowingTerms(false);
-    router.push('/sign-in/email');
+    setChosenMethod(null);
+    if (method === 'email') router.push('/sign-in/email');
+    else identitySignIn.startSignIn(method);
   }
 
   return (
@@ -47,7 +54,7 @@ export function WelcomeScreen() {
             <LanguageControl />
           </View>
           <View className="grow items-center justify-center px-6 py-4">
-            <Emblem size={Math.min(width - 56, height * 0.38)} />
+            <Emblem size={Math.min(width - 56, height * 0.34)} />
             <Heading style={WORDMARK_STYLE} maxFontSizeMultiplier={1.2} className="mt-4">
               {t('common.appName')}
             </Heading>
@@ -56,18 +63,34 @@ export function WelcomeScreen() {
             </Text>
           </View>
           <View className="gap-3 px-6">
-            {hasSessionExpired && <Banner message={t('auth.sessionExpired')} />}
+            {endReason && endReason !== 'signedOut' && (
+              <Banner message={t(`account.sessionEnded.${endReason}`)} />
+            )}
+            <ErrorBanner error={identitySignIn.error} />
+            {identityProviders.map((provider) => (
+              <Button
+                key={provider.name}
+                variant="inverse"
+                icon={`logo-${provider.name}`}
+                label={t(`account.continueWith.${provider.name}`)}
+                isBusy={identitySignIn.busyProvider === provider}
+                onPress={() => setChosenMethod(provider)}
+              />
+            ))}
             <Button
               icon="mail-outline"
               label={t('auth.continueWithEmail')}
-              onPress={() => setIsShowingTerms(true)}
+              onPress={() => setChosenMethod('email')}
             />
             <Caption className="text-center">{t('auth.footnote')}</Caption>
           </View>
         </ScrollView>
       </ThemeScope>
-      {isShowingTerms && (
-        <TermsSheet onAccept={acceptTerms} onClose={() => setIsShowingTerms(false)} />
+      {chosenMethod && (
+        <TermsSheet
+          onAccept={() => acceptTerms(chosenMethod)}
+          onClose={() => setChosenMethod(null)}
+        />
       )}
     </>
   );

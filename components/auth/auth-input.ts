@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hasErrorCode } from '@/lib/api/errors';
 import { normalizeDigits } from '@/lib/i18n/numbers';
 
 export const CODE_LENGTH = 6;
@@ -13,4 +14,12 @@ export function parseEmail(text: string): string | null {
 /** Keeps the first digits of typed or pasted text, such as "123 456" or "१२३४५६". */
 export function normalizeCode(text: string): string {
   return normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
+
+export function isValidPassword(password: string): boolean {
+  return password.length >= 8 && password.length <= 128;
+}
+
+export function isCodeError(error: unknown): boolean {
+  return hasErrorCode(error, 'codeIncorrect', 'codeExpired', 'codeLocked');
 }

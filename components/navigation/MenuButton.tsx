@@ -1,7 +1,5 @@
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
-import { LanguageControl } from '@/components/settings/LanguageControl';
-import { SignOutButton } from '@/components/settings/SignOutButton';
 import { IconTile } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard, ListRow } from '@/components/ui/List';
@@ -38,8 +36,6 @@ export function MenuButton() {
               />
             ))}
           </ListCard>
-          <LanguageControl />
-          <SignOutButton />
         </Sheet>
       )}
     </>

@@ -1,8 +1,10 @@
+import { usePurchaseRecovery } from '@/components/billing/use-purchase-recovery';
 import { usePreferenceSync } from '@/components/settings/use-preference-sync';
 import { ThemedStack } from './ThemedStack';
 
 /** Mounted for the length of a session, so it hosts the session's background work. */
 export function SignedInLayout() {
   usePreferenceSync();
+  usePurchaseRecovery();
   return <ThemedStack />;
 }

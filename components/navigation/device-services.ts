@@ -1,4 +1,5 @@
 import { SystemDateTimePicker } from '@/components/ui/SystemDateTimePicker';
+import { deviceArchiveSharer } from '@/lib/services/archive-sharer';
 import { deviceHeadingSensor } from '@/lib/services/heading-sensor';
 import { devicePalmCamera } from '@/lib/services/palm-camera';
 import { devicePdfSharer } from '@/lib/services/pdf-sharer';
@@ -9,6 +10,7 @@ export function createDeviceServices() {
   return {
     tokenStore: secureTokenStore,
     palmCamera: devicePalmCamera,
+    archiveSharer: deviceArchiveSharer,
     pdfSharer: devicePdfSharer,
     headingSensor: deviceHeadingSensor,
     DateTimePicker: SystemDateTimePicker,

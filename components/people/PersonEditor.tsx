@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
+import { openPlansIfBlocked } from '@/components/billing/open-plans';
 import { StackHeader } from '@/components/navigation/Headers';
 import { LanguageControl } from '@/components/settings/LanguageControl';
 import { Banner } from '@/components/ui/Banner';
@@ -59,7 +60,8 @@ export function PersonEditor({
   function submitForm() {
     Keyboard.dismiss();
     void form.handleSubmit(
-      (input) => savePerson.mutate({ id, input }),
+      (input) =>
+        savePerson.mutate({ id, input }, { onError: (error) => openPlansIfBlocked(error) }),
       (errors) =>
         (errors.name || errors.gender || errors.birthDate) &&
         scrollViewRef.current?.scrollTo({ y: 0 }),

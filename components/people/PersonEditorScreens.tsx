@@ -2,17 +2,12 @@ import { router } from 'expo-router';
 import { navigateBack, StackHeader } from '@/components/navigation/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
-import { usePeople, type Person } from '@/lib/api/people';
+import { usePeople } from '@/lib/api/people';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { selectPerson } from '@/lib/stores/selected-person';
 import { MissingPersonState } from './MissingPersonState';
+import { openKundli } from './open-kundli';
 import { PersonEditor } from './PersonEditor';
 import { useAccountHolder } from './use-selected-person';
-
-function openKundli(person: Person) {
-  selectPerson(person.id);
-  router.dismissTo('/kundli');
-}
 
 export function ProfileSetupScreen() {
   const { t } = useI18n();

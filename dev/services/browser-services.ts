@@ -1,6 +1,7 @@
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserHeadingSensor } from './browser-heading-sensor';
 import { browserPalmCamera } from './browser-palm-camera';
+import { browserArchiveSharer } from './browser-archive-sharer';
 import { browserPdfSharer } from './browser-pdf-sharer';
 import { browserTokenStore } from './browser-token-store';
 
@@ -9,6 +10,7 @@ export function createBrowserServices() {
   return {
     tokenStore: browserTokenStore,
     palmCamera: browserPalmCamera,
+    archiveSharer: browserArchiveSharer,
     pdfSharer: browserPdfSharer,
     headingSensor: browserHeadingSensor,
     DateTimePicker: BrowserDateTimePicker,

@@ -6,6 +6,15 @@ export type Entitlement = components['schemas']['Entitlement'];
 export type Feature = components['schemas']['Feature'];
 export type OneOffType = Entitlement['unlocks'][number]['type'];
 
+export const FEATURES: readonly Feature[] = [
+  'people',
+  'questions',
+  'palmScans',
+  'ownReadings',
+  'addedPersonReadings',
+  'compatibilityReports',
+];
+
 /** Invalidate it after any call that may use a quota. */
 export const ENTITLEMENT_QUERY_KEY = ['entitlement'];
 

@@ -37,3 +37,21 @@ export function useSavePerson() {
     },
   });
 }
+
+export function useDeletePerson() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (id: string) =>
+      readResponse(api.DELETE('/people/{id}', { params: { path: { id } } })),
+    onSuccess: async (_reply, deletedId) => {
+      await queryClient.cancelQueries({ queryKey: PEOPLE_QUERY_KEY });
+      queryClient.setQueryData<Person[]>(PEOPLE_QUERY_KEY, (people) =>
+        people?.filter(({ id }) => id !== deletedId),
+      );
+      // Their cached scans, questions and readings go with them.
+      queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(deletedId) });
+      void queryClient.invalidateQueries();
+    },
+  });
+}

@@ -1,6 +1,9 @@
 import { createContext, use, type ComponentType } from 'react';
+import type { ArchiveSharer } from './archive-sharer';
+import type { Billing } from './billing';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { HeadingSensor } from './heading-sensor';
+import type { IdentityProvider } from './identity';
 import type { PalmCamera } from './palm-camera';
 import type { PdfSharer } from './pdf-sharer';
 import type { TokenStore } from './token-store';
@@ -10,6 +13,10 @@ export interface Services {
   apiUrl: string;
   tokenStore: TokenStore;
   palmCamera: PalmCamera;
+  identityProviders: readonly IdentityProvider[];
+  /** Null in a build without the billing module. */
+  billing: Billing | null;
+  archiveSharer: ArchiveSharer;
   pdfSharer: PdfSharer;
   headingSensor: HeadingSensor;
   DateTimePicker: ComponentType<DateTimePickerProps>;

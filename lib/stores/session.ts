@@ -3,7 +3,7 @@ import { queryClient } from '@/lib/api/query-client';
 import type { TokenStore } from '@/lib/services/token-store';
 import { clearAccountStores } from './account-store';
 
-export type SessionEndReason = 'signedOut' | 'expired';
+export type SessionEndReason = 'signedOut' | 'expired' | 'deleted' | 'deletedWithAppleLink';
 
 interface SessionState {
   token: string | null;

@@ -2,7 +2,6 @@ export const auth = {
   tagline: 'Your Kundli and your palm, read together',
   continueWithEmail: 'Continue with email',
   footnote: 'For adults, for reflection and entertainment. No ads.',
-  sessionExpired: 'You were signed out. Sign in again to see your charts.',
   terms: {
     title: 'Before you begin',
     adults: {

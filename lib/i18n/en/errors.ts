@@ -3,6 +3,17 @@ export const errors = {
   offlineTitle: 'Needs connection',
   general: 'Something went wrong on our side. Please try again.',
   codes: {
+    credentialsIncorrect:
+      'That email and password do not match. Try again, or reset your password.',
+    identityTokenInvalid: 'That sign-in could not be confirmed. Please start again.',
+    providerUnavailable:
+      'That way of signing in is not working right now. Try again, or continue with email.',
+    storeUnavailable: 'The store is unavailable right now, so nothing can be bought.',
+    receiptInvalid:
+      'The store could not confirm this purchase. If you were charged, tap Restore purchases.',
+    receiptOwnedByAnotherAccount:
+      'This purchase belongs to another Tararekha account. Sign in with that one to use it.',
+    alreadyPurchased: 'You already have this report.',
     network: 'This needs a connection. Check your internet and try again.',
     timeout: 'No answer came within 15 seconds. Check your connection and try again.',
     invalidRequest: 'Some of these details were not accepted. Check them and try again.',

@@ -1,4 +1,15 @@
 export const people = {
+  list: {
+    count: '%{used} of %{limit} people',
+    plan: 'Your plan: %{name}',
+    self: 'You',
+    edit: 'Edit %{name}',
+    delete: 'Delete %{name}',
+    deleteTitle: 'Delete %{name}?',
+    deleteMessage:
+      'Their birth details, palm scans, photos, questions, readings and any report bought for them are deleted too. This cannot be undone.',
+    deleteConfirm: 'Yes, delete',
+  },
   add: 'Add person',
   editDetails: 'Edit birth details',
   switchTitle: 'Choose a person',

@@ -4,7 +4,6 @@ export const auth: typeof english = {
   tagline: 'आपकी कुंडली और आपकी हथेली, एक साथ',
   continueWithEmail: 'ईमेल से आगे बढ़ें',
   footnote: 'वयस्कों के लिए, आत्मचिंतन और मनोरंजन हेतु। कोई विज्ञापन नहीं।',
-  sessionExpired: 'आप साइन आउट हो गए थे। अपनी कुंडलियाँ देखने के लिए फिर साइन इन करें।',
   terms: {
     title: 'शुरू करने से पहले',
     adults: {

@@ -1,6 +1,17 @@
 import type { people as english } from '../en/people';
 
 export const people: typeof english = {
+  list: {
+    count: '%{limit} में से %{used} लोग',
+    plan: 'आपका प्लान: %{name}',
+    self: 'आप',
+    edit: '%{name} का विवरण बदलें',
+    delete: '%{name} को हटाएँ',
+    deleteTitle: '%{name} को हटाएँ?',
+    deleteMessage:
+      'इनका जन्म विवरण, हथेली के स्कैन, तस्वीरें, प्रश्न, फलादेश और इनके लिए ख़रीदी गई रिपोर्ट भी मिट जाएँगी। इसे पलटा नहीं जा सकता।',
+    deleteConfirm: 'हाँ, हटाएँ',
+  },
   add: 'व्यक्ति जोड़ें',
   editDetails: 'जन्म विवरण बदलें',
   switchTitle: 'व्यक्ति चुनें',
