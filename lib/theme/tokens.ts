@@ -75,8 +75,8 @@ export const PALM_LINE_COLORS = {
   sun: '#f5a524',
 } as const;
 
-/** A drawn hand on `HERO_GRADIENT`. Opaque, because the hand is made of overlapping shapes. */
-export const HAND_SILHOUETTE_FILL = '#16374d';
+/** A drawn hand on `HERO_GRADIENT`. */
+export const HAND_SILHOUETTE_FILL = 'rgba(255, 255, 255, 0.07)';
 
 export const FONT_FAMILIES = {
   regular: 'NotoSansDevanagari_400Regular',

@@ -9,6 +9,7 @@ import { healthRoute } from './http/health-route.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { peopleRoutes } from './people/routes.js';
 import { readingRoutes } from './readings/routes.js';
+import { handAndStarsRoutes } from './scans/hand-and-stars/routes.js';
 import { scanRoutes } from './scans/routes.js';
 
 export const ROUTES: readonly Route[] = [
@@ -21,6 +22,7 @@ export const ROUTES: readonly Route[] = [
   ...billingRoutes,
   ...peopleRoutes,
   ...scanRoutes,
+  ...handAndStarsRoutes,
   ...readingRoutes,
   ...entitlementRoutes,
 ];

@@ -5,6 +5,7 @@ import { QueryTypes } from 'sequelize';
 import { computeSha256 } from '../src/auth/hashing.js';
 import { ROUTES } from '../src/routes.js';
 import { renderHandJpeg } from './drawn-hand.js';
+import { createSeededCharts } from './seeded-charts.js';
 import { buildPersonInput, createTestEmail } from './test-server.js';
 
 /** Tables that hold nothing about a user, or only hashes and ids that expire. */
@@ -19,6 +20,7 @@ const NON_USER_TABLES = [
 export const SAMPLE_PERSON_NAME = 'Sample Account Holder';
 
 const SAMPLE_PHOTO = await renderHandJpeg();
+const [{ snapshot: SAMPLE_SNAPSHOT }] = createSeededCharts(1);
 
 export const SESSION_ROUTES = ROUTES.filter(({ requiresSession }) => requiresSession);
 
@@ -117,13 +119,13 @@ export async function createSampleAccount({ createTestUser, providers }) {
     body: { personId: self.id, hand: 'left', photoKept: true },
   });
   await perform('uploadScanPhoto', { ...scan, body: SAMPLE_PHOTO, contentType: 'image/jpeg' });
-  for (const operationId of [
-    'getScan',
-    'analyzeScan',
-    'getScanPhoto',
-    'deleteScanPhoto',
-    'deleteScan',
-  ]) {
+  await perform('analyzeScan', scan);
+  await perform('saveHandAndStars', {
+    ...scan,
+    body: { snapshot: SAMPLE_SNAPSHOT, birthDetailsVersion: 1 },
+  });
+  const scanReads = ['getScan', 'getScanPhoto', 'getHandAndStars'];
+  for (const operationId of [...scanReads, 'deleteScanPhoto', 'deleteScan']) {
     requests[operationId] = scan;
   }
 

@@ -6,6 +6,7 @@ import { Entitlement } from '../entitlements/model.js';
 import { DeviceToken, NotificationPreferences } from '../notifications/models.js';
 import { Person } from '../people/model.js';
 import { Reading } from '../readings/model.js';
+import { CombinedReading } from '../scans/hand-and-stars/model.js';
 import { PalmScan } from '../scans/model.js';
 import { User } from './model.js';
 
@@ -31,6 +32,7 @@ export const USER_DATA_TABLES: readonly UserDataTable[] = [
   { model: Subscription, secretAttributes: ['storeKey'] },
   { model: Person },
   { model: PalmScan },
+  { model: CombinedReading },
   { model: Reading },
   { model: Entitlement },
   { model: OneOffPurchase, secretAttributes: ['storeKey'] },

@@ -7,6 +7,7 @@ import { initializeEntitlementModel } from '../entitlements/model.js';
 import { initializeNotificationModels } from '../notifications/models.js';
 import { initializePersonModel } from '../people/model.js';
 import { initializeReadingModel } from '../readings/model.js';
+import { initializeCombinedReadingModel } from '../scans/hand-and-stars/model.js';
 import { initializePalmScanModel } from '../scans/model.js';
 
 export function initializeModels(sequelize: Sequelize): void {
@@ -15,6 +16,7 @@ export function initializeModels(sequelize: Sequelize): void {
   initializeNotificationModels(sequelize);
   initializePersonModel(sequelize);
   initializePalmScanModel(sequelize);
+  initializeCombinedReadingModel(sequelize);
   initializeReadingModel(sequelize);
   initializeEntitlementModel(sequelize);
   initializeBillingModels(sequelize);

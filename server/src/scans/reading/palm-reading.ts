@@ -8,7 +8,7 @@ import {
   type PalmMount,
 } from '../../palm/analysis-schemas.js';
 import { LocalizedTextSchema, type LocalizedText } from '../../readings/source-schemas.js';
-import { joinSentences, text } from '../../readings/text/localized-text.js';
+import { text } from '../../readings/text/localized-text.js';
 import { HAND_SHAPE_TEXTS } from './hand-shape-text.js';
 import { MAJOR_LINE_TEXTS, type LineTexts } from './major-line-text.js';
 import { MINOR_LINE_TEXTS } from './minor-line-text.js';
@@ -25,7 +25,7 @@ const UNMEASURED_MOUNT_TEXT = text(
 
 export const PalmReadingSchema = z
   .object({
-    lines: z.array(z.object({ type: palmLineTypeSchema, text: LocalizedTextSchema })),
+    lines: z.array(z.object({ type: palmLineTypeSchema, sentences: z.array(LocalizedTextSchema) })),
     handShape: LocalizedTextSchema,
     mounts: z.array(
       z.object({
@@ -38,18 +38,18 @@ export const PalmReadingSchema = z
   })
   .meta({ id: 'PalmReading' });
 
-/** One sentence for each trait that was measured. It does not name the line: "It ends below…". */
-export function describeLine({ type, traits }: PalmLine): LocalizedText {
+/** One sentence for each trait that was measured. */
+function describeLine({ type, traits }: PalmLine): LocalizedText[] {
   const texts: LineTexts = LINE_TEXTS[type];
-  if (!traits) return texts.notVisible;
-  return joinSentences(
-    traits.headLifeJunction && texts.headLifeJunction?.[traits.headLifeJunction],
+  if (!traits) return [texts.notVisible];
+  return [
+    traits.headLifeJunction ? texts.headLifeJunction?.[traits.headLifeJunction] : undefined,
     texts.startRegion?.[traits.startRegion],
     texts.endRegion?.[traits.endRegion],
     texts.length[traits.length.level],
     texts.depth[traits.depth.level],
     texts.curvature?.[traits.curvature.level],
-  );
+  ].filter((sentence) => sentence !== undefined);
 }
 
 export function describeMount(mount: PalmMount): LocalizedText {
@@ -59,7 +59,7 @@ export function describeMount(mount: PalmMount): LocalizedText {
 
 export function composePalmReading({ lines, handShape, mounts }: CompletedPalmAnalysis) {
   return {
-    lines: lines.map((line) => ({ type: line.type, text: describeLine(line) })),
+    lines: lines.map((line) => ({ type: line.type, sentences: describeLine(line) })),
     handShape: HAND_SHAPE_TEXTS[handShape.element],
     mounts: mounts.map((mount) => ({
       planet: mount.planet,
