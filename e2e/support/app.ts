@@ -111,3 +111,11 @@ export async function pickCity(page: Page, query: string, resultName: string | R
   await dialog.getByRole('button', { name: resultName }).first().click();
   await expect(dialog).toBeHidden();
 }
+
+/** Answers the next dialog of the test store or a test login; null cancels it. */
+export function answerDialog(page: Page, answer: string | null) {
+  page.once(
+    'dialog',
+    (dialog) => void (answer === null ? dialog.dismiss() : dialog.accept(answer)),
+  );
+}
