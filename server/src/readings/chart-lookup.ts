@@ -1,3 +1,4 @@
+import { DAY_MS } from '../time.js';
 import type { ChartFacts, ChartSnapshot, Dasha, HouseFacts, Transit } from './snapshot-schemas.js';
 import type { DashaLevel, House, HouseReference, Planet } from './vocabulary.js';
 
@@ -49,4 +50,30 @@ export type Element = (typeof ELEMENTS)[number];
 
 export function getElement(signIndex: number): Element {
   return getItem(ELEMENTS, signIndex % ELEMENTS.length);
+}
+
+/** Returns the number of days since 1970-01-01. */
+export function toEpochDay(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the part that two overlapping ranges share. */
+export function intersect(first: DateRange, second: DateRange): DateRange {
+  return {
+    startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
+    endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
+  };
+}
+
+export function countDays({ startDate, endDate }: DateRange): number {
+  return toEpochDay(endDate) - toEpochDay(startDate);
+}
+
+/** Returns the first item with the highest score. `items` must not be empty. */
+export function findHighest<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
+  return items.reduce((best, item) => (getScore(item) > getScore(best) ? item : best));
 }

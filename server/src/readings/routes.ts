@@ -1,7 +1,13 @@
 import { defineRoute } from '../http/define-route.js';
 import { IdParamsSchema } from '../http/schemas.js';
 import { getOwnedReading, listReadings } from './queries.js';
-import { ReadingListQuerySchema, ReadingPageSchema, ReadingSchema } from './schemas.js';
+import {
+  ReadingInputSchema,
+  ReadingListQuerySchema,
+  ReadingPageSchema,
+  ReadingSchema,
+} from './schemas.js';
+import { saveReading } from './service.js';
 
 export const readingRoutes = [
   defineRoute({
@@ -23,5 +29,18 @@ export const readingRoutes = [
     response: ReadingSchema,
     errors: ['notFound'],
     handler: ({ user, params }) => getOwnedReading(user.id, params.id),
+  }),
+
+  defineRoute({
+    method: 'put',
+    path: '/readings/:id',
+    operationId: 'saveReading',
+    summary: 'Write a reading under a client-generated id, or return the one that is still current',
+    params: IdParamsSchema,
+    body: ReadingInputSchema,
+    response: ReadingSchema,
+    errors: ['notFound', 'planLimitReached', 'personUnderage', 'dateIncorrect', 'conflict'],
+    handler: ({ user, params, body, dependencies }) =>
+      saveReading(user.id, params.id, body, dependencies),
   }),
 ];

@@ -13,10 +13,10 @@ import { fillText, formatMonth, joinList, joinSentences } from '../text/localize
 import { PLANET_NAMES } from '../text/names.js';
 import { PLANET_THEMES, REMEDY_TEXTS } from '../text/planets.js';
 import { SLOW_TRANSIT_TEXTS } from '../text/slow-transits.js';
-import { PLANETS, type Planet } from '../vocabulary.js';
+import type { Planet } from '../vocabulary.js';
 import type { ComposerContext, Composition } from './context.js';
 import { getMonthValues, getPlacementValues } from './phrases.js';
-import { weighPlanet } from './strength.js';
+import { findWeakestPlanet } from './strength.js';
 
 export const DOSHAS = ['manglik', 'sadeSati', 'kaalSarp'] as const;
 export type Dosha = (typeof DOSHAS)[number];
@@ -114,9 +114,7 @@ export function describeRemedy(planet: Planet, { snapshot }: ComposerContext): C
 
 /** One remedy each for the weakest planet, the antardasha's lord and a running Saturn cycle. */
 export function composeRemedies({ snapshot }: ComposerContext): Composition {
-  const weakest = PLANETS.reduce((candidate, planet) =>
-    weighPlanet(snapshot, planet) < weighPlanet(snapshot, candidate) ? planet : candidate,
-  );
+  const weakest = findWeakestPlanet(snapshot);
   const paragraphs = [
     writeRemedy(weakest, REMEDY_FRAMES.weakest, citePlacement(snapshot, weakest), snapshot.date),
   ];

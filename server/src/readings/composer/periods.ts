@@ -18,6 +18,7 @@ import {
   HOUSE_THEMES,
   MAHADASHA_TEXTS,
   PERIOD_FRAMES,
+  PRATYANTARDASHA_TEXTS,
 } from '../text/periods.js';
 import { SLOW_TRANSIT_TEXTS, type SlowPlanet } from '../text/slow-transits.js';
 import type { DashaLevel, Planet, Tone } from '../vocabulary.js';
@@ -84,6 +85,24 @@ export function describeDashas(snapshot: ChartSnapshot, dashas: Dasha[]): CitedP
       ),
       [citeDasha(dasha), ...(lordParagraph?.sources ?? [])],
     );
+  });
+}
+
+export function describePratyantardashas(
+  snapshot: ChartSnapshot,
+  dashas: Dasha[],
+): CitedParagraph[] {
+  return dashas.map((dasha, index) => {
+    const isFirstOfLord = dashas.findIndex(({ lord }) => lord === dasha.lord) === index;
+    const template = isFirstOfLord
+      ? joinSentences(PERIOD_FRAMES.pratyantardasha, PRATYANTARDASHA_TEXTS[dasha.lord])
+      : PERIOD_FRAMES.repeatedPratyantardasha;
+    const theme = HOUSE_THEMES[snapshot.planets[dasha.lord].house];
+    const values = { planet: PLANET_NAMES[dasha.lord], theme, ...getDateValues(dasha) };
+    return createParagraph(fillText(template, values), [
+      citeDasha(dasha),
+      citePlacement(snapshot, dasha.lord),
+    ]);
   });
 }
 

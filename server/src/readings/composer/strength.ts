@@ -1,5 +1,6 @@
+import { findHighest } from '../chart-lookup.js';
 import type { ChartFacts, Placement } from '../snapshot-schemas.js';
-import type { Dignity, House, Planet, Tone } from '../vocabulary.js';
+import { PLANETS, type Dignity, type House, type Planet, type Tone } from '../vocabulary.js';
 
 const DIGNITY_POINTS: Record<Dignity, number> = {
   exalted: 2,
@@ -53,6 +54,14 @@ export function weighPlanet(chart: ChartFacts, planet: Planet): number {
     (placement.isCombust ? COMBUST_POINTS : 0) +
     (placement.isVargottama ? VARGOTTAMA_POINTS : 0)
   );
+}
+
+export function findStrongestPlanet(chart: ChartFacts): Planet {
+  return findHighest(PLANETS, (planet) => weighPlanet(chart, planet));
+}
+
+export function findWeakestPlanet(chart: ChartFacts): Planet {
+  return findHighest(PLANETS, (planet) => -weighPlanet(chart, planet));
 }
 
 export function getTone(

@@ -1,4 +1,4 @@
-import { containsDate, findDasha, overlaps } from '../chart-lookup.js';
+import { containsDate, findDasha, overlaps, type DateRange } from '../chart-lookup.js';
 import type { ChartSnapshot, TimingWindow } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText, Source } from '../source-schemas.js';
 import {
@@ -12,6 +12,7 @@ import {
 import { fillText, joinSentences } from '../text/localized-text.js';
 import { getSignName, PLANET_NAMES } from '../text/names.js';
 import { TIMING_FRAMES, TIMING_TOPIC_NAMES } from '../text/periods.js';
+import { TimingTopicSchema } from '../vocabulary.js';
 import type { ComposerContext } from './context.js';
 import { createFocus, type Focus } from './house-factors.js';
 import { findAgeNote } from './life-subject.js';
@@ -36,10 +37,7 @@ interface ExplainedWindow extends RatedWindow {
   sources: Source[];
 }
 
-export function explainTimingWindow(
-  snapshot: ChartSnapshot,
-  window: TimingWindow,
-): ExplainedWindow {
+function explainTimingWindow(snapshot: ChartSnapshot, window: TimingWindow): ExplainedWindow {
   const { startDate, endDate, strength, antardashaLord, jupiterSignIndex } = window;
   const dasha = findDasha(snapshot, 'antardasha', startDate);
   const sign = getSignName(jupiterSignIndex);
@@ -132,6 +130,23 @@ function writeWindows(
     windows: windows.map(({ startDate, endDate, strength }) => ({ startDate, endDate, strength })),
     paragraphs: [writeWindow(leadFrame, topic, best), ...otherParagraphs],
   };
+}
+
+/** Describes the best window of each topic that has one in `range`. */
+export function describeBestWindows(snapshot: ChartSnapshot, range: DateRange): CitedParagraph[] {
+  return TimingTopicSchema.options.flatMap((topic) => {
+    const window = snapshot.timingWindows.find(
+      (candidate) => candidate.topic === topic && overlaps(candidate, range),
+    );
+    if (!window) return [];
+    return [
+      writeWindow(
+        TIMING_FRAMES.inYear,
+        TIMING_TOPIC_NAMES[topic],
+        explainTimingWindow(snapshot, window),
+      ),
+    ];
+  });
 }
 
 /** Answers "when" with dated windows; with `year`, those of that calendar year if it has any. */

@@ -1,0 +1,128 @@
+import {
+  addDays,
+  containsDate,
+  countDays,
+  findHighest,
+  findTransit,
+  intersect,
+  overlaps,
+  type DateRange,
+} from '../chart-lookup.js';
+import { describeUnknownTime } from '../composer/chart-facts.js';
+import type { ComposerContext } from '../composer/context.js';
+import { composeRemedies } from '../composer/doshas.js';
+import {
+  describeClimate,
+  describeDashas,
+  describePratyantardashas,
+  describeTransits,
+  listDashas,
+  SLOW_PLANETS,
+} from '../composer/periods.js';
+import { getMonthValues, getPlacementValues } from '../composer/phrases.js';
+import { describeBestWindows } from '../composer/timing.js';
+import type { ChartSnapshot } from '../snapshot-schemas.js';
+import type { CitedParagraph } from '../source-schemas.js';
+import { citeDasha, citePlacement, citeTransit, createParagraph } from '../sources.js';
+import { fillText } from '../text/localized-text.js';
+import { getHouseName, PLANET_NAMES } from '../text/names.js';
+import { YEAR_FRAMES } from '../text/overviews.js';
+import { HOUSE_THEMES } from '../text/periods.js';
+import type { House } from '../vocabulary.js';
+import { createBody, createSection, type Draft } from './draft.js';
+
+const DAYS_PER_YEAR = 365;
+/** A sub-period with fewer days inside the year is too brief to plan around. */
+const MIN_SEASON_DAY_COUNT = 14;
+
+function findLongest<Period extends DateRange>(periods: Period[], year: DateRange): Period | null {
+  const periodsOfYear = periods.filter((period) => overlaps(period, year));
+  if (periodsOfYear.length === 0) return null;
+  return findHighest(periodsOfYear, (period) => countDays(intersect(period, year)));
+}
+
+/** The house that the year turns on: that of its main antardasha's lord, or else Jupiter's. */
+function findTheme(
+  snapshot: ChartSnapshot,
+  year: DateRange,
+): { house: House; paragraphs: CitedParagraph[] } {
+  const dasha = findLongest(listDashas(snapshot, 'antardasha', year), year);
+  if (dasha) {
+    const { house } = snapshot.planets[dasha.lord];
+    const text = fillText(YEAR_FRAMES.mainDasha, {
+      ...getPlacementValues(snapshot, dasha.lord),
+      theme: HOUSE_THEMES[house],
+    });
+    return {
+      house,
+      paragraphs: [createParagraph(text, [citeDasha(dasha), citePlacement(snapshot, dasha.lord)])],
+    };
+  }
+  const transit = findLongest(
+    snapshot.transits.filter(({ planet }) => planet === 'jupiter'),
+    year,
+  );
+  if (!transit) return { house: 1, paragraphs: [] };
+  const house = transit.houseFromMoon;
+  const text = fillText(YEAR_FRAMES.mainTransit, {
+    house: getHouseName(house),
+    theme: HOUSE_THEMES[house],
+  });
+  return { house, paragraphs: [createParagraph(text, [citeTransit(transit)])] };
+}
+
+function describeMahadashaChange(snapshot: ChartSnapshot, year: DateRange): CitedParagraph[] {
+  return listDashas(snapshot, 'mahadasha', year)
+    .filter(({ startDate }) => startDate > year.startDate)
+    .map((dasha) => {
+      const values = { planet: PLANET_NAMES[dasha.lord], ...getMonthValues(dasha) };
+      return createParagraph(fillText(YEAR_FRAMES.dashaChange, values), [citeDasha(dasha)]);
+    });
+}
+
+/** Names the first date on which Jupiter's transit turns favourable, or stops being so. */
+function describeTurn(snapshot: ChartSnapshot, year: DateRange): CitedParagraph[] {
+  const current = findTransit(snapshot, 'jupiter');
+  const next = snapshot.transits.find(
+    ({ planet, startDate, isFavourable }) =>
+      planet === 'jupiter' &&
+      containsDate(year, startDate) &&
+      isFavourable !== current?.isFavourable,
+  );
+  if (!next) return [];
+  const frame = next.isFavourable ? YEAR_FRAMES.improves : YEAR_FRAMES.eases;
+  return [createParagraph(fillText(frame, getMonthValues(next)), [citeTransit(next)])];
+}
+
+export function composeYearAheadReading(context: ComposerContext): Draft {
+  const { snapshot, isAdult } = context;
+  const year = { startDate: snapshot.date, endDate: addDays(snapshot.date, DAYS_PER_YEAR) };
+  const theme = findTheme(snapshot, year);
+  const dashas = [
+    ...listDashas(snapshot, 'mahadasha', year),
+    ...listDashas(snapshot, 'antardasha', year),
+  ].sort((first, second) => first.startDate.localeCompare(second.startDate));
+  const seasons = listDashas(snapshot, 'pratyantardasha', year).filter(
+    (dasha) => countDays(intersect(dasha, year)) >= MIN_SEASON_DAY_COUNT,
+  );
+  return {
+    headline: fillText(YEAR_FRAMES.headline, { theme: HOUSE_THEMES[theme.house] }),
+    periodEnd: addDays(year.endDate, -1),
+    body: createBody([
+      createSection('overview', [
+        ...describeMahadashaChange(snapshot, year),
+        ...theme.paragraphs,
+        ...describeClimate(snapshot, snapshot.date).paragraphs,
+        ...describeTurn(snapshot, year),
+        ...describeUnknownTime(snapshot),
+      ]),
+      createSection('dashas', describeDashas(snapshot, dashas)),
+      createSection('seasons', describePratyantardashas(snapshot, seasons)),
+      ...SLOW_PLANETS.map((planet) =>
+        createSection(planet, describeTransits(snapshot, planet, year)),
+      ),
+      createSection('windows', isAdult ? describeBestWindows(snapshot, year) : []),
+      createSection('remedies', composeRemedies(context).paragraphs),
+    ]),
+  };
+}

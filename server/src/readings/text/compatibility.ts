@@ -1,0 +1,285 @@
+import type { Element } from '../chart-lookup.js';
+import type { LocalizedText } from '../source-schemas.js';
+import type { Planet } from '../vocabulary.js';
+import { text } from './localized-text.js';
+
+/** `allied`: fire with air, or earth with water. */
+export type ElementRelation = 'same' | 'allied' | 'different';
+
+export interface PairText {
+  /** Follows `COUPLE_FRAMES.placement`, so it needs no name. */
+  styles: Record<Element, LocalizedText>;
+  relations: Record<ElementRelation, LocalizedText>;
+}
+
+export const COUPLE_FRAMES = {
+  headline: text('{Bride} and {groom}', '{bride} और {groom}'),
+  total: text(
+    '{Bride} and {groom} score {total} of 36.',
+    '{bride} और {groom} के 36 में से {total} गुण मिलते हैं।',
+  ),
+  totalRange: text(
+    '{Bride} and {groom} score between {lowest} and {highest} of 36, depending on a birth time that is not known. This report follows the Moon at noon, which gives {total}.',
+    'जन्म का समय पता न होने से {bride} और {groom} के 36 में से {lowest} से {highest} तक गुण मिलते हैं। यहाँ दोपहर का चंद्रमा लिया गया है, जिससे {total} गुण बनते हैं।',
+  ),
+  strengths: text('Your firmest ground is {themes}.', 'आपकी सबसे मज़बूत ज़मीन है: {themes}।'),
+  efforts: text('The effort goes into {themes}.', 'मेहनत इन बातों में लगेगी: {themes}।'),
+  placement: text(
+    '{Name} has {planet} in {sign}: {style}',
+    '{name} का {planet} {sign} राशि में है: {style}',
+  ),
+  sharedPlacement: text(
+    '{Bride} has {planet} in {brideSign} and {groom} in {groomSign}, so this goes for you both: {style}',
+    '{bride} का {planet} {brideSign} में और {groom} का {groomSign} में है, इसलिए यह बात दोनों पर लागू है: {style}',
+  ),
+  sameSign: text(
+    'You both have {planet} in {brideSign}: {style}',
+    'आप दोनों का {planet} {brideSign} राशि में है: {style}',
+  ),
+  expectation: text(
+    'For {name}, {planet} rules the house of partnership, which asks for {need}',
+    '{name} के विवाह भाव का स्वामी {planet} है, यानी साथी में {need}',
+  ),
+  overlay: text(
+    'The Moon of {other} falls in that very house, a classical sign of feeling like partners from the start.',
+    '{other} का चंद्रमा ठीक उसी भाव में पड़ता है, जिसे परंपरा शुरू से अपनापन लगने का संकेत मानती है।',
+  ),
+  koota: text('{Koota}, {score} of {max}.', '{koota}: {max} में से {score}।'),
+  uncertainKoota: text(
+    'Another birth time on the same day would change this score.',
+    'उसी दिन का कोई और जन्म समय यह अंक बदल सकता है।',
+  ),
+  cancelledKoota: text(
+    'Tradition sets this zero aside for your two charts, though the points are not restored.',
+    'परंपरा आप दोनों की कुंडलियों में इस दोष का परिहार मानती है, हालाँकि अंक वापस नहीं जुड़ते।',
+  ),
+  dasha: text(
+    '{Name} is in the antardasha of {planet} until {end}, with the mind on {theme}.',
+    '{name} की {planet} की अंतर्दशा {end} तक है, और ध्यान {theme} पर है।',
+  ),
+  transit: text(
+    'For {name}, Jupiter is bringing {theme} forward until {end}.',
+    '{name} के लिए गुरु {end} तक {theme} को सामने ला रहा है।',
+  ),
+  sadeSati: text(
+    'Sade Sati also runs until {end}, so a little extra patience from the other goes a long way.',
+    '{end} तक साढ़ेसाती भी है, इसलिए साथी का थोड़ा ज़्यादा धीरज बहुत काम आएगा।',
+  ),
+  sharedWindow: text(
+    'Both charts support marrying, or deepening a marriage, from {start} to {end}.',
+    '{start} से {end} तक दोनों कुंडलियाँ विवाह या वैवाहिक जीवन की मज़बूती का साथ देती हैं।',
+  ),
+};
+
+export const BAND_TEXTS = {
+  low: text(
+    'That is below the traditional mark of 18. It says that your instincts differ, and that you will need to explain things other couples can assume; it does not say how you treat each other.',
+    'यह परंपरा के 18 अंकों से कम है। इसका मतलब है कि आपके स्वभाव अलग हैं, और जो बातें दूसरे जोड़े मानकर चलते हैं वे आपको समझानी होंगी; आप एक-दूसरे से कैसा बर्ताव करते हैं, यह अंक नहीं बताते।',
+  ),
+  fair: text(
+    'That clears the traditional mark of 18: enough in common to build on, with a few differences that are worth knowing by name.',
+    'यह परंपरा के 18 अंकों की कसौटी पर खरा है: नींव के लिए काफ़ी समानता है, और कुछ फ़र्क़ हैं जिन्हें पहचान लेना अच्छा है।',
+  ),
+  good: text(
+    'That is a good match by tradition: in most daily things your instincts point the same way.',
+    'परंपरा में यह अच्छा मिलान है: रोज़ की ज़्यादातर बातों में आप दोनों का मन एक ही ओर जाता है।',
+  ),
+  excellent: text(
+    'Few couples score so high. Much will feel easy, and the thing to watch is assuming that you agree without asking.',
+    'इतने गुण कम ही जोड़ों के मिलते हैं। बहुत कुछ सहज लगेगा; ध्यान बस यह रखना है कि बिना पूछे सहमति न मान ली जाए।',
+  ),
+};
+
+export const PAIR_TEXTS: Record<'moon' | 'mercury' | 'venus' | 'mars', PairText> = {
+  moon: {
+    styles: {
+      fire: text(
+        'feelings come out at once and pass quickly, and comfort means encouragement.',
+        'भावनाएँ तुरंत बाहर आती हैं और जल्दी उतर जाती हैं; दिलासे का मतलब है हौसला।',
+      ),
+      earth: text(
+        'feelings are kept in hand, and comfort means practical help and no surprises.',
+        'भावनाएँ क़ाबू में रहती हैं; दिलासे का मतलब है ठोस मदद और भरोसे की दिनचर्या।',
+      ),
+      air: text(
+        'feelings are sorted out by talking, and comfort means being heard without drama.',
+        'भावनाएँ बात करने से सुलझती हैं; दिलासे का मतलब है शांति से सुना जाना।',
+      ),
+      water: text(
+        'feelings go deep and stay, and comfort means closeness before any solution.',
+        'भावनाएँ गहरी उतरती और ठहरती हैं; दिलासे का मतलब है हल से पहले साथ।',
+      ),
+    },
+    relations: {
+      same: text(
+        'You recognise each other’s moods without explanation. The catch is that you can sink together, so take turns being the steady one.',
+        'एक-दूसरे का मूड बिना बताए समझ आता है। मुश्किल यह है कि दोनों साथ ही उदास हो सकते हैं, इसलिए सँभालने की बारी बाँट लें।',
+      ),
+      allied: text(
+        'These two feed each other: what one offers by instinct is close to what the other needs, so bad days tend to be short.',
+        'ये दोनों एक-दूसरे के पूरक हैं: एक जो सहज देता है, दूसरे को लगभग वही चाहिए; इसलिए बुरे दिन छोटे रहते हैं।',
+      ),
+      different: text(
+        'Each of you tends to give the comfort you would want, which is not the one the other needs. One question solves most of it: “Shall I help, or just listen?”',
+        'दोनों वही दिलासा देते हैं जो ख़ुद को चाहिए, जबकि दूसरे की ज़रूरत अलग है। एक सवाल ज़्यादातर बात सुलझा देता है: “मदद करूँ, या बस सुनूँ?”',
+      ),
+    },
+  },
+  mercury: {
+    styles: {
+      fire: text(
+        'the conclusion comes first and the reasons later, with some volume.',
+        'नतीजा पहले आता है, कारण बाद में, और आवाज़ में जोश रहता है।',
+      ),
+      earth: text(
+        'talk is for settling specifics, such as who, when and how much.',
+        'बातचीत ठोस बातें तय करने के लिए होती है: कौन, कब और कितना।',
+      ),
+      air: text(
+        'thinking is done aloud, and an idea mentioned is not yet a plan.',
+        'सोचना बोलते-बोलते होता है, और कही हुई हर बात योजना नहीं होती।',
+      ),
+      water: text(
+        'tone counts for more than wording, and much is said by hints.',
+        'शब्दों से ज़्यादा लहजा मायने रखता है, और बहुत कुछ इशारों में कहा जाता है।',
+      ),
+    },
+    relations: {
+      same: text(
+        'You decide things in the same way, and quickly. You share the same blind spot too, so ask a third person before big choices.',
+        'फ़ैसले एक ही ढंग से और जल्दी होते हैं। चूक भी दोनों से एक जैसी होती है, इसलिए बड़े फ़ैसले से पहले किसी तीसरे से पूछ लें।',
+      ),
+      allied: text(
+        'One of you supplies what the other leaves out, so plans made together are better than either would make alone.',
+        'जो एक से छूटता है, दूसरा जोड़ देता है; इसलिए मिलकर बनाई योजना अकेले की योजना से बेहतर बनती है।',
+      ),
+      different: text(
+        'You can leave one conversation with two different agreements. End important talks by each saying what was decided.',
+        'एक ही बातचीत से दोनों अलग-अलग नतीजा लेकर उठ सकते हैं। ज़रूरी बात के आख़िर में दोनों दोहरा लें कि तय क्या हुआ।',
+      ),
+    },
+  },
+  venus: {
+    styles: {
+      fire: text(
+        'love is shown in surprises, outings and open admiration.',
+        'प्यार अचानक के तोहफ़ों, सैर और खुली तारीफ़ में दिखता है।',
+      ),
+      earth: text(
+        'love is shown in things done, remembered and provided.',
+        'प्यार किए गए कामों, याद रखी बातों और पूरी की गई ज़रूरतों में दिखता है।',
+      ),
+      air: text(
+        'love is shown in conversation, teasing and shared friends.',
+        'प्यार बातों, छेड़छाड़ और साझा दोस्तों में दिखता है।',
+      ),
+      water: text(
+        'love is shown in tenderness, private time and remembered dates.',
+        'प्यार दुलार, एकांत के समय और याद रखी तारीख़ों में दिखता है।',
+      ),
+    },
+    relations: {
+      same: text(
+        'You enjoy the same things, so affection seldom goes unnoticed, and leisure is easy to plan.',
+        'दोनों की पसंद एक जैसी है, इसलिए स्नेह अनदेखा नहीं जाता और फ़ुरसत की योजना आसानी से बनती है।',
+      ),
+      allied: text(
+        'Your tastes differ just enough to stay interesting, and each understands the other’s gestures.',
+        'पसंद बस इतनी अलग है कि दिलचस्पी बनी रहे, और एक-दूसरे के इशारे समझ आते हैं।',
+      ),
+      different: text(
+        'Either of you can be loving hard while the other feels overlooked. Now and then, use their way in place of your own.',
+        'हो सकता है एक पूरे मन से प्यार जता रहा हो और दूसरे को कमी लगे। कभी-कभी अपने नहीं, उनके ढंग से जताएँ।',
+      ),
+    },
+  },
+  mars: {
+    styles: {
+      fire: text(
+        'anger flares, is said, and is over.',
+        'ग़ुस्सा भड़कता है, कह दिया जाता है और ख़त्म हो जाता है।',
+      ),
+      earth: text(
+        'anger is slow to build, and then digs in.',
+        'ग़ुस्सा धीरे चढ़ता है, पर फिर जम जाता है।',
+      ),
+      air: text(
+        'anger turns into debate, with points and precedents.',
+        'ग़ुस्सा बहस बन जाता है, दलीलों और मिसालों के साथ।',
+      ),
+      water: text(
+        'anger goes quiet and waits to be noticed.',
+        'ग़ुस्सा चुप हो जाता है और इंतज़ार करता है कि कोई पूछे।',
+      ),
+    },
+    relations: {
+      same: text(
+        'You quarrel by the same rules, which is fair but can produce a long draw. Agree in a calm hour on who calls the break.',
+        'दोनों के झगड़ने के नियम एक हैं, इसलिए बात बराबरी पर देर तक अटक सकती है। शांत समय में तय कर लें कि विराम कौन कहेगा।',
+      ),
+      allied: text(
+        'You keep a similar pace in a dispute, so quarrels usually get somewhere and clear the air.',
+        'मतभेद में दोनों की रफ़्तार मिलती है, इसलिए बहस अक्सर किसी नतीजे पर पहुँचती है और मन साफ़ कर देती है।',
+      ),
+      different: text(
+        'One of you is ready to talk before the other is. Naming a time, such as after dinner, serves both.',
+        'एक बात करने को तैयार होता है, दूसरा अभी नहीं। कोई समय तय कर लेना, जैसे खाने के बाद, दोनों के काम आता है।',
+      ),
+    },
+  },
+};
+
+export const MANGLIK_COMPARISON_TEXTS = {
+  neither: text(
+    'Neither of you is Manglik, so that question does not arise.',
+    'आप दोनों में कोई मांगलिक नहीं है, इसलिए यह सवाल उठता ही नहीं।',
+  ),
+  both: text(
+    'You are both Manglik, which tradition treats as cancelling out: you are evenly matched in spirit.',
+    'आप दोनों मांगलिक हैं, जिसे परंपरा परिहार मानती है: जोश में जोड़ी बराबर की है।',
+  ),
+  one: text(
+    'Only {name} is Manglik. It is common, and in daily life it means that one of you is more direct; it matters that the quieter one is asked for a view.',
+    'सिर्फ़ {name} की कुंडली मांगलिक है। यह आम बात है, और रोज़ के जीवन में इसका मतलब है कि एक का अंदाज़ ज़्यादा सीधा है; ज़रूरी है कि शांत रहने वाले की राय भी पूछी जाए।',
+  ),
+  cancelled: text(
+    'That chart also has a traditional cancellation.',
+    'उस कुंडली में इसका पारंपरिक परिहार भी है।',
+  ),
+  unknown: text(
+    'The Manglik comparison needs both birth times, so it is left open.',
+    'मांगलिक मिलान के लिए दोनों का जन्म समय चाहिए, इसलिए उस पर कोई नतीजा नहीं दिया गया।',
+  ),
+};
+
+/** By the lord of house 7. The nodes rule no house. */
+export const PARTNER_NEEDS: Partial<Record<Planet, LocalizedText>> = {
+  sun: text(
+    'someone to be proud of, and respect shown in front of others.',
+    'ऐसी पहचान की चाह है जिस पर गर्व हो, और सबके सामने सम्मान की भी।',
+  ),
+  moon: text(
+    'daily tenderness, and being asked how the day went.',
+    'रोज़ के दुलार की चाह है, और यह पूछे जाने की कि दिन कैसा बीता।',
+  ),
+  mars: text(
+    'a partner who takes the initiative and says things straight.',
+    'पहल करने और सीधी बात कहने की आदत चाहिए।',
+  ),
+  mercury: text(
+    'a friend to talk everything over with, and some laughter in it.',
+    'ऐसा दोस्त चाहिए जिससे हर बात हो सके, हँसी-मज़ाक़ के साथ।',
+  ),
+  jupiter: text(
+    'shared principles, and a partner whose advice is worth taking.',
+    'मिलते उसूल चाहिए, और ऐसी समझ जिसकी सलाह मानी जा सके।',
+  ),
+  venus: text(
+    'courtesy, affection and a home with some beauty in it.',
+    'सलीक़ा, स्नेह और घर को सुंदर रखने का चाव चाहिए।',
+  ),
+  saturn: text(
+    'reliability above all: promises kept and duties shared.',
+    'सबसे पहले भरोसा चाहिए: निभाए गए वादे और बँटी हुई ज़िम्मेदारियाँ।',
+  ),
+};
