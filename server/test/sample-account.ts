@@ -5,7 +5,7 @@ import { QueryTypes } from 'sequelize';
 import { computeSha256 } from '../src/auth/hashing.js';
 import { ROUTES } from '../src/routes.js';
 import { renderHandJpeg } from './drawn-hand.js';
-import { createSeededCharts } from './seeded-charts.js';
+import { chartPerson, createSeededCharts } from './seeded-charts.js';
 import { buildPersonInput, createTestEmail } from './test-server.js';
 
 /** Tables that hold nothing about a user, or only hashes and ids that expire. */
@@ -128,6 +128,14 @@ export async function createSampleAccount({ createTestUser, providers }) {
   for (const operationId of [...scanReads, 'deleteScanPhoto', 'deleteScan']) {
     requests[operationId] = scan;
   }
+
+  const reading = { params: { id: randomUUID() } };
+  await perform('saveReading', {
+    ...reading,
+    body: { kind: 'natal', person: chartPerson(self).input },
+  });
+  requests.getReading = reading;
+  requests.listReadings = { query: { personId: self.id } };
 
   return { user, requests };
 }

@@ -56,3 +56,11 @@ export function listSeededBirths(count: number, seed = 1): BirthDetails[] {
 export function createSeededCharts(count: number, seed = 1) {
   return listSeededBirths(count, seed).map((details) => createSeededChart(details));
 }
+
+/** The `person` or `partner` of a reading request, as the phone builds it today from `person`. */
+export function chartPerson(person, date = new Date().toISOString().slice(0, 10)) {
+  const { id, birthDetailsVersion, birthDate, birthTime, tzName, gender } = person;
+  const details = { birthDate, birthTime, tzName, latitude: person.lat, longitude: person.lon };
+  const { chart, snapshot } = createSeededChart(details, { gender, date });
+  return { chart, input: { id, birthDetailsVersion, snapshot } };
+}

@@ -31,5 +31,7 @@ export const errors = {
     selfUnderage: 'The account holder must be 18 or older.',
     selfAlreadyExists: 'Your details were already saved from another phone. Go back to see them.',
     personUnderage: 'This is only for people who are 18 or older.',
+    dateIncorrect:
+      'The date on this phone looks wrong. Correct it in the phone’s settings and try again.',
   },
 };

@@ -28,6 +28,7 @@ export const ERROR_STATUSES = {
   selfRequired: 409,
   selfAlreadyExists: 409,
   personUnderage: 422,
+  dateIncorrect: 422,
   photoInvalid: 422,
 
   receiptInvalid: 422,
