@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { QueryTypes } from 'sequelize';
+import { vi } from 'vitest';
 
 import { computeSha256 } from '../src/auth/hashing.js';
 import { ROUTES } from '../src/routes.js';
@@ -20,6 +21,8 @@ const NON_USER_TABLES = [
 export const SAMPLE_PERSON_NAME = 'Sample Account Holder';
 
 const SAMPLE_PHOTO = await renderHandJpeg();
+/** Computed once, because the sweeps create an account for each route. */
+let sampleAnalysis;
 const [{ snapshot: SAMPLE_SNAPSHOT }] = createSeededCharts(1);
 
 export const SESSION_ROUTES = ROUTES.filter(({ requiresSession }) => requiresSession);
@@ -48,7 +51,7 @@ export function sendRequest(client, route, { params = {}, query = {}, body, cont
  * An account with a row in every user table, and in `requests` a valid request of that account for
  * each operation that takes input. The sweeps fail until a new table or route is added here.
  */
-export async function createSampleAccount({ createTestUser, providers }) {
+export async function createSampleAccount({ createTestUser, dependencies, providers }) {
   const user = await createTestUser({ email: `${randomUUID()}@gmail.com` });
   const requests = {};
 
@@ -119,6 +122,8 @@ export async function createSampleAccount({ createTestUser, providers }) {
     body: { personId: self.id, hand: 'left', photoKept: true },
   });
   await perform('uploadScanPhoto', { ...scan, body: SAMPLE_PHOTO, contentType: 'image/jpeg' });
+  sampleAnalysis ??= await dependencies.palmPool.analyzePhoto(SAMPLE_PHOTO);
+  vi.spyOn(dependencies.palmPool, 'analyzePhoto').mockResolvedValueOnce(sampleAnalysis);
   await perform('analyzeScan', scan);
   await perform('saveHandAndStars', {
     ...scan,
