@@ -6,6 +6,12 @@ import { deviceHeadingSensor } from '@/lib/services/heading-sensor';
 import { clearAccountStores } from '@/lib/stores/account-store';
 import { advanceTime, pressButton, renderApp } from '@/test/render-app';
 
+// jest-expo has no mock of Android's light sensor, which the package's index imports.
+jest.mock('expo-sensors', () => {
+  const createSensor = () => ({ addListener: jest.fn(), setUpdateInterval: jest.fn() });
+  return { Accelerometer: createSensor(), Magnetometer: createSensor() };
+});
+
 async function pickValue(fieldName, value) {
   await pressButton(fieldName);
   fireEvent.changeText(screen.getByTestId('date-time-input'), value);
@@ -62,10 +68,6 @@ describe('the Vastu compass', () => {
   });
 
   test('reads the accelerometer in the convention of this platform', () => {
-    for (const sensor of [Accelerometer, Magnetometer]) {
-      jest.spyOn(sensor, 'addListener').mockReturnValue({ remove: jest.fn() });
-      jest.spyOn(sensor, 'setUpdateInterval').mockReturnValue();
-    }
     const listener = jest.fn();
     deviceHeadingSensor.subscribe(listener);
     Accelerometer.addListener.mock.lastCall[0]({ x: 0, y: 0, z: Platform.OS === 'ios' ? -1 : 1 });
