@@ -34,6 +34,7 @@ const SectionSchema = z
       'rahu',
       'seasons',
       'windows',
+      'portraits',
       'emotions',
       'communication',
       'affection',

@@ -9,6 +9,7 @@ import type {
   Transit,
 } from './snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText, Source, SourceChart } from './source-schemas.js';
+import { joinSentences } from './text/localized-text.js';
 import type { House, Planet } from './vocabulary.js';
 
 export function citeAscendant({ signIndex }: { signIndex: number }): Source {
@@ -111,4 +112,16 @@ export function assignChart(chart: SourceChart, sources: Source[]): Source[] {
 export function createParagraph(text: LocalizedText, sources: Source[]): CitedParagraph {
   const sourcesByKey = new Map(sources.map((source) => [JSON.stringify(source), source]));
   return { text, sources: [...sourcesByKey.values()] };
+}
+
+/** Joins `parts` into one paragraph, or into none when there are no parts. */
+export function mergeParagraphs(parts: CitedParagraph[]): CitedParagraph[] {
+  if (parts.length === 0) return [];
+  const text = joinSentences(...parts.map((part) => part.text));
+  return [
+    createParagraph(
+      text,
+      parts.flatMap(({ sources }) => sources),
+    ),
+  ];
 }

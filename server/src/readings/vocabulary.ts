@@ -15,7 +15,9 @@ export const PlanetSchema = z.enum(PLANETS).meta({ id: 'Planet' });
 export type Planet = z.infer<typeof PlanetSchema>;
 
 export const HOUSES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
-export const HouseSchema = z.literal(HOUSES).meta({ id: 'House' });
+export const HouseSchema = z
+  .literal(HOUSES)
+  .meta({ id: 'House', type: 'integer', enum: [...HOUSES] });
 export type House = z.infer<typeof HouseSchema>;
 
 /** What defines house 1. It is the Moon for transits, and when the birth time is unknown. */

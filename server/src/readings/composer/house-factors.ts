@@ -22,7 +22,7 @@ import type { AspectingPlanet } from '../text/subjects/subject-text.js';
 import type { House, Planet } from '../vocabulary.js';
 import type { Factor } from './factor.js';
 import { getHousePhrase, getPlacementValues } from './phrases.js';
-import { isMaleficInGrowthHouse, weighPlanet } from './strength.js';
+import { isDignified, isMaleficInGrowthHouse, weighPlanet } from './strength.js';
 import { LIFE_SUBJECTS, SUBJECT_RULES, type LifeSubject, type SubjectRule } from './subjects.js';
 
 const LORD_WEIGHT = 6;
@@ -127,7 +127,9 @@ function listAspectFactors({ snapshot, rule, house, housePhrase, lord }: Focus):
   ).map((planet) => {
     const values = { planet: PLANET_NAMES[planet], house: housePhrase };
     const source = citeAspect(snapshot, planet, house);
-    const points = ASPECT_POINTS[planet];
+    // A malefic in a sign of its own disciplines the house without straining it.
+    const isHarmless = planet !== 'jupiter' && isDignified(snapshot.planets[planet]);
+    const points = isHarmless ? 0 : ASPECT_POINTS[planet];
     return {
       weight: ASPECT_WEIGHT + Math.abs(points),
       text: joinSentences(fillText(FACT_FRAMES.aspect, values), rule.text.aspects[planet]),
@@ -142,10 +144,8 @@ export function listHouseFactors(focus: Focus): Factor[] {
 }
 
 function listDashaFactors({ snapshot, lord, occupants }: Focus): Factor[] {
-  const dasha = [findDasha(snapshot, 'antardasha'), findDasha(snapshot, 'mahadasha')].find(
-    (running) => running && [lord, ...occupants].includes(running.lord),
-  );
-  if (!dasha) return [];
+  const dasha = findDasha(snapshot, 'antardasha');
+  if (!dasha || ![lord, ...occupants].includes(dasha.lord)) return [];
   const frame = dasha.lord === lord ? FACT_FRAMES.activeLord : FACT_FRAMES.activeOccupant;
   const text = fillText(frame, {
     planet: PLANET_NAMES[dasha.lord],

@@ -2,8 +2,8 @@
 import { getItem } from '../chart-lookup.js';
 import type { ChartSnapshot } from '../snapshot-schemas.js';
 import type { CitedParagraph } from '../source-schemas.js';
-import { citePlacement, createParagraph } from '../sources.js';
-import { REASON_FRAMES } from '../text/frames.js';
+import { citePlacement, createParagraph, mergeParagraphs } from '../sources.js';
+import { CONTRAST_FRAMES, REASON_FRAMES } from '../text/frames.js';
 import { fillText, joinSentences } from '../text/localized-text.js';
 import { TIMING_FRAMES } from '../text/periods.js';
 import type { Planet, Tone } from '../vocabulary.js';
@@ -56,6 +56,22 @@ function gatherFactors(subject: LifeSubject, focus: Focus, context: ComposerCont
     .slice(0, MAX_FACTOR_COUNT);
 }
 
+function isSamePlanet({ source: first }: FactorEffect, { source: second }: FactorEffect): boolean {
+  return 'planet' in first && 'planet' in second && first.planet === second.planet;
+}
+
+/** Introduces the first planet whose nature, benefic or malefic, is opposite to the leading one's. */
+function markContrast({ snapshot, frameIndex }: Focus, factors: Factor[]): Factor[] {
+  const getNature = ({ planet }: Factor) => planet && snapshot.planets[planet].isBenefic;
+  const [leading, ...others] = factors.filter(({ planet }) => planet);
+  const contrasting = leading && others.find((factor) => getNature(factor) !== getNature(leading));
+  return factors.map((factor) =>
+    factor === contrasting
+      ? { ...factor, text: joinSentences(getItem(CONTRAST_FRAMES, frameIndex), factor.text) }
+      : factor,
+  );
+}
+
 /** `effects` is sorted from the most supportive to the most demanding. */
 function writeVerdict(
   { rule, frameIndex }: Focus,
@@ -64,7 +80,8 @@ function writeVerdict(
 ): CitedParagraph {
   const verdict = rule.text.verdicts[tone];
   const support = getItem(effects, 0);
-  const friction = getItem(effects, effects.length - 1);
+  // One planet can be both, by its sign and by its aspect; that is no conflict to reconcile.
+  const friction = effects.findLast((effect) => !isSamePlanet(effect, support)) ?? support;
 
   if (support.points >= MIN_CONFLICT_POINTS && friction.points <= -MIN_CONFLICT_POINTS) {
     const conflict = fillText(rule.text.conflict, {
@@ -90,17 +107,6 @@ function writeFactor(
     ...sources,
     ...(condition?.sources ?? []),
   ]);
-}
-
-function mergeFactors(factors: Factor[]): CitedParagraph[] {
-  if (factors.length === 0) return [];
-  const text = joinSentences(...factors.map((factor) => factor.text));
-  return [
-    createParagraph(
-      text,
-      factors.flatMap(({ sources }) => sources),
-    ),
-  ];
 }
 
 /** Returns the note that replaces a subject for a child, or null if the subject can be read. */
@@ -135,8 +141,10 @@ export function composeLifeSubject(
     tone,
     paragraphs: [
       writeVerdict(focus, tone, effects),
-      ...factors.map((factor) => writeFactor(context.snapshot, factor, describedPlanets)),
-      ...mergeFactors(listActivationFactors(focus)),
+      ...markContrast(focus, factors).map((factor) =>
+        writeFactor(context.snapshot, factor, describedPlanets),
+      ),
+      ...mergeParagraphs(listActivationFactors(focus)),
     ],
   };
 }

@@ -39,8 +39,13 @@ export function listDashas(snapshot: ChartSnapshot, level: DashaLevel, range: Da
 }
 
 /** Says what the period of `lord` brings forward in this chart. */
-function describeDashaLord(snapshot: ChartSnapshot, lord: Planet): CitedParagraph {
+function describeDashaLord(
+  snapshot: ChartSnapshot,
+  lord: Planet,
+  earlierLords: Planet[],
+): CitedParagraph {
   const { house, ruledHouses } = snapshot.planets[lord];
+  const isHouseTold = earlierLords.some((earlier) => snapshot.planets[earlier].house === house);
   const otherHouses = ruledHouses.filter((ruledHouse) => ruledHouse !== house);
   const themes = joinList(otherHouses.map((ruledHouse) => HOUSE_THEMES[ruledHouse]));
   const strengthText = LORD_STRENGTH_TEXTS[getTone(weighPlanet(snapshot, lord))];
@@ -52,7 +57,7 @@ function describeDashaLord(snapshot: ChartSnapshot, lord: Planet): CitedParagrap
   return createParagraph(
     fillText(
       joinSentences(
-        PERIOD_FRAMES.lordHouse,
+        isHouseTold ? PERIOD_FRAMES.sameHouse : PERIOD_FRAMES.lordHouse,
         otherHouses.length > 0 && PERIOD_FRAMES.ruledHouses,
         strengthText,
       ),
@@ -73,8 +78,10 @@ function getDashaFrame(snapshot: ChartSnapshot, { level, startDate }: Dasha): Lo
 /** Takes mahadashas and antardashas. A lord's natal house is explained only the first time. */
 export function describeDashas(snapshot: ChartSnapshot, dashas: Dasha[]): CitedParagraph[] {
   return dashas.map((dasha, index) => {
-    const isFirstOfLord = dashas.findIndex(({ lord }) => lord === dasha.lord) === index;
-    const lordParagraph = isFirstOfLord ? describeDashaLord(snapshot, dasha.lord) : null;
+    const earlierLords = dashas.slice(0, index).map(({ lord }) => lord);
+    const lordParagraph = earlierLords.includes(dasha.lord)
+      ? null
+      : describeDashaLord(snapshot, dasha.lord, earlierLords);
     const meanings = dasha.level === 'mahadasha' ? MAHADASHA_TEXTS : ANTARDASHA_TEXTS;
     const values = { planet: PLANET_NAMES[dasha.lord], ...getMonthValues(dasha) };
     return createParagraph(

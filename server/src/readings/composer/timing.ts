@@ -9,7 +9,7 @@ import {
   citeTimingWindow,
   createParagraph,
 } from '../sources.js';
-import { fillText, joinSentences } from '../text/localized-text.js';
+import { fillText, joinList, joinSentences } from '../text/localized-text.js';
 import { getSignName, PLANET_NAMES } from '../text/names.js';
 import { TIMING_FRAMES, TIMING_TOPIC_NAMES } from '../text/periods.js';
 import { TimingTopicSchema } from '../vocabulary.js';
@@ -132,20 +132,18 @@ function writeWindows(
   };
 }
 
-/** Describes the best window of each topic that has one in `range`. */
+/** Describes the best window of each topic in `range`. Topics with the same dates share a paragraph. */
 export function describeBestWindows(snapshot: ChartSnapshot, range: DateRange): CitedParagraph[] {
-  return TimingTopicSchema.options.flatMap((topic) => {
-    const window = snapshot.timingWindows.find(
-      (candidate) => candidate.topic === topic && overlaps(candidate, range),
-    );
-    if (!window) return [];
-    return [
-      writeWindow(
-        TIMING_FRAMES.inYear,
-        TIMING_TOPIC_NAMES[topic],
-        explainTimingWindow(snapshot, window),
-      ),
-    ];
+  const windows = TimingTopicSchema.options.flatMap(
+    (topic) =>
+      snapshot.timingWindows.find((window) => window.topic === topic && overlaps(window, range)) ??
+      [],
+  );
+  return windows.flatMap((window) => {
+    const sameWindows = windows.filter(({ startDate }) => startDate === window.startDate);
+    if (sameWindows[0] !== window) return [];
+    const topics = joinList(sameWindows.map(({ topic }) => TIMING_TOPIC_NAMES[topic]));
+    return [writeWindow(TIMING_FRAMES.inYear, topics, explainTimingWindow(snapshot, window))];
   });
 }
 

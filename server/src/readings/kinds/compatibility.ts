@@ -10,6 +10,9 @@ import { fillText, joinList, joinSentences } from '../text/localized-text.js';
 import {
   comparePlanet,
   describeExpectation,
+  describeMoneyHabits,
+  describeMoonOverlay,
+  describePortrait,
   describePresent,
   type Couple,
   type Partner,
@@ -131,14 +134,18 @@ export function composeCompatibilityReport(couple: Couple, match: MatchSnapshot)
     periodEnd: null,
     body: createBody([
       createSection('overview', [describeTotal(couple, match), ...describeHighlights(kootas)]),
+      createSection('portraits', couple.map(describePortrait)),
       comparePlanet('emotions', 'moon', couple),
       comparePlanet('communication', 'mercury', couple),
       comparePlanet('affection', 'venus', couple),
       { ...conflict, paragraphs: [...conflict.paragraphs, describeManglik(couple, match)] },
       createSection('expectations', [
-        ...describeExpectation(bride, groom),
-        ...describeExpectation(groom, bride),
+        ...describeExpectation(bride),
+        ...describeMoonOverlay(bride, groom),
+        ...describeExpectation(groom),
+        ...describeMoonOverlay(groom, bride),
       ]),
+      createSection('money', describeMoneyHabits(couple)),
       createSection('kootas', kootas.map(describeKoota)),
       createSection('yearsAhead', [
         ...couple.flatMap(describePresent),

@@ -7,11 +7,12 @@ import {
   type Element,
 } from '../chart-lookup.js';
 import type { ChartSnapshot } from '../snapshot-schemas.js';
-import type { CitedParagraph } from '../source-schemas.js';
+import type { CitedParagraph, LocalizedText } from '../source-schemas.js';
 import {
   assignChart,
   citeDasha,
   citeLordship,
+  citeNakshatra,
   citePlacement,
   citeTransit,
   createParagraph,
@@ -19,14 +20,17 @@ import {
 import {
   COUPLE_FRAMES,
   PAIR_TEXTS,
+  PARTNER_MOON_TEXTS,
   PARTNER_NEEDS,
   type ElementRelation,
 } from '../text/compatibility.js';
 import { fillText, formatMonth, joinSentences } from '../text/localized-text.js';
-import { getSignName, PLANET_NAMES } from '../text/names.js';
+import { BIRTH_NAKSHATRA_TEXTS } from '../text/nakshatras.js';
+import { getNakshatraName, getSignName, PLANET_NAMES } from '../text/names.js';
 import { HOUSE_THEMES } from '../text/periods.js';
 import type { Section } from '../schemas.js';
-import type { Tone } from '../vocabulary.js';
+import { finance } from '../text/subjects/finance.js';
+import { HOUSES, type Tone } from '../vocabulary.js';
 import { createSection } from './draft.js';
 
 export interface Partner {
@@ -37,6 +41,7 @@ export interface Partner {
 
 export type Couple = [bride: Partner, groom: Partner];
 
+const MONEY_HOUSE = 2;
 const PARTNERSHIP_HOUSE = 7;
 const ALLIED_ELEMENTS: Record<Element, Element> = {
   fire: 'air',
@@ -95,29 +100,58 @@ export function comparePlanet(
   );
 }
 
-export function describeExpectation(
-  { side, name, snapshot }: Partner,
-  other: Partner,
-): CitedParagraph[] {
-  const { lord, signIndex } = getHouseFacts(snapshot, PARTNERSHIP_HOUSE);
-  const need = PARTNER_NEEDS[lord];
-  if (!need) return [];
-  const hasOverlay = other.snapshot.planets.moon.signIndex === signIndex;
-  const text = fillText(
-    joinSentences(COUPLE_FRAMES.expectation, hasOverlay && COUPLE_FRAMES.overlay),
-    {
-      name,
-      other: other.name,
-      planet: PLANET_NAMES[lord],
-      need,
+export function describePortrait({ side, name, snapshot }: Partner): CitedParagraph {
+  const { nakshatraIndex } = snapshot.planets.moon;
+  const text = joinSentences(
+    fillText(COUPLE_FRAMES.portrait, { name, nakshatra: getNakshatraName(nakshatraIndex) }),
+    getItem(BIRTH_NAKSHATRA_TEXTS, nakshatraIndex),
+  );
+  return createParagraph(text, assignChart(side, [citeNakshatra(snapshot, 'moon')]));
+}
+
+/** Says what `other` brings out in a partner, by the house in which the other's Moon falls. */
+export function describeMoonOverlay({ name, snapshot }: Partner, other: Partner): CitedParagraph[] {
+  const { signIndex } = other.snapshot.planets.moon;
+  return HOUSES.filter((house) => getHouseFacts(snapshot, house).signIndex === signIndex).map(
+    (house) => {
+      const values = {
+        name,
+        other: other.name,
+        house: getHousePhrase(snapshot, house),
+        effect: PARTNER_MOON_TEXTS[house],
+      };
+      return createParagraph(
+        fillText(COUPLE_FRAMES.moonHouse, values),
+        assignChart(other.side, [citePlacement(other.snapshot, 'moon')]),
+      );
     },
   );
-  return [
-    createParagraph(text, [
-      ...assignChart(side, [citeLordship(snapshot, PARTNERSHIP_HOUSE)]),
-      ...assignChart(other.side, hasOverlay ? [citePlacement(other.snapshot, 'moon')] : []),
-    ]),
-  ];
+}
+
+export function describeExpectation({ side, name, snapshot }: Partner): CitedParagraph[] {
+  const { lord } = getHouseFacts(snapshot, PARTNERSHIP_HOUSE);
+  const need = PARTNER_NEEDS[lord];
+  if (!need) return [];
+  const text = fillText(COUPLE_FRAMES.expectation, { name, planet: PLANET_NAMES[lord], need });
+  return [createParagraph(text, assignChart(side, [citeLordship(snapshot, PARTNERSHIP_HOUSE)]))];
+}
+
+export function describeMoneyHabits(couple: Couple): CitedParagraph[] {
+  const getLord = ({ snapshot }: Partner) => getHouseFacts(snapshot, MONEY_HOUSE).lord;
+  const cite = ({ side, snapshot }: Partner) =>
+    assignChart(side, [citeLordship(snapshot, MONEY_HOUSE)]);
+  const describe = (frame: LocalizedText, partner: Partner) =>
+    joinSentences(
+      fillText(frame, { name: partner.name, planet: PLANET_NAMES[getLord(partner)] }),
+      finance.influences[getLord(partner)],
+    );
+  const [bride, groom] = couple;
+  if (getLord(bride) === getLord(groom)) {
+    return [createParagraph(describe(COUPLE_FRAMES.sameMoney, bride), couple.flatMap(cite))];
+  }
+  return couple.map((partner) =>
+    createParagraph(describe(COUPLE_FRAMES.money, partner), cite(partner)),
+  );
 }
 
 function describeFocus({ name, snapshot }: Partner): CitedParagraph | null {

@@ -6,7 +6,7 @@ import { getTone } from '../composer/strength.js';
 import type { Section } from '../schemas.js';
 import type { Day } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText } from '../source-schemas.js';
-import { citeDayTransit, citeTara, createParagraph } from '../sources.js';
+import { citeDayTransit, citeTara, createParagraph, mergeParagraphs } from '../sources.js';
 import { DAY_FRAMES } from '../text/daily.js';
 import { fillText, formatWeekday, joinSentences } from '../text/localized-text.js';
 import { getHouseName, getSignName, PLANET_NAMES } from '../text/names.js';
@@ -61,7 +61,9 @@ function describeNotableDays(days: Day[]): CitedParagraph[] {
   const hardestDay = findHighest(days, (day) => -weighDay(day));
   return [
     describeNotableDay(WEEK_FRAMES.bestDay, findHighest(days, weighDay)),
-    ...(weighDay(hardestDay) < 0 ? [describeNotableDay(WEEK_FRAMES.hardestDay, hardestDay)] : []),
+    ...(getTone(weighDay(hardestDay)) === 'demanding'
+      ? [describeNotableDay(WEEK_FRAMES.hardestDay, hardestDay)]
+      : []),
   ];
 }
 
@@ -122,7 +124,7 @@ function composeArea({ key, planets, moonHouses }: Area, days: Day[]): Section {
       createParagraph(fillText(WEEK_FRAMES[key], getDayValues(day)), [citeDayTransit(day, 'moon')]),
     );
   }
-  return createSection(key, paragraphs);
+  return createSection(key, mergeParagraphs(paragraphs));
 }
 
 export function describeWeek({ snapshot: { days } }: ComposerContext): CitedParagraph[] {

@@ -19,12 +19,18 @@ import {
   listDashas,
   SLOW_PLANETS,
 } from '../composer/periods.js';
-import { getMonthValues, getPlacementValues } from '../composer/phrases.js';
+import { getDateValues, getMonthValues, getPlacementValues } from '../composer/phrases.js';
 import { describeBestWindows } from '../composer/timing.js';
 import type { ChartSnapshot } from '../snapshot-schemas.js';
 import type { CitedParagraph } from '../source-schemas.js';
-import { citeDasha, citePlacement, citeTransit, createParagraph } from '../sources.js';
-import { fillText } from '../text/localized-text.js';
+import {
+  citeDasha,
+  citePlacement,
+  citeTransit,
+  createParagraph,
+  mergeParagraphs,
+} from '../sources.js';
+import { fillText, joinSentences } from '../text/localized-text.js';
 import { getHouseName, PLANET_NAMES } from '../text/names.js';
 import { YEAR_FRAMES } from '../text/overviews.js';
 import { HOUSE_THEMES } from '../text/periods.js';
@@ -91,7 +97,18 @@ function describeTurn(snapshot: ChartSnapshot, year: DateRange): CitedParagraph[
   );
   if (!next) return [];
   const frame = next.isFavourable ? YEAR_FRAMES.improves : YEAR_FRAMES.eases;
-  return [createParagraph(fillText(frame, getMonthValues(next)), [citeTransit(next)])];
+  return [createParagraph(fillText(frame, getDateValues(next)), [citeTransit(next)])];
+}
+
+function describeOpening(snapshot: ChartSnapshot, year: DateRange): CitedParagraph[] {
+  const climate = mergeParagraphs([
+    ...describeClimate(snapshot, year.startDate).paragraphs,
+    ...describeTurn(snapshot, year),
+  ]);
+  return climate.map(({ text, sources }) => ({
+    text: joinSentences(YEAR_FRAMES.opening, text),
+    sources,
+  }));
 }
 
 export function composeYearAheadReading(context: ComposerContext): Draft {
@@ -112,8 +129,7 @@ export function composeYearAheadReading(context: ComposerContext): Draft {
       createSection('overview', [
         ...describeMahadashaChange(snapshot, year),
         ...theme.paragraphs,
-        ...describeClimate(snapshot, snapshot.date).paragraphs,
-        ...describeTurn(snapshot, year),
+        ...describeOpening(snapshot, year),
         ...describeUnknownTime(snapshot),
       ]),
       createSection('dashas', describeDashas(snapshot, dashas)),

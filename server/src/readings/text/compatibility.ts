@@ -1,6 +1,6 @@
 import type { Element } from '../chart-lookup.js';
 import type { LocalizedText } from '../source-schemas.js';
-import type { Planet } from '../vocabulary.js';
+import type { House, Planet } from '../vocabulary.js';
 import { text } from './localized-text.js';
 
 /** `allied`: fire with air, or earth with water. */
@@ -13,6 +13,22 @@ export interface PairText {
 }
 
 export const COUPLE_FRAMES = {
+  sameMoney: text(
+    '{Planet} rules the house of money for both of you, so you share these habits, and neither will check the other.',
+    'आप दोनों के धन भाव का स्वामी {planet} है, इसलिए ये आदतें दोनों में हैं, और टोकने वाला कोई नहीं।',
+  ),
+  money: text(
+    '{Name}, {planet} rules your house of money.',
+    '{name}, आपके धन भाव का स्वामी {planet} है।',
+  ),
+  moonHouse: text(
+    '{Name}, {other}’s Moon falls in {house}: {effect}',
+    '{name}, {other} का चंद्रमा आपके {house} में पड़ता है: {effect}',
+  ),
+  portrait: text(
+    '{Name}, your birth star is {nakshatra}.',
+    '{name}, आपका जन्म नक्षत्र {nakshatra} है।',
+  ),
   headline: text('{Bride} and {groom}', '{bride} और {groom}'),
   total: text(
     '{Bride} and {groom} score {total} of 36.',
@@ -22,8 +38,8 @@ export const COUPLE_FRAMES = {
     '{Bride} and {groom} score between {lowest} and {highest} of 36, depending on a birth time that is not known. This report follows the Moon at noon, which gives {total}.',
     'जन्म का समय पता न होने से {bride} और {groom} के 36 में से {lowest} से {highest} तक गुण मिलते हैं। यहाँ दोपहर का चंद्रमा लिया गया है, जिससे {total} गुण बनते हैं।',
   ),
-  strengths: text('Your firmest ground is {themes}.', 'आपकी सबसे मज़बूत ज़मीन है: {themes}।'),
-  efforts: text('The effort goes into {themes}.', 'मेहनत इन बातों में लगेगी: {themes}।'),
+  strengths: text('The match is strongest on {themes}.', 'मिलान इन बातों में सबसे मज़बूत है: {themes}।'),
+  efforts: text('It needs the most care on {themes}.', 'सबसे ज़्यादा ध्यान इन पर देना होगा: {themes}।'),
   placement: text(
     '{Name} has {planet} in {sign}: {style}',
     '{name} का {planet} {sign} राशि में है: {style}',
@@ -39,10 +55,6 @@ export const COUPLE_FRAMES = {
   expectation: text(
     'For {name}, {planet} rules the house of partnership, which asks for {need}',
     '{name} के विवाह भाव का स्वामी {planet} है, यानी साथी में {need}',
-  ),
-  overlay: text(
-    'The Moon of {other} falls in that very house, a classical sign of feeling like partners from the start.',
-    '{other} का चंद्रमा ठीक उसी भाव में पड़ता है, जिसे परंपरा शुरू से अपनापन लगने का संकेत मानती है।',
   ),
   koota: text('{Koota}, {score} of {max}.', '{koota}: {max} में से {score}।'),
   uncertainKoota: text(
@@ -281,5 +293,57 @@ export const PARTNER_NEEDS: Partial<Record<Planet, LocalizedText>> = {
   saturn: text(
     'reliability above all: promises kept and duties shared.',
     'सबसे पहले भरोसा चाहिए: निभाए गए वादे और बँटी हुई ज़िम्मेदारियाँ।',
+  ),
+};
+
+/** By the house of one's own chart in which the partner's Moon falls. */
+export const PARTNER_MOON_TEXTS: Record<House, LocalizedText> = {
+  1: text(
+    'you feel understood without effort, and their moods easily become yours.',
+    'बिना कोशिश के अपनापन लगता है, और उनका मूड आसानी से आपका बन जाता है।',
+  ),
+  2: text(
+    'they feel like family early on, and you want to provide for them.',
+    'वे जल्दी ही परिवार जैसे लगते हैं, और उनकी ज़रूरतें पूरी करने का मन होता है।',
+  ),
+  3: text(
+    'they get you talking, and make you braver about trying things.',
+    'उनके साथ बातें खुलती हैं, और नया आज़माने की हिम्मत बढ़ती है।',
+  ),
+  4: text(
+    'being with them feels like being at home, and you show them your unguarded side.',
+    'उनके साथ घर जैसा लगता है, और आपका बेपरदा रूप उन्हीं को दिखता है।',
+  ),
+  5: text(
+    'they bring out your playful side, and keep the romance from turning into routine.',
+    'वे आपका चंचल रूप जगाते हैं, और प्रेम को ढर्रा नहीं बनने देते।',
+  ),
+  6: text(
+    'you look after each other in practical ways, and must watch that help does not turn into fault-finding.',
+    'देखभाल कामों में दिखती है; बस मदद कमियाँ गिनाने में न बदल जाए।',
+  ),
+  7: text(
+    'they fit your idea of a partner, a classical sign of feeling like a pair from the start.',
+    'वे साथी की आपकी कल्पना से मेल खाते हैं, जिसे परंपरा शुरू से जोड़ी जैसा लगने का संकेत मानती है।',
+  ),
+  8: text(
+    'they reach feelings that you usually keep hidden, which is both the pull and the discomfort.',
+    'वे उन भावनाओं तक पहुँचते हैं जो आमतौर पर छिपी रहती हैं; खिंचाव भी इसी से है और बेचैनी भी।',
+  ),
+  9: text(
+    'you learn from them, and your world is larger for knowing them.',
+    'उनसे सीखने को मिलता है, और उनके होने से आपकी दुनिया बड़ी होती है।',
+  ),
+  10: text(
+    'they take your ambitions seriously, and their opinion of your work counts double.',
+    'वे आपके सपनों को गंभीरता से लेते हैं, और काम पर उनकी राय का वज़न दोगुना है।',
+  ),
+  11: text(
+    'they are a friend and an ally, and plans seem more possible with them in it.',
+    'वे दोस्त भी हैं और हमसफ़र भी; उनके साथ योजनाएँ ज़्यादा मुमकिन लगती हैं।',
+  ),
+  12: text(
+    'much between you goes unspoken, so ask now and then what they feel, and do not guess.',
+    'आपके बीच बहुत कुछ अनकहा रहता है, इसलिए अंदाज़ा लगाने के बजाय कभी-कभी पूछ लें।',
   ),
 };

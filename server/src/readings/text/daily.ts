@@ -335,7 +335,7 @@ export const DAY_FRAMES = {
   ),
   tara: text('For you {tara}.', 'आपके लिए {tara}।'),
   taraAgainst: text('For you, though, {tara}.', 'हालाँकि आपके लिए {tara}।'),
-  taraInFavour: text('In your favour, {tara}.', 'अच्छी बात यह कि आपके लिए {tara}।'),
+  taraInFavour: text('Happily, for you {tara}.', 'अच्छी बात यह कि आपके लिए {tara}।'),
   weekdayLord: text(
     'The day’s ruler, {planet}, sits in {house}: {action}',
     'आज का स्वामी {planet} आपके {house} में है: {action}',

@@ -106,7 +106,7 @@ export const FACT_FRAMES = {
 
 /** Names a factor inside a verdict. In Hindi a postposition follows. */
 export const FACTOR_LABELS = {
-  lord: text('the position of {planet} as ruler of {house}', '{house} के स्वामी {planet} की स्थिति'),
+  lord: text('{planet} as ruler of {house}', '{house} के स्वामी {planet} की स्थिति'),
   occupant: text('{planet} in {house}', '{house} में बैठे {planet}'),
   aspect: text('the aspect of {planet} on {house}', '{house} पर {planet} की दृष्टि'),
   placement: text('{planet} in {sign}', '{sign} राशि के {planet}'),
@@ -117,4 +117,11 @@ export const REASON_FRAMES = [
   text('That comes chiefly from {factor}.', 'यह बात सबसे ज़्यादा {factor} से आती है।'),
   text('The clearest sign of it is {factor}.', 'इसका सबसे साफ़ संकेत {factor} से मिलता है।'),
   text('{Factor} weighs most in this.', 'इसमें सबसे ज़्यादा वज़न {factor} का है।'),
+];
+
+/** Opens the paragraph of a planet that pulls against the leading one. */
+export const CONTRAST_FRAMES = [
+  text('There is another side to this.', 'इसका एक दूसरा पहलू भी है।'),
+  text('A different streak shows at other times.', 'कभी-कभी एक अलग रंग भी उभरता है।'),
+  text('That is not the whole of it, though.', 'पर बात इतनी ही नहीं है।'),
 ];

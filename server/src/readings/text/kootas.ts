@@ -16,7 +16,7 @@ interface KootaText {
 export const KOOTA_TEXTS: Record<Koota, KootaText> = {
   varna: {
     name: text('Varna', 'वर्ण'),
-    theme: text('your attitude to work', 'काम के प्रति नज़रिया'),
+    theme: text('outlook on work', 'काम के प्रति नज़रिया'),
     high: text(
       'You can respect each other’s work without needing to do it the same way.',
       'काम का ढंग एक न हो, तब भी एक-दूसरे के काम का आदर बना रहता है।',
@@ -104,7 +104,7 @@ export const KOOTA_TEXTS: Record<Koota, KootaText> = {
   },
   bhakoot: {
     name: text('Bhakoot', 'भकूट'),
-    theme: text('running a household', 'गृहस्थी चलाना'),
+    theme: text('home life', 'गृहस्थी चलाना'),
     high: text(
       'Your Moon signs sit well together for shared routines, spending and family plans.',
       'साझा दिनचर्या, ख़र्च और परिवार की योजनाओं के लिए आपकी राशियाँ अच्छी बैठती हैं।',
@@ -116,7 +116,7 @@ export const KOOTA_TEXTS: Record<Koota, KootaText> = {
   },
   nadi: {
     name: text('Nadi', 'नाड़ी'),
-    theme: text('balancing each other', 'एक-दूसरे को संतुलित करना'),
+    theme: text('balance under pressure', 'एक-दूसरे को संतुलित करना'),
     high: text(
       'You react to pressure differently, so one can usually steady the other.',
       'दबाव में दोनों की प्रतिक्रिया अलग होती है, इसलिए एक दूसरे को सँभाल लेता है।',

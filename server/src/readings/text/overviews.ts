@@ -16,8 +16,8 @@ export const NATAL_FRAMES = {
     'आपका सबसे अच्छी स्थिति वाला ग्रह {planet} है, जो {house} में, {sign} में है। दुविधा हो तो {themes} का सहारा लें।',
   ),
   weakest: text(
-    '{Planet}, in {house}, has the least support, so {themes} are what you gain by practice.',
-    'सबसे कम सहारा {house} में बैठे {planet} को है, इसलिए {themes} का गुण अभ्यास से आता है।',
+    '{Planet}, in {house}, has the least support, so {themes} are where you grow by practice.',
+    'सबसे कम सहारा {house} में बैठे {planet} को है, इसलिए {themes} का पक्ष अभ्यास से निखरता है।',
   ),
 };
 
@@ -30,13 +30,14 @@ export const ELEMENT_MANNERS = {
 };
 
 export const YEAR_FRAMES = {
+  opening: text('Here is how the year opens.', 'साल की शुरुआत कुछ यूँ है।'),
   headline: text('A year about {theme}', '{theme} का साल'),
   dashaChange: text(
     'The main event is a new mahadasha, that of {planet}, from {start}. Such changes come only a few times in a life, and the months either side can feel like moving house.',
     'साल की सबसे बड़ी बात {start} से {planet} की नई महादशा है। ऐसा बदलाव जीवन में गिनी-चुनी बार आता है, और उसके आगे-पीछे के महीने घर बदलने जैसे लग सकते हैं।',
   ),
   mainDasha: text(
-    'The antardasha of {planet} covers most of these twelve months, and from {house} it keeps bringing you back to {theme}.',
+    'The antardasha of {planet} covers the largest part of these twelve months, and from {house} it keeps bringing you back to {theme}.',
     'इन बारह महीनों का सबसे बड़ा हिस्सा {planet} की अंतर्दशा में बीतेगा, जो {house} से आपका ध्यान बार-बार {theme} पर लाएगी।',
   ),
   mainTransit: text(
@@ -44,11 +45,11 @@ export const YEAR_FRAMES = {
     'इन बारह महीनों में गुरु सबसे ज़्यादा आपके चंद्रमा से {house} में रहेगा, और ध्यान बार-बार {theme} पर लाएगा।',
   ),
   improves: text(
-    'The going gets easier from {start}, when Jupiter moves to a helpful house, so plan the larger step for after that.',
-    '{start} से राह आसान होगी, जब गुरु अनुकूल भाव में आएगा; बड़ा क़दम उसके बाद के लिए रखें।',
+    'That changes on {start}, when Jupiter moves to a helpful house, so plan the larger step for after that.',
+    '{start} को यह बदलेगा, जब गुरु अनुकूल भाव में आएगा; बड़ा क़दम उसके बाद के लिए रखें।',
   ),
   eases: text(
-    'Jupiter’s help lasts until {start}, so begin the larger things before then.',
-    'गुरु का साथ {start} तक है, इसलिए बड़े काम उससे पहले शुरू कर लें।',
+    'Jupiter leaves its helpful house on {start}, so begin the larger things before then.',
+    'गुरु {start} को अनुकूल भाव छोड़ेगा, इसलिए बड़े काम उससे पहले शुरू कर लें।',
   ),
 };

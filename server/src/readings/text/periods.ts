@@ -182,6 +182,10 @@ export const DASHA_HOUSE_TEXTS: Record<House, LocalizedText> = {
 };
 
 export const PERIOD_FRAMES = {
+  sameHouse: text(
+    '{Planet} also sits in {house}, so the same themes continue in a new key.',
+    '{planet} भी {house} में है, इसलिए वही विषय नए रंग में चलते रहेंगे।',
+  ),
   mahadasha: text(
     'The mahadasha of {planet} runs from {start} to {end}.',
     '{planet} की महादशा {start} से {end} तक है।',
@@ -195,8 +199,8 @@ export const PERIOD_FRAMES = {
     '{start} में {planet} की अंतर्दशा शुरू होगी, जो {end} तक चलेगी।',
   ),
   pratyantardasha: text(
-    '{Start} to {end} belongs to {planet}, and turns your attention to {theme}.',
-    '{start} से {end} तक का समय {planet} का है, और ध्यान {theme} की ओर ले जाता है।',
+    'From {start} to {end}, a short sub-period of {planet} turns your attention to {theme}.',
+    '{start} से {end} तक {planet} की प्रत्यंतर्दशा ध्यान {theme} की ओर ले जाती है।',
   ),
   repeatedPratyantardasha: text(
     '{Planet} has another turn from {start} to {end}, a chance to finish what began earlier in the year.',
@@ -207,8 +211,8 @@ export const PERIOD_FRAMES = {
     '{planet} आपके {house} में है, इसलिए {effect}',
   ),
   ruledHouses: text(
-    'Its lordship also brings in {themes}.',
-    'अपने स्वामित्व से यह {themes} को भी साथ जोड़ता है।',
+    'Through the houses it rules, the period also touches {themes}.',
+    'जिन भावों का यह स्वामी है, उनके ज़रिए यह दौर {themes} को भी छूता है।',
   ),
   strongLord: text(
     'It is well placed, so this period tends to repay what you put in.',
@@ -306,7 +310,7 @@ export const TIMING_FRAMES = {
 };
 
 export const TIMING_TOPIC_NAMES = {
-  marriage: text('marrying, or deepening a marriage', 'विवाह या वैवाहिक जीवन की मज़बूती'),
+  marriage: text('marrying or deepening a marriage', 'विवाह या वैवाहिक जीवन की मज़बूती'),
   career: text('a step up at work', 'काम में तरक़्क़ी'),
   jobChange: text('a change of job', 'नौकरी बदलने'),
 };

@@ -7,7 +7,7 @@ type PlanetTexts = Record<Planet, LocalizedText>;
 /** A noun phrase; in Hindi a postposition follows. */
 export const PLANET_THEMES: PlanetTexts = {
   sun: text('confidence and authority', 'आत्मविश्वास और अधिकार'),
-  moon: text('feeling and care', 'मन और ममता'),
+  moon: text('calm and self-care', 'भावना और ममता'),
   mars: text('drive and courage', 'जोश और साहस'),
   mercury: text('reasoning and speech', 'बुद्धि और वाणी'),
   jupiter: text('judgement and growth', 'विवेक और विस्तार'),

@@ -18,7 +18,7 @@ export const career: SubjectText = {
     ),
   },
   conflict: text(
-    '{Support} opens doors and {friction} makes you work to stay in the room. Read together, they describe progress that is real but rarely on your first timetable.',
+    '{Support} opens doors, while {friction} makes you work to stay in the room. Read together, they describe progress that is real but rarely on your first timetable.',
     '{support} से दरवाज़े खुलते हैं, और {friction} के कारण वहाँ टिकने के लिए मेहनत करनी पड़ती है। दोनों को साथ पढ़ें तो तरक़्क़ी दिखती है, बस सोचे हुए समय से कुछ बाद।',
   ),
   influences: {

@@ -18,7 +18,7 @@ export const marriage: SubjectText = {
     ),
   },
   conflict: text(
-    '{Support} shows the warmth in the bond and {friction} its recurring argument. Neither cancels the other: expect the same disagreement to return, and to matter less each time.',
+    '{Support} brings the warmth, while {friction} brings a recurring argument. Neither cancels the other: expect the same disagreement to return, and to matter less each time.',
     '{support} से रिश्ते में अपनापन आता है और {friction} से एक बहस बार-बार लौटती है। कोई किसी को काटता नहीं: वही मतभेद फिर आएगा, पर हर बार हल्का होकर।',
   ),
   influences: {
