@@ -1,14 +1,15 @@
-import { z } from 'zod';
 import { hasErrorCode } from '@/lib/api/errors';
 import { normalizeDigits } from '@/lib/i18n/numbers';
 
 export const CODE_LENGTH = 6;
 
-const emailSchema = z.email().max(254);
+const MAX_EMAIL_LENGTH = 254;
+const EMAIL_PATTERN = /^[\w'+-]+(\.[\w'+-]+)*@([a-z\d][a-z\d-]*\.)+[a-z]{2,}$/;
 
 /** Returns the address in lower case without spaces, or null when it is not an address. */
 export function parseEmail(text: string): string | null {
-  return emailSchema.safeParse(normalizeDigits(text).replace(/\s/g, '').toLowerCase()).data ?? null;
+  const email = normalizeDigits(text).replace(/\s/g, '').toLowerCase();
+  return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email) ? email : null;
 }
 
 /** Keeps the first digits of typed or pasted text, such as "123 456" or "१२३४५६". */

@@ -1,18 +1,33 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import type { PersonInput } from '@/lib/api/people';
 import { useNow } from '@/lib/hooks/use-now';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import {
-  createPersonSchema,
+  parsePersonForm,
   type PersonFormErrorKey,
   type PersonFormValues,
 } from '@/lib/people/person-form';
+
+function createResolver(
+  isSelf: boolean,
+  now: Date,
+): Resolver<PersonFormValues, unknown, PersonInput> {
+  return (values) => {
+    const { input, errors } = parsePersonForm(values, isSelf, now);
+    if (input) return { values: input, errors: {} };
+    const fieldErrors = Object.entries(errors).map(([field, message]) => [
+      field,
+      { type: 'validate', message },
+    ]);
+    return { values: {}, errors: Object.fromEntries(fieldErrors) };
+  };
+}
 
 export function usePersonForm(defaultValues: PersonFormValues, isSelf: boolean) {
   const { t } = useI18n();
   const form = useForm({
     defaultValues,
-    resolver: zodResolver(createPersonSchema(isSelf, useNow())),
+    resolver: createResolver(isSelf, useNow()),
   });
   const values = useWatch({
     control: form.control,

@@ -1,5 +1,5 @@
 import { ASHA } from '@/test/people';
-import { createFormValues, createPersonSchema, createTownValues } from './person-form';
+import { createFormValues, createTownValues, parsePersonForm } from './person-form';
 
 const NOW = new Date('2027-01-10T06:00Z');
 const NEW_YORK = createTownValues({
@@ -11,15 +11,12 @@ const NEW_YORK = createTownValues({
 });
 
 function parseForm(changes, isSelf = true) {
-  return createPersonSchema(isSelf, NOW).safeParse({
-    ...createFormValues(ASHA),
-    chosenOffsetMinutes: null,
-    ...changes,
-  });
+  const values = { ...createFormValues(ASHA), chosenOffsetMinutes: null, ...changes };
+  return parsePersonForm(values, isSelf, NOW);
 }
 
 function listErrorKeys(changes, isSelf = true) {
-  return parseForm(changes, isSelf).error?.issues.map((issue) => issue.message) ?? [];
+  return Object.values(parseForm(changes, isSelf).errors);
 }
 
 test('an empty form reports every missing field at once', () => {
@@ -33,7 +30,7 @@ test('an empty form reports every missing field at once', () => {
 });
 
 test('stray spaces in a name are removed', () => {
-  expect(parseForm({ name: '  Asha   Verma ' }).data.name).toBe('Asha Verma');
+  expect(parseForm({ name: '  Asha   Verma ' }).input.name).toBe('Asha Verma');
 });
 
 test('a name of 81 characters is refused', () => {
@@ -41,11 +38,11 @@ test('a name of 81 characters is refused', () => {
 });
 
 test('a birth in India in 1943 takes war time', () => {
-  expect(parseForm({ birthDate: '1943-05-01' }).data.utcOffsetMinutes).toBe(390);
+  expect(parseForm({ birthDate: '1943-05-01' }).input.utcOffsetMinutes).toBe(390);
 });
 
 test('an unknown time discards a time that was picked earlier', () => {
-  expect(parseForm({ isTimeUnknown: true }).data.birthTime).toBeNull();
+  expect(parseForm({ isTimeUnknown: true }).input.birthTime).toBeNull();
 });
 
 test('the account holder must be an adult', () => {
@@ -74,11 +71,11 @@ test('the chosen clock of a repeated time is saved', () => {
     birthTime: '01:30',
     chosenOffsetMinutes: -300,
   };
-  expect(parseForm(changes).data.utcOffsetMinutes).toBe(-300);
+  expect(parseForm(changes).input.utcOffsetMinutes).toBe(-300);
 });
 
 test('a manual offset overrides the zone', () => {
-  expect(parseForm({ isManual: true, utcOffset: '+4:51' }).data.utcOffsetMinutes).toBe(291);
+  expect(parseForm({ isManual: true, utcOffset: '+4:51' }).input.utcOffsetMinutes).toBe(291);
 });
 
 test('an offset of 5.30 is reported as ambiguous', () => {
@@ -93,7 +90,7 @@ test('coordinates without a town take the zone of the nearest city', () => {
     latitude: '27°37′N',
     longitude: '85°33′E',
   };
-  expect(parseForm(changes).data).toMatchObject({
+  expect(parseForm(changes).input).toMatchObject({
     tzName: 'Asia/Kathmandu',
     utcOffsetMinutes: 345,
   });
@@ -101,5 +98,5 @@ test('coordinates without a town take the zone of the nearest city', () => {
 
 test('a saved manual offset survives opening and saving the form', () => {
   const values = createFormValues({ ...ASHA, utcOffsetMinutes: -200 });
-  expect(parseForm(values).data.utcOffsetMinutes).toBe(-200);
+  expect(parseForm(values).input.utcOffsetMinutes).toBe(-200);
 });

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Person, PersonInput } from '@/lib/api/people';
 import type { City } from '@/lib/geo/city';
 import { findNearestCity } from '@/lib/geo/city-search';
@@ -205,28 +204,24 @@ function validateForm(values: PersonFormValues, isSelf: boolean, now: Date): For
   return errors;
 }
 
-/** Turns form values into the API's input. Each issue's message is a `PersonFormErrorKey`. */
-export function createPersonSchema(isSelf: boolean, now: Date) {
-  return z.custom<PersonFormValues>().transform((values, context): PersonInput => {
-    const errors = Object.entries(validateForm(values, isSelf, now));
-    errors.forEach(([field, message]) =>
-      context.addIssue({ code: 'custom', path: [field], message }),
-    );
+/** Turns form values into the API's input, which is null while any field has an error. */
+export function parsePersonForm(
+  values: PersonFormValues,
+  isSelf: boolean,
+  now: Date,
+): { input: PersonInput | null; errors: FormErrors } {
+  const errors = validateForm(values, isSelf, now);
+  const { gender, birthDate, chartStyle } = values;
+  const place = resolvePlace(values);
+  const utcOffsetMinutes = resolveClock(values)?.utcOffsetMinutes ?? null;
+  const hasErrors = Object.keys(errors).length > 0;
+  if (hasErrors || !gender || !birthDate || !place || utcOffsetMinutes === null)
+    return { input: null, errors };
 
-    const { gender, birthDate, chartStyle } = values;
-    const place = resolvePlace(values);
-    const utcOffsetMinutes = resolveClock(values)?.utcOffsetMinutes ?? null;
-    if (!gender || !birthDate || !place || utcOffsetMinutes === null) return z.NEVER;
-    const birthTime = values.isTimeUnknown ? null : values.birthTime;
-    return {
-      name: normalizeText(values.name),
-      gender,
-      birthDate,
-      birthTime,
-      ...place,
-      utcOffsetMinutes,
-      chartStyle,
-      isSelf,
-    };
-  });
+  const name = normalizeText(values.name);
+  const birthTime = values.isTimeUnknown ? null : values.birthTime;
+  return {
+    input: { name, gender, birthDate, birthTime, ...place, utcOffsetMinutes, chartStyle, isSelf },
+    errors,
+  };
 }
