@@ -23,7 +23,9 @@ function createLazyValue<Value>(createValue: () => Value): () => Value {
 
 /** `id|regionIndex|name|hindiName` */
 const getRows = createLazyValue(() => table.rows.split('\n'));
-/** `searchWords|tzName|country|hindiCountry|state|hindiState|district` */
+/** `tzName|country|hindiCountry`; a country has one line for each of its zones. */
+const getCountries = createLazyValue(() => table.countries.split('\n'));
+/** `searchWords|countryIndex|state|hindiState|district` */
 const getRegions = createLazyValue(() => table.regions.split('\n'));
 /** `spelling rowIndex`, with a trailing `*` on aliases; sorted. */
 const getNameLines = createLazyValue(() => table.names.split('\n'));
@@ -97,8 +99,10 @@ function decodeFields(line: string): string[] {
 
 export function readCity(rowIndex: number): City {
   const [id = '', , name = '', hindiName] = decodeFields(getItem(getRows(), rowIndex));
-  const [, tzName = '', country = '', hindiCountry = '', state, hindiState, district] =
-    decodeFields(getRegionLine(rowIndex));
+  const [, countryIndex = '', state, hindiState, district] = decodeFields(getRegionLine(rowIndex));
+  const [tzName = '', country = '', hindiCountry = ''] = decodeFields(
+    getItem(getCountries(), parseInt(countryIndex, INDEX_RADIX)),
+  );
   const coordinates = getScaledCoordinates();
   return {
     id,
