@@ -4,6 +4,10 @@ const { withNativeWind } = require('nativewind/metro');
 
 const repositoryRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
+// As in the release: see ../metro.config.js.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.watchFolders = [repositoryRoot];
 config.resolver.blockList = [
   ...config.resolver.blockList,

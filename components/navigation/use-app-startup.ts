@@ -9,6 +9,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useServices } from '@/lib/services/services';
+import { restoreAccountStores } from '@/lib/stores/account-store';
 import { restoreSession } from '@/lib/stores/session';
 import { useSettings } from '@/lib/stores/settings';
 
@@ -30,9 +31,11 @@ export function useAppStartup(): boolean {
   const isReady = (areFontsLoaded || fontError !== null) && isStorageRead && !isCacheRestoring;
 
   useEffect(() => {
-    void Promise.allSettled([restoreSession(tokenStore), useSettings.persist.rehydrate()]).then(
-      () => setIsStorageRead(true),
-    );
+    void Promise.allSettled([
+      restoreSession(tokenStore),
+      restoreAccountStores(),
+      useSettings.persist.rehydrate(),
+    ]).then(() => setIsStorageRead(true));
   }, [tokenStore]);
 
   useEffect(() => {

@@ -5,6 +5,7 @@ import { createErrorResponse, installFakeApi } from '@/test/fake-api';
 import { createFakeServices } from '@/test/fake-services';
 import { ASHA } from '@/test/people';
 import { advanceTime, renderApp } from '@/test/render-app';
+import { createAccountStore, restoreAccountStores } from './account-store';
 import { endSession, startSession, useSession } from './session';
 
 async function readStorage() {
@@ -32,4 +33,11 @@ test('a late 401 for an earlier session leaves the current one signed in', async
 
   await expect(readResponse(createApiClient(services).GET('/me'))).rejects.toThrow();
   expect(useSession.getState().token).toBe('second-token');
+});
+
+test('a store that is first used after start-up holds its saved state at once', async () => {
+  await AsyncStorage.setItem('account.store.counter', '{"state":{"count":3},"version":1}');
+  await restoreAccountStores();
+
+  expect(createAccountStore('counter', 1, { count: 0 }).getState()).toEqual({ count: 3 });
 });
