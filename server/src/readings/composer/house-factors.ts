@@ -107,7 +107,8 @@ function listOccupantFactors({ snapshot, rule, housePhrase, lord, occupants }: F
     .map(({ planet, points }, rank) => {
       const values = { ...getPlacementValues(snapshot, planet), house: housePhrase };
       const isWithMoon = housePhrase === HOUSE_PHRASES.moonSign;
-      const frame = isWithMoon ? FACT_FRAMES.moonCompanion : getItem(OCCUPANT_FRAMES, rank);
+      const moonFrame = rank === 0 ? FACT_FRAMES.moonCompanion : FACT_FRAMES.nextMoonCompanion;
+      const frame = isWithMoon ? moonFrame : getItem(OCCUPANT_FRAMES, rank);
       const source = citePlacement(snapshot, planet);
       return {
         weight: OCCUPANT_WEIGHT + Math.abs(points),

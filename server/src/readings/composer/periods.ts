@@ -71,8 +71,9 @@ function describeDashaLord(
 }
 
 function getDashaFrame(snapshot: ChartSnapshot, { level, startDate }: Dasha): LocalizedText {
-  if (level === 'mahadasha') return PERIOD_FRAMES.mahadasha;
-  return startDate > snapshot.date ? PERIOD_FRAMES.nextAntardasha : PERIOD_FRAMES.antardasha;
+  const isAhead = startDate > snapshot.date;
+  if (level === 'mahadasha') return isAhead ? PERIOD_FRAMES.nextMahadasha : PERIOD_FRAMES.mahadasha;
+  return isAhead ? PERIOD_FRAMES.nextAntardasha : PERIOD_FRAMES.antardasha;
 }
 
 /** Takes mahadashas and antardashas. A lord's natal house is explained only the first time. */
@@ -165,11 +166,11 @@ export function describeClimate(snapshot: ChartSnapshot, date: string): Composit
 
 export function composeCurrentPeriod({ snapshot }: ComposerContext): Composition {
   const antardasha = findDasha(snapshot, 'antardasha');
-  const dashas = [
-    findDasha(snapshot, 'mahadasha'),
-    antardasha,
-    antardasha && findDasha(snapshot, 'antardasha', antardasha.endDate),
-  ].flatMap((dasha) => dasha ?? []);
+  // Mahadashas are listed first, so a new mahadasha is found before its first antardasha.
+  const next = snapshot.dashas.find(({ startDate }) => startDate === antardasha?.endDate);
+  const dashas = [findDasha(snapshot, 'mahadasha'), antardasha, next].flatMap(
+    (dasha) => dasha ?? [],
+  );
   const climate = describeClimate(snapshot, snapshot.date);
   const transitParagraphs = (['jupiter', 'saturn'] as const).flatMap((planet) => {
     const stay = findTransit(snapshot, planet);

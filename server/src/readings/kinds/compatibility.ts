@@ -9,7 +9,7 @@ import { KOOTA_TEXTS } from '../text/kootas.js';
 import { fillText, joinList, joinSentences } from '../text/localized-text.js';
 import {
   comparePlanet,
-  describeExpectation,
+  describeExpectations,
   describeMoneyHabits,
   describeMoonOverlay,
   describePortrait,
@@ -140,9 +140,9 @@ export function composeCompatibilityReport(couple: Couple, match: MatchSnapshot)
       comparePlanet('affection', 'venus', couple),
       { ...conflict, paragraphs: [...conflict.paragraphs, describeManglik(couple, match)] },
       createSection('expectations', [
-        ...describeExpectation(bride),
+        ...describeExpectations(couple),
         ...describeMoonOverlay(bride, groom),
-        ...describeExpectation(groom),
+
         ...describeMoonOverlay(groom, bride),
       ]),
       createSection('money', describeMoneyHabits(couple)),

@@ -4,8 +4,10 @@ import {
   findTransit,
   getElement,
   getHouseFacts,
+  getItem,
   type Element,
 } from '../chart-lookup.js';
+import { getHousePhrase } from '../composer/phrases.js';
 import type { ChartSnapshot } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText } from '../source-schemas.js';
 import {
@@ -30,7 +32,7 @@ import { getNakshatraName, getSignName, PLANET_NAMES } from '../text/names.js';
 import { HOUSE_THEMES } from '../text/periods.js';
 import type { Section } from '../schemas.js';
 import { finance } from '../text/subjects/finance.js';
-import { HOUSES, type Tone } from '../vocabulary.js';
+import { HOUSES, type House, type Planet, type Tone } from '../vocabulary.js';
 import { createSection } from './draft.js';
 
 export interface Partner {
@@ -128,30 +130,35 @@ export function describeMoonOverlay({ name, snapshot }: Partner, other: Partner)
   );
 }
 
-export function describeExpectation({ side, name, snapshot }: Partner): CitedParagraph[] {
-  const { lord } = getHouseFacts(snapshot, PARTNERSHIP_HOUSE);
-  const need = PARTNER_NEEDS[lord];
-  if (!need) return [];
-  const text = fillText(COUPLE_FRAMES.expectation, { name, planet: PLANET_NAMES[lord], need });
-  return [createParagraph(text, assignChart(side, [citeLordship(snapshot, PARTNERSHIP_HOUSE)]))];
-}
-
-export function describeMoneyHabits(couple: Couple): CitedParagraph[] {
-  const getLord = ({ snapshot }: Partner) => getHouseFacts(snapshot, MONEY_HOUSE).lord;
-  const cite = ({ side, snapshot }: Partner) =>
-    assignChart(side, [citeLordship(snapshot, MONEY_HOUSE)]);
+/** Describes each partner's lord of `house`, or both in one paragraph when it is the same planet. */
+function describeLords(
+  couple: Couple,
+  house: House,
+  frames: Record<'own' | 'shared', LocalizedText>,
+  meanings: Partial<Record<Planet, LocalizedText>>,
+): CitedParagraph[] {
+  const getLord = ({ snapshot }: Partner) => getHouseFacts(snapshot, house).lord;
+  const cite = ({ side, snapshot }: Partner) => assignChart(side, [citeLordship(snapshot, house)]);
   const describe = (frame: LocalizedText, partner: Partner) =>
     joinSentences(
       fillText(frame, { name: partner.name, planet: PLANET_NAMES[getLord(partner)] }),
-      finance.influences[getLord(partner)],
+      meanings[getLord(partner)],
     );
   const [bride, groom] = couple;
   if (getLord(bride) === getLord(groom)) {
-    return [createParagraph(describe(COUPLE_FRAMES.sameMoney, bride), couple.flatMap(cite))];
+    return [createParagraph(describe(frames.shared, bride), couple.flatMap(cite))];
   }
-  return couple.map((partner) =>
-    createParagraph(describe(COUPLE_FRAMES.money, partner), cite(partner)),
-  );
+  return couple.map((partner) => createParagraph(describe(frames.own, partner), cite(partner)));
+}
+
+export function describeExpectations(couple: Couple): CitedParagraph[] {
+  const frames = { own: COUPLE_FRAMES.expectation, shared: COUPLE_FRAMES.sameExpectation };
+  return describeLords(couple, PARTNERSHIP_HOUSE, frames, PARTNER_NEEDS);
+}
+
+export function describeMoneyHabits(couple: Couple): CitedParagraph[] {
+  const frames = { own: COUPLE_FRAMES.money, shared: COUPLE_FRAMES.sameMoney };
+  return describeLords(couple, MONEY_HOUSE, frames, finance.influences);
 }
 
 function describeFocus({ name, snapshot }: Partner): CitedParagraph | null {

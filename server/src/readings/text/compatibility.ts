@@ -13,6 +13,10 @@ export interface PairText {
 }
 
 export const COUPLE_FRAMES = {
+  sameExpectation: text(
+    '{Planet} rules the house of partnership for you both, so each looks for',
+    'आप दोनों के विवाह भाव का स्वामी {planet} है, यानी दोनों को साथी में',
+  ),
   sameMoney: text(
     '{Planet} rules the house of money for both of you, so you share these habits, and neither will check the other.',
     'आप दोनों के धन भाव का स्वामी {planet} है, इसलिए ये आदतें दोनों में हैं, और टोकने वाला कोई नहीं।',
@@ -53,8 +57,8 @@ export const COUPLE_FRAMES = {
     'आप दोनों का {planet} {brideSign} राशि में है: {style}',
   ),
   expectation: text(
-    'For {name}, {planet} rules the house of partnership, which asks for {need}',
-    '{name} के विवाह भाव का स्वामी {planet} है, यानी साथी में {need}',
+    'For {name}, {planet} rules the house of partnership, which asks for',
+    '{name} के विवाह भाव का स्वामी {planet} है, यानी साथी में',
   ),
   koota: text('{Koota}, {score} of {max}.', '{koota}: {max} में से {score}।'),
   uncertainKoota: text(
@@ -67,7 +71,7 @@ export const COUPLE_FRAMES = {
   ),
   dasha: text(
     '{Name} is in the antardasha of {planet} until {end}, with the mind on {theme}.',
-    '{name} की {planet} की अंतर्दशा {end} तक है, और ध्यान {theme} पर है।',
+    '{name} की कुंडली में {planet} की अंतर्दशा {end} तक है, और ध्यान {theme} पर है।',
   ),
   transit: text(
     'For {name}, Jupiter is bringing {theme} forward until {end}.',
@@ -264,15 +268,15 @@ export const MANGLIK_COMPARISON_TEXTS = {
   ),
 };
 
-/** By the lord of house 7. The nodes rule no house. */
+/** Completes an expectation frame, by the lord of house 7. The nodes rule no house. */
 export const PARTNER_NEEDS: Partial<Record<Planet, LocalizedText>> = {
   sun: text(
     'someone to be proud of, and respect shown in front of others.',
-    'ऐसी पहचान की चाह है जिस पर गर्व हो, और सबके सामने सम्मान की भी।',
+    'ऐसी पहचान चाहिए जिस पर गर्व हो, और सबके सामने सम्मान देने का गुण।',
   ),
   moon: text(
     'daily tenderness, and being asked how the day went.',
-    'रोज़ के दुलार की चाह है, और यह पूछे जाने की कि दिन कैसा बीता।',
+    'रोज़ का दुलार चाहिए, और यह पूछने की आदत कि दिन कैसा बीता।',
   ),
   mars: text(
     'a partner who takes the initiative and says things straight.',
@@ -312,7 +316,7 @@ export const PARTNER_MOON_TEXTS: Record<House, LocalizedText> = {
   ),
   4: text(
     'being with them feels like being at home, and you show them your unguarded side.',
-    'उनके साथ घर जैसा लगता है, और आपका बेपरदा रूप उन्हीं को दिखता है।',
+    'उनके साथ घर जैसा लगता है, और आपका सबसे सहज रूप उन्हीं को दिखता है।',
   ),
   5: text(
     'they bring out your playful side, and keep the romance from turning into routine.',

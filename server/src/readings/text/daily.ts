@@ -11,7 +11,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       text('A day to feel like yourself', 'अपने जैसा महसूस करने का दिन'),
       text(
         'Your own wishes are clearer than usual, so settle one thing the way you want it.',
-        'आज अपनी चाह हमेशा से साफ़ दिखेगी, इसलिए कोई एक बात अपने मन की तय करें।',
+        'आज अपनी चाह ज़्यादा साफ़ दिखेगी, इसलिए कोई एक बात अपने मन की तय करें।',
       ),
     ],
     [
@@ -57,7 +57,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       text('Make the first move', 'पहला क़दम आपका'),
       text(
         'You have more nerve than usual. Send the message that you have drafted twice.',
-        'आज हिम्मत हमेशा से ज़्यादा है। जो संदेश दो बार लिखकर रह गया, उसे भेज दें।',
+        'आज हिम्मत रोज़ से ज़्यादा है। जो संदेश दो बार लिखकर रह गया, उसे भेज दें।',
       ),
     ],
     [

@@ -18,8 +18,8 @@ export const LORD_FRAMES = [
     '{house} का स्वामी होने से {planet} {topic} का रंग तय करता है।',
   ),
   text(
-    '{Planet} rules {house}, and so has the main say in {topic}.',
-    '{house} का स्वामी {planet} है, इसलिए {topic} पर सबसे ज़्यादा असर उसी का है।',
+    '{Planet} rules {house}, and so has a large say in {topic}.',
+    '{house} का स्वामी {planet} है, इसलिए {topic} पर उसका गहरा असर है।',
   ),
 ];
 
@@ -30,6 +30,7 @@ export const OCCUPANT_FRAMES = [
 ];
 
 export const FACT_FRAMES = {
+  nextMoonCompanion: text('{Planet} is with your Moon as well.', 'चंद्रमा के साथ {planet} भी है।'),
   ascendant: text('{Sign} was rising when you were born.', 'आपका लग्न {sign} है।'),
   moonSign: text('Your Moon is in {sign}.', 'आपका चंद्रमा {sign} में है।'),
   birthNakshatra: text('Your birth star is {nakshatra}.', 'आपका जन्म नक्षत्र {nakshatra} है।'),
@@ -69,7 +70,7 @@ export const FACT_FRAMES = {
   ),
   saturnTransit: text(
     'Until {end}, Saturn is passing through {house}, so this area asks for more patience than it normally would.',
-    '{end} तक शनि {house} से गुज़र रहा है, इसलिए यह पक्ष अभी हमेशा से ज़्यादा धीरज माँगता है।',
+    '{end} तक शनि {house} से गुज़र रहा है, इसलिए यह पक्ष अभी पहले से ज़्यादा धीरज माँगता है।',
   ),
   planet: text(
     '{Planet} is at {degree}° of {sign}, in {house}, in the nakshatra {nakshatra}.',

@@ -15,7 +15,7 @@ export const HOUSE_THEMES: Record<House, LocalizedText> = {
   9: text('beliefs', 'आस्था'),
   10: text('career', 'करियर'),
   11: text('long-held goals', 'पुराने सपनों'),
-  12: text('time away', 'एकांत-प्रवास'),
+  12: text('time away', 'एकांत'),
 };
 
 export const MAHADASHA_TEXTS: Record<Planet, LocalizedText> = {
@@ -115,7 +115,7 @@ export const PRATYANTARDASHA_TEXTS: Record<Planet, LocalizedText> = {
   ),
   jupiter: text(
     'Seek out someone who knows more, and plan further ahead than usual.',
-    'किसी जानकार से मिलें, और हमेशा से आगे तक की योजना बनाएँ।',
+    'किसी जानकार से मिलें, और दूर तक की योजना बनाएँ।',
   ),
   venus: text('Accept invitations and mend a friendship.', 'न्योते स्वीकार करें और कोई रूठी दोस्ती मनाएँ।'),
   saturn: text(
@@ -182,6 +182,10 @@ export const DASHA_HOUSE_TEXTS: Record<House, LocalizedText> = {
 };
 
 export const PERIOD_FRAMES = {
+  nextMahadasha: text(
+    'In {start} a new mahadasha begins, that of {planet}, and runs to {end}.',
+    '{start} में {planet} की नई महादशा शुरू होगी, जो {end} तक चलेगी।',
+  ),
   sameHouse: text(
     '{Planet} also sits in {house}, so the same themes continue in a new key.',
     '{planet} भी {house} में है, इसलिए वही विषय नए रंग में चलते रहेंगे।',
@@ -212,7 +216,7 @@ export const PERIOD_FRAMES = {
   ),
   ruledHouses: text(
     'Through the houses it rules, the period also touches {themes}.',
-    'जिन भावों का यह स्वामी है, उनके ज़रिए यह दौर {themes} को भी छूता है।',
+    'जिन भावों का यह स्वामी है, उनके ज़रिए यह दौर {themes} से भी जुड़ता है।',
   ),
   strongLord: text(
     'It is well placed, so this period tends to repay what you put in.',
@@ -252,7 +256,7 @@ export const CLIMATE_TEXTS = {
   ),
   saturnOnly: text(
     'Saturn is on your side while Jupiter is quiet. Little comes by luck, but steady work counts for more than it usually does.',
-    'शनि आपके पक्ष में है और गुरु शांत है। संयोग से कम मिलेगा, पर लगातार मेहनत का फल हमेशा से ज़्यादा है।',
+    'शनि आपके पक्ष में है और गुरु शांत है। संयोग से कम मिलेगा, पर लगातार मेहनत का फल पहले से ज़्यादा है।',
   ),
   neither: text(
     'Neither Jupiter nor Saturn is pushing you forward, which makes this a time for preparing: skills, routines and repairs done now are what the next opening rests on.',

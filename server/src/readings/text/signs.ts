@@ -28,7 +28,7 @@ export const ASCENDANT_TEXTS = [
   ),
   text(
     'You weigh things, and can state the other side’s case as well as they can. People find you fair and easy company; deciding for yourself alone is the slow part.',
-    'हर बात तौलना आपका स्वभाव है, और सामने वाले का पक्ष आपको उसी जितना समझ आता है। लोगों को आपका साथ सहज लगता है; देर बस अपने लिए फ़ैसला लेने में होती है।',
+    'हर बात तौलना आपका स्वभाव है, और सामने वाले का पक्ष आपको उतना ही समझ आता है। लोगों को आपका साथ सहज लगता है; देर बस अपने लिए फ़ैसला लेने में होती है।',
   ),
   text(
     'You show little and notice everything. Your trust is given in stages, and once you commit to a person or a task there are no half measures.',

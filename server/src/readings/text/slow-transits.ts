@@ -117,7 +117,7 @@ export const SLOW_TRANSIT_TEXTS: Record<SlowPlanet, Record<House, LocalizedText>
     ),
     3: text(
       'You are bolder than usual, and putting yourself forward works.',
-      'हिम्मत हमेशा से ज़्यादा रहती है, और आगे बढ़कर बोलना काम आता है।',
+      'हिम्मत पहले से ज़्यादा रहती है, और आगे बढ़कर बोलना काम आता है।',
     ),
     4: text(
       'You feel restless at home; rearrange it before you decide to leave it.',

@@ -18,8 +18,8 @@ export const finance: SubjectText = {
     ),
   },
   conflict: text(
-    '{Support} is the part of you that gathers, and {friction} the part that lets it slip. They take turns, so one month tells you little; look at a whole year.',
-    '{support} से जोड़ने की आदत आती है और {friction} से हाथ ढीला पड़ता है। दोनों बारी-बारी चलते हैं, इसलिए एक महीने से नहीं, पूरे साल से अंदाज़ा लगाएँ।',
+    '{Support} helps you gather, while {friction} keeps putting claims on what you gather. They take turns, so one month tells you little; look at a whole year.',
+    '{support} से जोड़ने में मदद मिलती है, पर {friction} से उस पर दबाव भी आता रहता है। दोनों बारी-बारी चलते हैं, इसलिए एक महीने से नहीं, पूरे साल से अंदाज़ा लगाएँ।',
   ),
   influences: {
     sun: text(

@@ -2,7 +2,7 @@ import { text } from '../localized-text.js';
 import type { SubjectText } from './subject-text.js';
 
 export const marriage: SubjectText = {
-  topic: text('marriage and partnership', 'विवाह और जीवनसाथी'),
+  topic: text('marriage and partnership', 'विवाह और रिश्ते'),
   verdicts: {
     supportive: text(
       'Partnership is a source of strength in your chart: you are more yourself, and get more done, with the right person beside you.',

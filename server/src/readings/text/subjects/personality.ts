@@ -44,7 +44,7 @@ export const personality: SubjectText = {
     ),
     venus: text(
       'You get your way by making things pleasant. You notice how a place looks and how a thing was said, and you will put up with a lot to avoid a scene.',
-      'आपकी बात मिठास से मनवाई जाती है, ज़ोर से नहीं। जगह कैसी दिखती है और बात किस ढंग से कही गई, यह आपसे छिपता नहीं; तमाशे से बचने के लिए बहुत कुछ सह लेना आपकी आदत है।',
+      'अपनी बात मिठास से मनवा लेना आपको आता है। जगह कैसी दिखती है और बात किस ढंग से कही गई, यह आपसे छिपता नहीं; तमाशे से बचने के लिए बहुत कुछ सह लेना आपकी आदत है।',
     ),
     saturn: text(
       'You were probably called mature as a child. You say less than you think, keep your word, and relax only once the duty is done.',
@@ -102,7 +102,7 @@ export const personality: SubjectText = {
     ),
     11: text(
       'You run on goals and on friends, and you are usually the link between groups that would not otherwise meet.',
-      'लक्ष्य और दोस्त आपको चलाते हैं, और अलग-अलग मंडलियों को जोड़ने वाली कड़ी अक्सर आप ही हैं।',
+      'आपको ऊर्जा लक्ष्यों और दोस्तों से मिलती है, और अलग-अलग मंडलियों को जोड़ने वाली कड़ी अक्सर आप ही हैं।',
     ),
     12: text(
       'You need more time alone than people guess, and you often come into your own far from where you began.',
