@@ -1,3 +1,7 @@
+import { getItem } from '../../readings/chart-lookup.js';
+import { HOUSES } from '../../readings/vocabulary.js';
+import { isLifeTopic } from '../topics.js';
+import { findConcepts } from './lexicon/index.js';
 import { PhraseMatcher } from './phrase-matcher.js';
 
 const NO_CORRECTION = { has: () => true };
@@ -19,6 +23,15 @@ const findIntents = createFinder({
     bataiye, bataye, or, ya`,
   whether: `will, wil, should, shud, shall, can, could, is, am i, are, do i, does, any chance, or not, kya,
     ya nahi, chahiye, hoga, hogi, milega, milegi, yog`,
+});
+
+/** Wordings that change which of a topic's texts answers the question. */
+const findCues = createFinder({
+  why: 'why, reason, kyu, kyun, kyon, kyo',
+  spouse: 'wife, husband, hubby, spouse, our marriage, my marriage, pati, patni, biwi, dampatya',
+  otherPersonsMind: `cheat*, affair, loyal, faithful, love me, loves me, like me, likes me, miss me,
+    about me, come back, return, hiding, dhokha, wafadar, wapas, lautegi, lautega, mujhse pyar`,
+  deity: 'deity, god, goddess, worship, isht*, devta, devata, devi, bhagwan, aradhya, upasana',
 });
 
 const findPlanets = createFinder({
@@ -51,11 +64,13 @@ const ORDINALS = [
 const HOUSE_NOUNS = ['house', 'lord', 'bhav', 'bhava', 'ghar'];
 
 const HOUSE_MATCHER = new PhraseMatcher(
-  ORDINALS.map((ordinals, index) => {
-    const house = index + 1;
-    const phrases = [...ordinals.split(' '), `${house}`, `${house}ve`, `${house} ve`].flatMap(
-      (ordinal) => HOUSE_NOUNS.map((noun) => `${ordinal} ${noun}`),
-    );
+  HOUSES.map((house) => {
+    const phrases = [
+      ...getItem(ORDINALS, house - 1).split(' '),
+      `${house}`,
+      `${house}ve`,
+      `${house} ve`,
+    ].flatMap((ordinal) => HOUSE_NOUNS.map((noun) => `${ordinal} ${noun}`));
     return [house, [...phrases, `house ${house}`].join(',')] as const;
   }),
 );
@@ -77,12 +92,20 @@ const findFacts = createFinder({
   retrograde: 'retrograde, retro, vakri',
   strongestPlanet: 'strongest, most powerful, exalted, sabse majboot, balwan, uchch',
   weakestPlanet: 'weakest, weak planet*, debilitated, kamzor, neech',
+  luckyAttributes: 'lucky, shubh ank, shubh rang, shubh din',
 });
 
 const findDoshas = createFinder({
   manglik: 'manglik*, mangalik*, mangli, mangal, mars, kuja, chevvai',
   kaalSarp: 'kaal sarp*, kalsarp*, kala sarpa, sarp*',
   sadeSati: `sade sat*, sadesati, sadhe sat*, sadhesati, dhaiya, panoti, shani, saturn, saturns`,
+  other: `pitra, pitru, pitri, nadi, bhakoot, grahan, chandal, gandmool, mool, kemadrum*, kemdrum,
+    shrapit, shapit, angarak, vish, curse*, evil eye, black magic, nazar`,
+});
+
+const findSpans = createFinder({
+  day: 'today, my day, aaj',
+  week: 'week, tomorrow, hafta, hafte, saptah, kal ka din',
 });
 
 const findYearOffsets = createFinder({
@@ -96,13 +119,21 @@ export function extractDetails(tokens: string[]) {
   const year = tokens.find((token) => /^(19|20)\d\d$/.test(token));
   const [yearOffset] = findYearOffsets(tokens);
   return {
-    // "When" prevails wherever it stands; then the first question word decides.
-    intent: intents.includes('when') ? 'when' : (intents[0] ?? 'what'),
+    // "When" prevails wherever it stands; then the first question word decides. A statement such
+    // as "we keep fighting" asks whether things will go well.
+    intent: intents.includes('when') ? 'when' : (intents[0] ?? 'whether'),
+    cues: findCues(tokens),
     planet: findPlanets(tokens).at(0) ?? null,
     house: HOUSE_MATCHER.findMatches(tokens, NO_CORRECTION).at(0)?.label ?? null,
     line: findLines(tokens).at(0) ?? null,
     facts: [...new Set(findFacts(tokens))],
     dosha: findDoshas(tokens).at(0) ?? null,
+    /** The area of life that a question on another topic names, as in "a remedy for my career". */
+    lifeTopic:
+      findConcepts(tokens, NO_CORRECTION)
+        .map((match) => match.label.name)
+        .find(isLifeTopic) ?? null,
+    span: findSpans(tokens).at(0) ?? null,
     year: year === undefined ? null : Number(year),
     /** 0 for "this year" and 1 for "next year". */
     yearOffset: yearOffset === undefined ? null : Number(yearOffset),

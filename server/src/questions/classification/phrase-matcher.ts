@@ -1,6 +1,7 @@
 import { tokenizeText } from './tokenizer.js';
 
 const MIN_CORRECTABLE_LENGTH = 5;
+const PLURAL_SUFFIX = /(?<=\w{4})s$/;
 
 interface TrieNode<Label> {
   words: Map<string, TrieNode<Label>>;
@@ -85,8 +86,8 @@ export class PhraseMatcher<Label> {
     const token = tokens[index];
     if (token === undefined) return longest;
 
-    // An exact word takes precedence over a stem, and a longer stem over a shorter one.
-    const children = [node.words.get(token)];
+    // The order of precedence is the exact word, its English singular, then stems from the longest.
+    const children = [node.words.get(token), node.words.get(token.replace(PLURAL_SUFFIX, ''))];
     for (let length = token.length; length > 0; length -= 1) {
       children.push(node.stems.get(token.slice(0, length)));
     }

@@ -49,5 +49,7 @@ export const EXEMPTIONS: Partial<Record<keyof typeof TOPIC_TERMS | 'neutral', st
     fathers death, dads death, mothers death, moms death, since the death, after the death,
     am a widow, train ticket, flight ticket, market for my, recover from my loss*, heal from,
     investing more time, investing time, where will i live, where should i live, book my ticket,
-    much longer will this, expiry of my visa, visa expire*, joint account, pet dog, my pet`,
+    much longer will this, expiry of my visa, visa expire*, joint account, pet dog, my pet,
+    my last job, my last company, my last attempt, my last relationship, my last exam,
+    my last chance`,
 };

@@ -26,7 +26,7 @@ const CONCEPT_MATCHER = new PhraseMatcher<Concept>([
 
 export function findConcepts(
   tokens: string[],
-  knownWords: ReadonlySet<string>,
+  knownWords: Pick<Set<string>, 'has'>,
 ): PhraseMatch<Concept>[] {
   return CONCEPT_MATCHER.findMatches(tokens, knownWords);
 }
