@@ -8,6 +8,7 @@ import type { Route } from './http/define-route.js';
 import { healthRoute } from './http/health-route.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { peopleRoutes } from './people/routes.js';
+import { questionRoutes } from './questions/routes.js';
 import { readingRoutes } from './readings/routes.js';
 import { handAndStarsRoutes } from './scans/hand-and-stars/routes.js';
 import { scanRoutes } from './scans/routes.js';
@@ -22,6 +23,7 @@ export const ROUTES: readonly Route[] = [
   ...billingRoutes,
   ...peopleRoutes,
   ...scanRoutes,
+  ...questionRoutes,
   ...handAndStarsRoutes,
   ...readingRoutes,
   ...entitlementRoutes,

@@ -142,5 +142,11 @@ export async function createSampleAccount({ createTestUser, dependencies, provid
   requests.getReading = reading;
   requests.listReadings = { query: { personId: self.id } };
 
+  await perform('askQuestion', {
+    params: { id: randomUUID() },
+    body: { mode: 'chat', personId: self.id, text: 'Am I Manglik?', snapshot: SAMPLE_SNAPSHOT },
+  });
+  requests.listQuestions = { query: { personId: self.id, mode: 'chat' } };
+
   return { user, requests };
 }

@@ -5,6 +5,7 @@ import { OneOffPurchase, Subscription } from '../billing/models.js';
 import { Entitlement } from '../entitlements/model.js';
 import { DeviceToken, NotificationPreferences } from '../notifications/models.js';
 import { Person } from '../people/model.js';
+import { Question } from '../questions/model.js';
 import { Reading } from '../readings/model.js';
 import { CombinedReading } from '../scans/hand-and-stars/model.js';
 import { PalmScan } from '../scans/model.js';
@@ -32,6 +33,7 @@ export const USER_DATA_TABLES: readonly UserDataTable[] = [
   { model: Subscription, secretAttributes: ['storeKey'] },
   { model: Person },
   { model: PalmScan },
+  { model: Question },
   { model: CombinedReading },
   { model: Reading },
   { model: Entitlement },
