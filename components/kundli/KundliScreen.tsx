@@ -42,7 +42,9 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
         </>
       }
     >
-      {!chart.ascendant && <UnknownTimeBanner person={person} chart={chart} />}
+      {!chart.ascendant && (
+        <UnknownTimeBanner person={person} chart={chart} isBrief={section !== SECTIONS[0]} />
+      )}
       <section.Component person={person} chart={chart} now={now} />
     </Screen>
   );

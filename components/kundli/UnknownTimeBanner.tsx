@@ -4,19 +4,28 @@ import { describeUnknownTime } from '@/lib/i18n/descriptions/birth-chart';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { SectionProps } from './section-props';
 
-export function UnknownTimeBanner({ person, chart }: Pick<SectionProps, 'person' | 'chart'>) {
+interface UnknownTimeBannerProps extends Pick<SectionProps, 'person' | 'chart'> {
+  /** One line, for sections that say for themselves what is affected. */
+  isBrief: boolean;
+}
+
+export function UnknownTimeBanner({ person, chart, isBrief }: UnknownTimeBannerProps) {
   const formatter = useI18n();
   const { t } = formatter;
   return (
     <Banner
       tone="notice"
       icon="time-outline"
-      title={t('kundli.unknownTime.title')}
-      message={describeUnknownTime(formatter, chart)}
-      action={{
-        label: t('kundli.unknownTime.action'),
-        onPress: () => router.push(`/people/${person.id}`),
-      }}
+      title={isBrief ? undefined : t('kundli.unknownTime.title')}
+      message={isBrief ? t('kundli.unknownTime.brief') : describeUnknownTime(formatter, chart)}
+      action={
+        isBrief
+          ? undefined
+          : {
+              label: t('kundli.unknownTime.action'),
+              onPress: () => router.push(`/people/${person.id}`),
+            }
+      }
     />
   );
 }

@@ -31,7 +31,11 @@ const LABEL_FORMATS: readonly { detail: LabelDetail; fontSize: number }[] = [
   ...[13, 12, 11, 10, 9, 8, 7, 6].map((fontSize) => ({ detail: 'name' as const, fontSize })),
 ];
 
-const ROW_HEIGHT_RATIOS = { en: 1.2, hi: 1.4 };
+/** Devanagari abbreviations are one narrow letter with marks above and below it. */
+const SCRIPT_METRICS = {
+  en: { fontScale: 1, rowHeightRatio: 1.2 },
+  hi: { fontScale: 1.15, rowHeightRatio: 1.35 },
+};
 
 function layOutLabels(
   cell: Cell,
@@ -43,11 +47,13 @@ function layOutLabels(
     placement,
     texts: createLabelText(placement, formatter),
   }));
-  for (const { detail, fontSize } of LABEL_FORMATS) {
+  const { fontScale, rowHeightRatio } = SCRIPT_METRICS[formatter.language];
+  for (const { detail, fontSize: baseFontSize } of LABEL_FORMATS) {
+    const fontSize = baseFontSize * fontScale;
     const widths = items.map(
       ({ placement, texts }) => measureLabel(texts[detail], placement.isTransit) * fontSize,
     );
-    const boxes = packRows(cell, widths, fontSize * ROW_HEIGHT_RATIOS[formatter.language]);
+    const boxes = packRows(cell, widths, fontSize * rowHeightRatio);
     if (boxes)
       return items.map(({ placement, texts }, index) => ({
         ...texts[detail],

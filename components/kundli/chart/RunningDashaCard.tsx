@@ -8,12 +8,12 @@ import { toLocalDateTime } from '@/lib/geo/time-zone';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { BirthChart } from '@/lib/jyotish/chart-types';
 import { createDashaSeed, findRunningDashas } from '@/lib/jyotish/dasha';
+import { getElapsedFraction } from '@/lib/jyotish/intervals';
 
 export function RunningDashaCard({ chart, now }: { chart: BirthChart; now: Date }) {
   const { t, formatDate } = useI18n();
   const [mahadasha, antardasha] = findRunningDashas(createDashaSeed(chart), now);
   if (!mahadasha || !antardasha) return null;
-  const [startMs, endMs] = [antardasha.start.getTime(), antardasha.end.getTime()];
   const endDate = toLocalDateTime(antardasha.end, chart.details.tzName).date;
   return (
     <Touchable onPress={() => router.setParams({ section: 'dashas' })}>
@@ -27,7 +27,7 @@ export function RunningDashaCard({ chart, now }: { chart: BirthChart; now: Date 
           </Text>
           <Caption>{t('kundli.until', { date: formatDate(endDate, 'monthYear') })}</Caption>
         </View>
-        <Meter fraction={(now.getTime() - startMs) / (endMs - startMs)} color={mahadasha.lord} />
+        <Meter fraction={getElapsedFraction(antardasha, now)} color={mahadasha.lord} />
       </Card>
     </Touchable>
   );

@@ -8,6 +8,7 @@ import { getPlanet, getSignIndex, type House } from '../../jyotish/zodiac';
 import type { Formatter } from '../formatter';
 import { formatAngle, type AnglePrecision } from '../numbers';
 import { formatClock } from './clock';
+import { formatAlternatives } from './placements';
 
 export function formatChartTitle({ t }: Formatter, chart: BirthChart, kind: ChartKind): string {
   return t(
@@ -49,7 +50,7 @@ export function describeMoon(
   formatter: Formatter,
   chart: BirthChart,
 ): { sign: string; nakshatra: string } {
-  const { t, formatSign, formatNakshatra } = formatter;
+  const { formatSign, formatNakshatra } = formatter;
   const moon = getPlanet(chart.planets, 'moon');
   if (chart.ascendant)
     return {
@@ -57,10 +58,15 @@ export function describeMoon(
       nakshatra: describePosition(formatter, moon).nakshatra,
     };
   const { signs, nakshatras } = computeMoonDayRange(chart);
-  const separator = ` ${t('kundli.or')} `;
   return {
-    sign: signs.map(({ index }) => formatSign(index)).join(separator),
-    nakshatra: nakshatras.map(({ index }) => formatNakshatra(index)).join(separator),
+    sign: formatAlternatives(
+      formatter,
+      signs.map(({ index }) => formatSign(index)),
+    ),
+    nakshatra: formatAlternatives(
+      formatter,
+      nakshatras.map(({ index }) => formatNakshatra(index)),
+    ),
   };
 }
 

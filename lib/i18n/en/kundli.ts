@@ -7,7 +7,6 @@ export const kundli = {
   chartKind: 'Chart',
   houseList: { one: '%{ordinals} house', other: '%{ordinals} houses' },
   none: 'None',
-  or: 'or',
   kinds: {
     d1: {
       tab: 'D1',
@@ -103,6 +102,7 @@ export const kundli = {
     window: '%{label} is %{sign} from %{earliest} to %{latest}',
   },
   unknownTime: {
+    brief: 'Without a birth time, some parts are hidden or approximate.',
     title: 'Birth time not known',
     message:
       'Charts are calculated for 12 noon and start from the Moon’s sign. The ascendant, houses, Chalit and D9 ascendant are hidden, and dasha dates are approximate.',

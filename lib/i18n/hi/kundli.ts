@@ -9,7 +9,6 @@ export const kundli: typeof english = {
   chartKind: 'कुंडली का प्रकार',
   houseList: { one: '%{ordinals} भाव', other: '%{ordinals} भाव' },
   none: 'कोई नहीं',
-  or: 'या',
   kinds: {
     d1: {
       tab: 'लग्न',
@@ -105,6 +104,7 @@ export const kundli: typeof english = {
     window: '%{earliest} से %{latest} तक %{label} %{sign} है',
   },
   unknownTime: {
+    brief: 'जन्म समय के बिना कुछ बातें छिपी या अनुमानित हैं।',
     title: 'जन्म समय पता नहीं',
     message:
       'गणना दोपहर 12 बजे की है और कुंडली चंद्र राशि से शुरू होती है। लग्न, भाव, चलित और नवांश लग्न छिपे हैं, और दशा की तारीख़ें अनुमानित हैं।',
