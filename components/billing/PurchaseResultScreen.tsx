@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { navigateBack } from '@/components/navigation/Headers';
+import { FadeInColumn } from '@/components/ui/FadeInColumn';
 import { IconTile } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';
@@ -31,16 +32,18 @@ export function PurchaseResultScreen({
   const canRetry = result === 'cancelled' || result === 'failed';
   return (
     <Screen>
-      <EmptyState
-        picture={<IconTile {...RESULT_ICONS[result]} size={96} />}
-        title={t(`billing.results.${result}.title`)}
-        message={t(`billing.results.${result}.message`, { name: t(`billing.names.${offer}`) })}
-        action={
-          canRetry
-            ? { label: t('billing.backToPlans'), onPress: navigateBack }
-            : { label: t('common.continue'), onPress: leavePlans }
-        }
-      />
+      <FadeInColumn>
+        <EmptyState
+          picture={<IconTile {...RESULT_ICONS[result]} size={96} />}
+          title={t(`billing.results.${result}.title`)}
+          message={t(`billing.results.${result}.message`, { name: t(`billing.names.${offer}`) })}
+          action={
+            canRetry
+              ? { label: t('billing.backToPlans'), onPress: navigateBack }
+              : { label: t('common.continue'), onPress: leavePlans }
+          }
+        />
+      </FadeInColumn>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { MissingPersonState } from '@/components/people/MissingPersonState';
 import { useBirthChart } from '@/components/people/use-birth-chart';
 import { useSelectedPerson } from '@/components/people/use-selected-person';
 import { ChipTabs } from '@/components/ui/ChipTabs';
+import { FadeInColumn } from '@/components/ui/FadeInColumn';
 import { Screen } from '@/components/ui/Screen';
 import type { Person } from '@/lib/api/people';
 import { useNow } from '@/lib/hooks/use-now';
@@ -45,7 +46,9 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
       {!chart.ascendant && (
         <UnknownTimeBanner person={person} chart={chart} isBrief={section !== SECTIONS[0]} />
       )}
-      <section.Component person={person} chart={chart} now={now} />
+      <FadeInColumn key={section.key}>
+        <section.Component person={person} chart={chart} now={now} />
+      </FadeInColumn>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import * as Haptics from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { openPlansIfBlocked } from '@/components/billing/open-plans';
@@ -49,6 +50,7 @@ export function PersonEditor({
   const finishEditing = useEffectEvent((savedPerson: Person) => {
     if (isSelf && birthCity && !useHomeCityStore.getState().city) setHomeCity(birthCity);
     if (savedPerson.chartStyle !== person?.chartStyle) resetChartStyle(savedPerson);
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     onSaved(savedPerson);
   });
 
