@@ -1,1 +1,65 @@
-export const today = {};
+import { moonForecasts } from './today/moon-forecasts';
+import { planetForecasts } from './today/planet-forecasts';
+import { tips } from './today/tips';
+
+export const today = {
+  greeting: 'Namaste',
+  namedGreeting: 'Namaste, %{name}',
+  prompt: {
+    title: 'Make this day yours',
+    message:
+      'With your birth date and place, you get your own reading and rashifal here each morning.',
+  },
+  shortcuts: { match: 'Match', muhurat: 'Muhurat', vastu: 'Vastu', names: 'Names' },
+  tip: {
+    upay: 'This morning’s upay',
+    vastu: 'This morning’s Vastu tip',
+    weekdayLord: '%{weekday} · %{planet}’s day',
+  },
+  tips,
+  rashifal: {
+    title: 'Today’s rashifal',
+    signs: 'Moon sign',
+    ownSign: '%{sign} · yours',
+    uncertainSign:
+      'The Moon was in both %{signs} on the day you were born. Without a birth time, read the two.',
+    verdicts: { strong: 'A day to act', steady: 'A steady day', gentle: 'A day to go gently' },
+    favourableCount: {
+      one: '%{count} of 7 planets is favourable',
+      other: '%{count} of 7 planets are favourable',
+    },
+    areas: {
+      moon: 'Mood',
+      sun: 'Work',
+      mars: 'Energy',
+      mercury: 'Talk and trade',
+      jupiter: 'Growth',
+      venus: 'Love',
+      saturn: 'Duties',
+    },
+    effects: { favourable: 'Favourable', obstructed: 'Held back', unfavourable: 'Take care' },
+    obstructedMoon: {
+      a: 'It may take a second try.',
+      b: 'Allow a little extra time.',
+      c: 'Start small, as the response may be slow.',
+    },
+    source: '%{planet} in %{sign}, %{ordinal} from %{moonSign}, until %{end}',
+    vedha: 'vedha by %{planets}',
+    expand: 'Read all seven',
+    collapse: 'Show less',
+  },
+  moonForecasts,
+  planetForecasts,
+  upcoming: {
+    title: 'Coming up',
+    calendar: 'Calendar',
+    countdown: { one: 'Tomorrow', other: 'In %{count} days' },
+  },
+  links: {
+    title: 'Go deeper',
+    panchang: { title: 'Today’s full Panchang', description: 'End times, moonrise and Choghadiya' },
+    kundli: { title: 'Your birth chart', description: 'Planets, dashas and yogas' },
+    palm: { title: 'Read your palm', description: 'Your lines, beside your chart' },
+    ask: { title: 'Ask a question', description: 'Answered from your own chart' },
+  },
+};

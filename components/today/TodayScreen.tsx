@@ -1,0 +1,68 @@
+import { useDeferredValue } from 'react';
+import { View } from 'react-native';
+import { TabHeader } from '@/components/navigation/Headers';
+import { CityButton } from '@/components/panchang/CityButton';
+import { PanchangHero } from '@/components/panchang/PanchangHero';
+import { usePanchangDay } from '@/components/panchang/use-panchang-day';
+import { useAccountHolder } from '@/components/people/use-selected-person';
+import { Screen } from '@/components/ui/Screen';
+import { Caption } from '@/components/ui/Text';
+import type { Person } from '@/lib/api/people';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { getFirstName } from '@/lib/people/person';
+import { ActiveAlerts } from './ActiveAlerts';
+import { BirthDetailsPrompt } from './BirthDetailsPrompt';
+import { RashifalSection } from './RashifalSection';
+import { Shortcuts } from './Shortcuts';
+import { TabLinks } from './TabLinks';
+import { TipCard } from './TipCard';
+import { UpcomingSection } from './UpcomingSection';
+import { useSkyEvents } from './use-sky-events';
+import { useToday } from './use-today';
+
+function LowerSections({ person, today }: { person?: Person; today: string }) {
+  const { t } = useI18n();
+  const skyEvents = useSkyEvents(today);
+  return (
+    <>
+      <ActiveAlerts events={skyEvents} today={today} />
+      <TipCard today={today} />
+      <RashifalSection person={person} today={today} />
+      <UpcomingSection skyEvents={skyEvents} today={today} />
+      <TabLinks />
+      <Caption className="px-4 pt-1 text-center">{t('common.disclaimer')}</Caption>
+    </>
+  );
+}
+
+export function TodayScreen() {
+  const { t, formatDate } = useI18n();
+  const { now, today } = useToday();
+  const day = usePanchangDay(today);
+  const person = useAccountHolder();
+  // False in the first render only, which keeps the lower sections' calculations out of it.
+  const hasRenderedOnce = useDeferredValue(true, false);
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={
+            person ? t('today.namedGreeting', { name: getFirstName(person) }) : t('today.greeting')
+          }
+          subtitle={
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              <Caption>{formatDate(today, 'weekdayDayMonth')}</Caption>
+              <CityButton />
+            </View>
+          }
+        />
+      }
+    >
+      <PanchangHero day={day} now={now} />
+      {!person && <BirthDetailsPrompt />}
+      <Shortcuts />
+      {hasRenderedOnce && <LowerSections person={person} today={today} />}
+    </Screen>
+  );
+}
