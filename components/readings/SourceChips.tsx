@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { usePeople } from '@/lib/api/people';
 import type { Source } from '@/lib/api/readings';
-import { formatSourceLabel } from '@/lib/i18n/descriptions/source';
+import { labelSources } from '@/lib/i18n/descriptions/source';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { getFirstName } from '@/lib/people/person';
-import { getOwnerId, SOURCE_ICONS, type SourceOwners } from './source-links';
+import { SOURCE_ICONS, type SourceOwners } from './source-links';
 import { SourceSheet } from './SourceSheet';
 
 /** Each chip opens a sheet that explains its source and leads to the screen that shows it. */
@@ -16,28 +16,17 @@ export function SourceChips({ sources, ...owners }: SourceOwners & { sources: re
   const { data: people = [] } = usePeople();
   const [openSource, setOpenSource] = useState<Source | null>(null);
 
-  function findPartnerName(source: Source): string | undefined {
-    if (source.chart !== 'bride' && source.chart !== 'groom') return undefined;
-    const person = people.find(({ id }) => id === getOwnerId(source, owners));
+  function findName(personId?: string | null): string | undefined {
+    const person = people.find(({ id }) => id === personId);
     return person && getFirstName(person);
   }
 
-  function formatChipLabel(source: Source): string {
-    const label = formatSourceLabel(formatter, source);
-    const owner = findPartnerName(source);
-    return owner ? t('readings.sources.labels.owned', { owner, label }) : label;
-  }
-
-  // Two stays of a planet in one sign have one label, and one chip stands for both.
-  const sourcesByLabel = new Map<string, Source>();
-  for (const source of sources) {
-    const label = formatChipLabel(source);
-    if (!sourcesByLabel.has(label)) sourcesByLabel.set(label, source);
-  }
+  const coupleNames = { bride: findName(owners.personId), groom: findName(owners.partnerId) };
+  const ownerNames = { ...coupleNames, prashna: t('glossary.prashna.name') };
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      {[...sourcesByLabel].map(([label, source]) => (
+      {[...labelSources(formatter, sources, coupleNames)].map(([label, source]) => (
         <Badge
           key={label}
           label={label}
@@ -50,11 +39,7 @@ export function SourceChips({ sources, ...owners }: SourceOwners & { sources: re
         <SourceSheet
           source={openSource}
           owners={owners}
-          ownerName={
-            openSource.chart === 'prashna'
-              ? t('glossary.prashna.name')
-              : findPartnerName(openSource)
-          }
+          ownerName={openSource.chart && ownerNames[openSource.chart]}
           onClose={() => setOpenSource(null)}
         />
       )}

@@ -164,3 +164,24 @@ export function describeSource(formatter: Formatter, source: Source): SourceDesc
     meanings: listMeanings(formatter, source),
   };
 }
+
+/**
+ * Returns `sources` by label, each prefixed with its owner's name in a couple's report. Two stays
+ * of a planet in one sign have the same label, and the first stands for both.
+ */
+export function labelSources(
+  formatter: Formatter,
+  sources: readonly Source[],
+  ownerNames: Partial<Record<NonNullable<Source['chart']>, string>>,
+): Map<string, Source> {
+  const sourcesByLabel = new Map<string, Source>();
+  for (const source of sources) {
+    const owner = source.chart && ownerNames[source.chart];
+    const label = formatSourceLabel(formatter, source);
+    const fullLabel = owner
+      ? formatter.t('readings.sources.labels.owned', { owner, label })
+      : label;
+    if (!sourcesByLabel.has(fullLabel)) sourcesByLabel.set(fullLabel, source);
+  }
+  return sourcesByLabel;
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Divider, ListRow } from '@/components/ui/List';
+import { ErrorBanner, Skeleton } from '@/components/ui/States';
+import { Caption, Heading, Text } from '@/components/ui/Text';
+import type { Person } from '@/lib/api/people';
+import { useDailyReading, type Reading } from '@/lib/api/readings';
+import { useI18n } from '@/lib/i18n/use-i18n';
+import { buildDailyInput } from '@/lib/readings/reading-input';
+import { selectPerson } from '@/lib/stores/selected-person';
+import { SourceChips } from './SourceChips';
+import { useReadingDay } from './use-reading-day';
+
+function DailyReading({ reading }: { reading: Reading }) {
+  const { t, language } = useI18n();
+  const paragraphs = reading.body.sections.flatMap((section) => section.paragraphs);
+  return (
+    <>
+      <View>
+        <Caption>{t('readings.yourDay')}</Caption>
+        <Heading>{reading.headline[language]}</Heading>
+      </View>
+      <Text>{paragraphs.map(({ text }) => text[language]).join(' ')}</Text>
+      <SourceChips
+        sources={paragraphs.flatMap(({ sources }) => sources)}
+        personId={reading.personId}
+      />
+    </>
+  );
+}
+
+/** Today's free reading. It is requested once a day, and opens offline after that. */
+export function DailyReadingCard({ person }: { person: Person }) {
+  const { t } = useI18n();
+  const day = useReadingDay();
+  const {
+    data: reading,
+    error,
+    isFetching,
+    refetch,
+  } = useDailyReading(person, day.date, () => buildDailyInput(person, day));
+
+  function openReadings() {
+    selectPerson(person.id);
+    router.push('/readings');
+  }
+
+  return (
+    <Card className="pb-0">
+      {reading ? (
+        <DailyReading reading={reading} />
+      ) : (
+        <>
+          <Heading>{t('readings.yourDay')}</Heading>
+          {error && !isFetching ? (
+            <ErrorBanner error={error} onRetry={() => void refetch()} />
+          ) : (
+            <Skeleton heights={[120, 28]} />
+          )}
+        </>
+      )}
+      <View className="pt-2">
+        <Divider />
+        <ListRow
+          leading={<Icon name="book-outline" color="primary" />}
+          title={
+            <Text weight="semibold" color="primary">
+              {t('readings.moreReadings')}
+            </Text>
+          }
+          onPress={openReadings}
+        />
+      </View>
+    </Card>
+  );
+}
