@@ -4,8 +4,10 @@ import { useWindowDimensions } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
 import { SharePdfButton } from '@/components/pdf/SharePdfButton';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
+import { ReadingRequestRow } from '@/components/readings/ReadingRequestRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { EmptyState } from '@/components/ui/States';
@@ -72,6 +74,9 @@ function MatchResult({ bride, groom }: Couple<Person>) {
       {tab === 'kootas' && <KootaList match={match} names={names} />}
       {tab === 'poruthams' && <PoruthamList match={match} names={names} />}
       {tab === 'manglik' && <ManglikComparison match={match} names={names} />}
+      <ListCard>
+        <ReadingRequestRow request={{ kind: 'compatibility', person: bride, partner: groom }} />
+      </ListCard>
       <Button
         variant="secondary"
         icon="grid-outline"

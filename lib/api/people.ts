@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { removeStoredReadings } from '@/lib/stores/stored-readings';
 import { readResponse, useApi } from './client';
 import type { components, paths } from './generated/schema';
 
@@ -51,6 +52,7 @@ export function useDeletePerson() {
       );
       // Their cached scans, questions and readings go with them.
       queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(deletedId) });
+      void removeStoredReadings(deletedId);
       void queryClient.invalidateQueries();
     },
   });

@@ -43,7 +43,7 @@ const SectionSchema = z
       'kootas',
       'yearsAhead',
     ]),
-    tone: ToneSchema.nullable(),
+    tone: z.union([ToneSchema, z.null()]),
     paragraphs: z.array(CitedParagraphSchema).min(1),
   })
   .meta({ id: 'ReadingSection' });

@@ -114,14 +114,14 @@ const TimingWindowSchema = z.object({
   topic: TimingTopicSchema,
   strength: z.enum(['strong', 'good', 'moderate']),
   ...dateRangeShape,
-  antardashaLord: PlanetSchema.nullable(),
+  antardashaLord: z.union([PlanetSchema, z.null()]),
   jupiterSignIndex: SignIndexSchema,
 });
 export type TimingWindow = z.infer<typeof TimingWindowSchema>;
 
 const ManglikSchema = z.object({
   status: z.enum(['none', 'low', 'high']),
-  houseFromAscendant: HouseSchema.nullable(),
+  houseFromAscendant: z.union([HouseSchema, z.null()]),
   houseFromMoon: HouseSchema,
   cancellations: z
     .array(

@@ -29,7 +29,9 @@ export const NakshatraIndexSchema = z.int().min(0).max(26);
 export const PadaSchema = z.int().min(1).max(4);
 
 /** A civil date in the user's city. */
-export const DateSchema = z.iso.date();
+export const DateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1900-01-01', 'Must be from 1900 on');
 
 export const DignitySchema = z.enum([
   'exalted',
