@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { createFakeNotifier } from '@/dev/services/fake-notifier';
 import type { DateTimePickerProps } from '@/lib/services/date-time-picker';
 import type { Services } from '@/lib/services/services';
 import type { TokenStore } from '@/lib/services/token-store';
@@ -26,6 +27,7 @@ export function createFakeServices(): Services {
     archiveSharer: { share: jest.fn() },
     pdfSharer: { share: jest.fn(), clear: jest.fn() },
     headingSensor: { subscribe: () => jest.fn() },
+    notifier: createFakeNotifier(),
     DateTimePicker: FakeDateTimePicker,
   };
 }

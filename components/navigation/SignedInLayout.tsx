@@ -1,3 +1,4 @@
+import { useAlerts } from '@/components/alerts/use-alerts';
 import { usePurchaseRecovery } from '@/components/billing/use-purchase-recovery';
 import { usePreferenceSync } from '@/components/settings/use-preference-sync';
 import { ThemedStack } from './ThemedStack';
@@ -6,5 +7,6 @@ import { ThemedStack } from './ThemedStack';
 export function SignedInLayout() {
   usePreferenceSync();
   usePurchaseRecovery();
+  useAlerts();
   return <ThemedStack />;
 }

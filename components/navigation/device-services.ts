@@ -1,5 +1,6 @@
 import { SystemDateTimePicker } from '@/components/ui/SystemDateTimePicker';
 import { deviceArchiveSharer } from '@/lib/services/archive-sharer';
+import { createDeviceNotifier } from '@/lib/services/device-notifier';
 import { deviceHeadingSensor } from '@/lib/services/heading-sensor';
 import { devicePalmCamera } from '@/lib/services/palm-camera';
 import { devicePdfSharer } from '@/lib/services/pdf-sharer';
@@ -13,6 +14,7 @@ export function createDeviceServices() {
     archiveSharer: deviceArchiveSharer,
     pdfSharer: devicePdfSharer,
     headingSensor: deviceHeadingSensor,
+    notifier: createDeviceNotifier(),
     DateTimePicker: SystemDateTimePicker,
   };
 }

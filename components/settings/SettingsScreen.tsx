@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { StackHeader } from '@/components/navigation/Headers';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
@@ -30,6 +31,9 @@ export function SettingsScreen() {
       header={<StackHeader title={t('navigation.menu.settings.title')} subtitle={user?.email} />}
     >
       <AppearanceSettings />
+
+      <SectionHeading title={t('alerts.title')} />
+      <AlertSettings />
 
       <SectionHeading title={t('settings.accountTitle')} />
       <ListCard>

@@ -1,5 +1,6 @@
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import { AlertInvitation } from '@/components/alerts/AlertInvitation';
 import { TabHeader } from '@/components/navigation/Headers';
 import { CityButton } from '@/components/panchang/CityButton';
 import { PanchangHero } from '@/components/panchang/PanchangHero';
@@ -29,6 +30,7 @@ function LowerSections({ person, today }: { person?: Person; today: string }) {
       <TipCard today={today} />
       <RashifalSection person={person} today={today} />
       <UpcomingSection skyEvents={skyEvents} today={today} />
+      <AlertInvitation />
       <TabLinks />
       <Caption className="px-4 pt-1 text-center">{t('common.disclaimer')}</Caption>
     </>

@@ -1,5 +1,6 @@
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserHeadingSensor } from './browser-heading-sensor';
+import { createBrowserNotifier } from './browser-notifier';
 import { browserPalmCamera } from './browser-palm-camera';
 import { browserArchiveSharer } from './browser-archive-sharer';
 import { browserPdfSharer } from './browser-pdf-sharer';
@@ -13,6 +14,7 @@ export function createBrowserServices() {
     archiveSharer: browserArchiveSharer,
     pdfSharer: browserPdfSharer,
     headingSensor: browserHeadingSensor,
+    notifier: createBrowserNotifier(),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

@@ -4,6 +4,7 @@ import type { Billing } from './billing';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { HeadingSensor } from './heading-sensor';
 import type { IdentityProvider } from './identity';
+import type { Notifier } from './notifier';
 import type { PalmCamera } from './palm-camera';
 import type { PdfSharer } from './pdf-sharer';
 import type { TokenStore } from './token-store';
@@ -19,6 +20,7 @@ export interface Services {
   archiveSharer: ArchiveSharer;
   pdfSharer: PdfSharer;
   headingSensor: HeadingSensor;
+  notifier: Notifier;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
