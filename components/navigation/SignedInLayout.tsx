@@ -1,5 +1,6 @@
 import { useAlerts } from '@/components/alerts/use-alerts';
 import { usePurchaseRecovery } from '@/components/billing/use-purchase-recovery';
+import { usePalmCleanup } from '@/components/palm/use-palm-cleanup';
 import { usePreferenceSync } from '@/components/settings/use-preference-sync';
 import { ThemedStack } from './ThemedStack';
 
@@ -8,5 +9,6 @@ export function SignedInLayout() {
   usePreferenceSync();
   usePurchaseRecovery();
   useAlerts();
+  usePalmCleanup();
   return <ThemedStack />;
 }

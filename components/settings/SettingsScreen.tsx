@@ -44,6 +44,11 @@ export function SettingsScreen() {
             onPress={() => router.push('/settings/password')}
           />
         )}
+        <ListRow
+          title={t('palm.keptPhotos.title')}
+          leading={<IconTile name="images-outline" color="venus" />}
+          onPress={() => router.push('/palm/photos')}
+        />
         <ExportRow />
       </ListCard>
 

@@ -29,7 +29,7 @@ const THUMB_TEXTS = {
   high: text('long thumb', 'लंबा अंगूठा'),
 };
 
-const LINE_NAMES: Record<PalmLineType, LocalizedText> = {
+export const LINE_NAMES: Record<PalmLineType, LocalizedText> = {
   heart: text('heart line', 'हृदय रेखा'),
   head: text('head line', 'मस्तिष्क रेखा'),
   life: text('life line', 'जीवन रेखा'),

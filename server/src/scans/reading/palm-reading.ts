@@ -39,7 +39,7 @@ export const PalmReadingSchema = z
   .meta({ id: 'PalmReading' });
 
 /** One sentence for each trait that was measured. */
-function describeLine({ type, traits }: PalmLine): LocalizedText[] {
+export function describeLine({ type, traits }: PalmLine): LocalizedText[] {
   const texts: LineTexts = LINE_TEXTS[type];
   if (!traits) return [texts.notVisible];
   return [

@@ -1,0 +1,1 @@
+export { KeptPhotosScreen as default } from '@/components/palm/KeptPhotosScreen';
