@@ -93,28 +93,40 @@ export function writeValleyResponse(
   }
 }
 
-/** A forward and a backward exponential filter along `angle`, in place. */
-export function smoothAlongAngle(response: Float32Array, angle: number): void {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  const isHorizontal = Math.abs(cosine) > Math.abs(sine);
-  const majorStride = isHorizontal ? 1 : MAP_SIZE;
-  const shear = isHorizontal ? sine / cosine : cosine / sine;
-  const minorStride = (isHorizontal ? MAP_SIZE : 1) * Math.sign(shear);
+/** One pass of an exponential filter that steps `majorStride` and drifts `shear` of `minorStride`. */
+function smoothInDirection(
+  response: Float32Array,
+  majorStride: number,
+  minorStride: number,
+  shear: number,
+): void {
   const decay = Math.exp((-Math.SQRT2 * Math.hypot(1, shear)) / SMOOTHING_SIGMA);
-  const diagonalWeight = decay * Math.abs(shear);
+  const diagonalWeight = decay * shear;
   const straightWeight = decay - diagonalWeight;
-  for (const direction of [1, -1]) {
-    const straightOffset = -direction * majorStride;
-    const diagonalOffset = straightOffset - direction * minorStride;
-    for (let step = 1; step < MAP_SIZE - 1; step++) {
-      const lineStart = (direction > 0 ? step : MAP_SIZE - 1 - step) * majorStride;
-      for (let position = 1; position < MAP_SIZE - 1; position++) {
-        const index = lineStart + position * (isHorizontal ? MAP_SIZE : 1);
-        response[index] =
-          (1 - decay) * (response[index] ?? 0) +
-          straightWeight * (response[index + straightOffset] ?? 0) +
-          diagonalWeight * (response[index + diagonalOffset] ?? 0);
-      }
+  const ownWeight = 1 - decay;
+  const corner =
+    (majorStride < 0 ? -majorStride * (MAP_SIZE - 1) : 0) +
+    (minorStride < 0 ? -minorStride * (MAP_SIZE - 1) : 0);
+  for (let step = 1; step < MAP_SIZE; step++) {
+    let index = corner + step * majorStride;
+    let diagonal = response[index - majorStride] ?? 0;
+    for (let position = 1; position < MAP_SIZE; position++) {
+      index += minorStride;
+      const straight = response[index - majorStride] ?? 0;
+      response[index] =
+        ownWeight * (response[index] ?? 0) + straightWeight * straight + diagonalWeight * diagonal;
+      diagonal = straight;
     }
   }
+}
+
+/** Smooths forwards and backwards along `angle`, in place. `angle` is in [0, π). */
+export function smoothAlongAngle(response: Float32Array, angle: number): void {
+  const slope = Math.abs(Math.tan(angle));
+  const xStride = angle < Math.PI / 2 ? 1 : -1;
+  const majorStride = slope < 1 ? xStride : MAP_SIZE;
+  const minorStride = slope < 1 ? MAP_SIZE : xStride;
+  const shear = Math.min(slope, 1 / slope);
+  smoothInDirection(response, majorStride, minorStride, shear);
+  smoothInDirection(response, -majorStride, -minorStride, shear);
 }

@@ -13,13 +13,13 @@ import {
   resamplePolyline,
   transformPoint,
 } from './geometry.js';
-import { type DecodedPhoto, warpPhoto } from './photo.js';
+import type { DecodedPhoto } from './photo.js';
+import { warpGreen } from './photo-warp.js';
 import { clampValue, computeQuantile } from './statistics.js';
 
 const ORIENTATION_COUNT = 16;
 /** The palm frame's x and y at the map's top left corner. */
 const MAP_ORIGIN = 48;
-const GREEN_CHANNEL = 1;
 /** Keeps the logarithm from amplifying sensor noise in black areas. */
 const BLACK_LEVEL = 0.015;
 /** The centre of the palm in map pixels, clear of the outline and the thumb's wrinkles. */
@@ -32,9 +32,11 @@ const NEIGHBOR_OFFSETS = [0, -1, 1, -MAP_SIZE, MAP_SIZE];
 
 /**
  * How much each pixel of the palm frame looks like a crease running in each orientation, in
- * multiples of the palm's own texture. `getCreaseMapIndex` defines the layout.
+ * multiples of the palm's own texture. `getCreaseMapIndex` defines the layout. The tracer copies
+ * the map often, so a response is stored in one byte, in units of `RESPONSE_UNIT`.
  */
-export type CreaseMap = Float32Array;
+export type CreaseMap = Uint8ClampedArray;
+export const RESPONSE_UNIT = 1 / 10;
 
 /** The index of the point at `fraction` of a segment of the palm frame, in its orientation. */
 export function getCreaseMapIndex(start: Point, end: Point, fraction: number): number {
@@ -59,9 +61,18 @@ function measureTexture(responses: Float32Array): number {
   return Math.max(computeQuantile(samples, TEXTURE_QUANTILE), MIN_TEXTURE);
 }
 
+function quantizeResponses(responses: Float32Array, texture: number): CreaseMap {
+  const scale = 1 / (texture * RESPONSE_UNIT);
+  const creaseMap = new Uint8ClampedArray(responses.length);
+  for (let index = 0; index < responses.length; index++) {
+    creaseMap[index] = (responses[index] ?? 0) * scale;
+  }
+  return creaseMap;
+}
+
 export function computeCreaseMap(photo: DecodedPhoto, frameToPhoto: AffineTransform): CreaseMap {
   const origin = transformPoint(frameToPhoto, [MAP_ORIGIN, MAP_ORIGIN]);
-  const green = warpPhoto(photo, { ...frameToPhoto, origin }, MAP_SIZE, [GREEN_CHANNEL]);
+  const green = warpGreen(photo, { ...frameToPhoto, origin }, MAP_SIZE);
   // The logarithm makes a crease's contrast independent of the illumination.
   const derivatives = computeDerivatives(green.map((value) => Math.log(value + BLACK_LEVEL)));
   const responses = new Float32Array(ORIENTATION_COUNT * MAP_PIXEL_COUNT);
@@ -72,18 +83,16 @@ export function computeCreaseMap(photo: DecodedPhoto, frameToPhoto: AffineTransf
     writeValleyResponse(response, derivatives, angle);
     smoothAlongAngle(response, angle);
   }
-  const scale = 1 / measureTexture(responses);
-  for (let index = 0; index < responses.length; index++) {
-    responses[index] = (responses[index] ?? 0) * scale;
-  }
-  return responses;
+  return quantizeResponses(responses, measureTexture(responses));
 }
 
 /** The strongest response within one pixel of the middle of each segment of `polyline`. */
 export function sampleCreaseMap(creaseMap: CreaseMap, polyline: readonly Point[]): number[] {
   return listSegments(polyline).map(([start, end]) => {
     const index = getCreaseMapIndex(start, end, 0.5);
-    return Math.max(...NEIGHBOR_OFFSETS.map((offset) => creaseMap[index + offset] ?? 0));
+    return (
+      RESPONSE_UNIT * Math.max(...NEIGHBOR_OFFSETS.map((offset) => creaseMap[index + offset] ?? 0))
+    );
   });
 }
 
@@ -109,8 +118,9 @@ export function suppressCrease(
   const suppressed = creaseMap.slice();
   for (const [start, end] of listSegments(resamplePolyline(polyline, 3))) {
     const index = getCreaseMapIndex(start, end, 0.5);
+    const limit = Math.round(getLimit(start) / RESPONSE_UNIT);
     for (const turn of [ORIENTATION_COUNT - 1, 0, 1]) {
-      limitDisk(suppressed, (index + turn * MAP_PIXEL_COUNT) % suppressed.length, getLimit(start));
+      limitDisk(suppressed, (index + turn * MAP_PIXEL_COUNT) % suppressed.length, limit);
     }
   }
   return suppressed;

@@ -6,7 +6,8 @@ import type { CompiledModel } from '@litertjs/core';
 import { LANDMARK_COUNT } from './analysis-schemas.js';
 import { type AffineTransform, type Point, transformPoint } from './geometry.js';
 import { compileModel, runImageModel } from './litert-runtime.js';
-import { type DecodedPhoto, warpPhoto } from './photo.js';
+import type { DecodedPhoto } from './photo.js';
+import { warpRgb } from './photo-warp.js';
 import { computeSigmoid } from './statistics.js';
 
 const DETECTOR_INPUT_SIZE = 192;
@@ -66,27 +67,26 @@ function createRegionTransform(region: PhotoRegion, inputSize: number): AffineTr
   return { origin: transformPoint({ origin: region.center, xAxis, yAxis }, corner), xAxis, yAxis };
 }
 
-async function runOnRegion(
-  model: CompiledModel,
-  inputSize: number,
-  photo: DecodedPhoto,
-  region: PhotoRegion,
-) {
-  const toPhoto = createRegionTransform(region, inputSize);
-  // The models were trained with black padding outside the photo.
-  const pixels = warpPhoto(photo, toPhoto, inputSize, [0, 1, 2]).map((value) => value || 0);
-  return { toPhoto, outputs: await runImageModel(model, pixels, inputSize) };
-}
-
 function readModelFile(fileName: string): Promise<Buffer> {
   return readFile(createRequire(import.meta.url).resolve(`@mediapipe/hands/${fileName}`));
 }
 
-/** Loads MediaPipe's palm detector and hand landmark model. */
-export async function loadHandModels(): Promise<HandModels> {
+/** Loads MediaPipe's palm detector and hand landmark model. `runModel` performs each inference. */
+export async function loadHandModels(runModel = runImageModel): Promise<HandModels> {
   const packedAssets = await readModelFile('hands_solution_packed_assets.data');
   const detector = await compileModel(packedAssets.subarray(...DETECTOR_BYTE_RANGE));
   const landmarkModel = await compileModel(await readModelFile('hand_landmark_full.tflite'));
+
+  async function runOnRegion(
+    model: CompiledModel,
+    inputSize: number,
+    photo: DecodedPhoto,
+    region: PhotoRegion,
+  ) {
+    const toPhoto = createRegionTransform(region, inputSize);
+    const pixels = warpRgb(photo, toPhoto, inputSize);
+    return { toPhoto, outputs: await runModel(model, pixels, inputSize) };
+  }
 
   return {
     async detectPalm(photo, region) {

@@ -1,4 +1,4 @@
-import { type CreaseMap, getCreaseMapIndex } from './crease-map.js';
+import { type CreaseMap, getCreaseMapIndex, RESPONSE_UNIT } from './crease-map.js';
 import {
   computeDistance,
   getPoint,
@@ -28,6 +28,11 @@ const OFFSET_COUNT = 2 * MAX_OFFSET + 1;
 const SLOPE_COUNT = 2 * MAX_SLOPE + 1;
 const STATES_PER_STEP = OFFSET_COUNT * SLOPE_COUNT;
 const NO_STATE = -1;
+/** The reward of a step, by the sum of its two crease map bytes. */
+const REWARDS = Float32Array.from({ length: 2 * 255 + 1 }, (_, byteSum) => {
+  const response = (byteSum / 2) * RESPONSE_UNIT;
+  return response / Math.hypot(1, response / MAX_REWARD);
+});
 
 /**
  * A corridor's states. A state is one step of a path: its index along the axis, the offset from
@@ -128,8 +133,7 @@ function scoreStates(graph: SearchGraph, creaseMap: CreaseMap) {
     }
     const firstSample = creaseMap[sampleIndexes[2 * state] ?? 0] ?? 0;
     const secondSample = creaseMap[sampleIndexes[2 * state + 1] ?? 0] ?? 0;
-    const response = (firstSample + secondSample) / 2;
-    scores[state] = score + response / Math.sqrt(1 + (response / MAX_REWARD) ** 2) - cost;
+    scores[state] = score + (REWARDS[firstSample + secondSample] ?? 0) - cost;
   }
   return { scores, predecessors };
 }
