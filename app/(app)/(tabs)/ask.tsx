@@ -1,0 +1,5 @@
+import { AskScreen } from '@/components/ask/AskScreen';
+
+export default function AskRoute() {
+  return <AskScreen />;
+}

@@ -1,0 +1,63 @@
+import { callApi, disconnectServer, expect, reconnectServer, signIn } from '../support/app';
+import { askQuestion } from '../support/ask';
+import { defineScene } from '../support/scenes';
+
+defineScene('ask', async ({ page, t, capture }) => {
+  await signIn(page);
+  await page.goto('/ask');
+  const suggestion = page.getByRole('button', { name: t('ask.suggestions.jobChange') });
+  await expect(suggestion).toBeVisible();
+  await capture('1-empty');
+  await suggestion.click();
+  await expect(page.getByText(t('ask.followUpsTitle'))).toBeAttached();
+  await capture('2-answer');
+  await capture('3-whole-answer', 1500);
+  await page.getByRole('radio', { name: t('ask.modes.prashna') }).click();
+  await capture('4-prashna-empty');
+  await page.getByRole('button', { name: t('ask.suggestions.offer') }).click();
+  await expect(page.getByTestId('chart-label-ascendant')).toBeAttached();
+  await capture('5-prashna');
+  await capture('6-whole-prashna', 1500);
+});
+
+defineScene('ask-uncharged', async ({ page, t, capture }) => {
+  await signIn(page);
+  await page.goto('/ask');
+  for (const [name, text] of [
+    ['refused', 'When will I die?'],
+    ['selfHarm', 'ab jeene ka mann nahi karta'],
+    ['needsTopic', 'kuch batao'],
+    ['needsPalmScan', 'मेरी हृदय रेखा क्या कहती है?'],
+  ] as const) {
+    await askQuestion(page, text, t);
+    await expect(page.getByText(t(`ask.${name}.title`))).toBeVisible();
+    await capture(name);
+  }
+});
+
+defineScene('ask-blocked', async ({ page, t, capture }) => {
+  const { token } = await signIn(page);
+  await callApi(page, 'PUT', '/dev/entitlement', { token, data: { usage: { questions: 4 } } });
+  await page.goto('/ask');
+  await expect(page.getByText(t('ask.suggestionsTitle'))).toBeVisible();
+  await disconnectServer(page);
+  await askQuestion(page, 'Mangal kis ghar me hai?', t);
+  await expect(page.getByText(t('ask.failed'))).toBeVisible();
+  await capture('1-failed');
+
+  await reconnectServer(page);
+  await page.route('**/questions/*', async (route) => {
+    await capture('2-pending');
+    await route.continue();
+  });
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('ask.quotaUsed.message'))).toBeAttached();
+  await capture('3-no-quota');
+
+  await page.getByRole('textbox').fill('Is this a good year for me? '.repeat(19));
+  await capture('4-too-long');
+  await page.getByRole('textbox').clear();
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('ask.offline'))).toBeVisible();
+  await capture('5-offline');
+});
