@@ -44,6 +44,8 @@ interface AnsweredExchangeProps {
 export function AnsweredExchange({ question, person, isLatest }: AnsweredExchangeProps) {
   const { t, language } = useI18n();
   const { answer, moment } = question;
+  // The window cards follow the paragraph that explains the best window.
+  const leadCount = answer.windows.length > 0 ? 1 : answer.paragraphs.length;
   const hasEarlierDetails = !moment && question.birthDetailsVersion !== person.birthDetailsVersion;
   return (
     <View className="gap-3">
@@ -55,10 +57,13 @@ export function AnsweredExchange({ question, person, isLatest }: AnsweredExchang
           </View>
         )}
         {moment && <PrashnaChart moment={moment} person={person} isInitiallyOpen={isLatest} />}
+        <CitedParagraphs paragraphs={answer.paragraphs.slice(0, leadCount)} personId={person.id} />
         {answer.windows.map((window) => (
           <WindowCard key={window.startDate} {...window} />
         ))}
-        <CitedParagraphs paragraphs={answer.paragraphs} personId={person.id} />
+        {answer.paragraphs.length > leadCount && (
+          <CitedParagraphs paragraphs={answer.paragraphs.slice(leadCount)} personId={person.id} />
+        )}
       </ReplyBubble>
     </View>
   );

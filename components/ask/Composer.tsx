@@ -43,6 +43,7 @@ export function Composer({ text, placeholder, canSend, onChangeText, onSubmit }:
           value={text}
           placeholder={placeholder}
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           returnKeyType="send"
           submitBehavior="blurAndSubmit"
           keyboardAppearance={scheme}

@@ -31,12 +31,12 @@ function SelfHarmReply() {
   const { t } = useI18n();
   return (
     <ReplyBubble headline={t('ask.selfHarm.title')}>
-      <Text>{t('ask.selfHarm.message')}</Text>
       <Button
         icon="call"
         label={t('ask.selfHarm.call')}
         onPress={() => void Linking.openURL(HELPLINE_URL)}
       />
+      <Text>{t('ask.selfHarm.message')}</Text>
       <Caption>{t('ask.refused.title')}</Caption>
     </ReplyBubble>
   );

@@ -57,7 +57,11 @@ export function PrashnaChart({
         </Caption>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="mutedForeground" />
       </Touchable>
-      {isOpen && <MomentChart moment={moment} person={person} />}
+      {isOpen && (
+        <View className="-mx-2">
+          <MomentChart moment={moment} person={person} />
+        </View>
+      )}
     </View>
   );
 }

@@ -13,8 +13,7 @@ export const ask = {
   intro: {
     chat: {
       title: 'What is on your mind?',
-      message:
-        'Ask in your own words. Each answer shows the planets, periods and palm lines behind it.',
+      message: 'Ask in your own words. Each answer names the planets and periods behind it.',
     },
     prashna: {
       title: 'One question, one moment',
@@ -36,7 +35,7 @@ export const ask = {
     period: 'How is this period for me?',
     jobChange: 'When is a good time to change my job?',
     fields: 'Which fields suit me?',
-    relationships: 'How am I in love?',
+    relationships: 'What am I like in love?',
     strengths: 'What are my strengths?',
     studies: 'What helps with studies?',
     offer: 'Should I take this job offer?',

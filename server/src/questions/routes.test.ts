@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
+import { renderHandJpeg } from '../../test/drawn-hand.js';
+import { createScanningUser } from '../../test/scan-requests.js';
 import { createSeededCharts } from '../../test/seeded-charts.js';
 import { startTestServer } from '../../test/test-server.js';
 import { PAGE_SIZE } from './service.js';
@@ -23,11 +25,10 @@ const PRASHNA = {
 };
 
 async function createAsker(plan) {
-  const user = await createTestUser({ plan });
-  const person = await user.addPerson();
+  const user = await createScanningUser(createTestUser, { plan });
+  const { person } = user;
   return {
     ...user,
-    person,
     askQuestion: (text, { id = randomUUID(), ...overrides } = {}) =>
       user.api
         .put(`/questions/${id}`)
@@ -107,6 +108,20 @@ describe('PUT /questions/:id', () => {
     const { body } = await user.askQuestion('When will I die?', { topic: 'currentPeriod' });
 
     expect(body.outcome).toBe('refused');
+  });
+
+  test.each([
+    ['What does my heart line say?', { type: 'palmLine', line: 'heart' }],
+    ['मेरा शुक्र पर्वत कैसा है', { type: 'palmMount', planet: 'venus' }],
+    ['Read my palm', { type: 'handShape' }],
+  ])('answers "%s" from the latest scan', async (text, expectedSource) => {
+    const user = await createAsker();
+    const { scan } = await user.finishScan(await renderHandJpeg());
+
+    const { body } = await user.askQuestion(text).expect(200);
+
+    const [source] = body.question.answer.paragraphs[0].sources;
+    expect(source).toMatchObject({ ...expectedSource, scanId: scan.id });
   });
 
   test('gives no marriage timing for a child', async () => {

@@ -25,12 +25,16 @@ const HEADLINES = {
     'तीनों मुख्य दोषों में से कोई भी अभी आप पर लागू नहीं है।',
   ),
   otherDosha: text(
-    'That one is not judged here. These are the three doshas that are.',
-    'उस दोष का विचार यहाँ नहीं होता। जिन तीन का होता है, वे ये हैं।',
+    'Tararekha does not judge that dosha. Here is where you stand on the three that it does.',
+    'तारारेखा उस दोष का विचार नहीं करती। तीन मुख्य दोषों में आपकी स्थिति यह है।',
   ),
   remedy: text(
     'Start with a simple, free remedy for {planet}.',
     '{planet} के एक आसान, बिना खर्च के उपाय से शुरू करें।',
+  ),
+  gemstone: text(
+    'You need no gemstone. A free habit for {planet} is the better start.',
+    'आपको किसी रत्न की ज़रूरत नहीं। {planet} के लिए बिना खर्च का उपाय बेहतर शुरुआत है।',
   ),
   topicRemedy: text(
     'For {topic}, support {planet}, which rules it in your chart.',
@@ -51,12 +55,13 @@ export function answerDoshaQuestion(
 }
 
 export function answerRemedyQuestion(
-  { planet, dosha, lifeTopic }: QuestionDetails,
+  { planet, dosha, lifeTopic, cues }: QuestionDetails,
   context: ComposerContext,
 ): AnswerContent {
+  const template = cues.includes('gemstone') ? HEADLINES.gemstone : HEADLINES.remedy;
   const namedPlanet = planet ?? (dosha && dosha !== 'other' ? DOSHA_PLANETS[dosha] : null);
   if (namedPlanet) {
-    const headline = fillText(HEADLINES.remedy, { planet: PLANET_NAMES[namedPlanet] });
+    const headline = fillText(template, { planet: PLANET_NAMES[namedPlanet] });
     return createContent(headline, describeRemedy(namedPlanet, context));
   }
   if (lifeTopic) {
@@ -66,7 +71,7 @@ export function answerRemedyQuestion(
   }
   const weakestPlanet = PLANET_NAMES[findExtremePlanet(context, -1)];
   return createContent(
-    fillText(HEADLINES.remedy, { planet: weakestPlanet }),
+    fillText(template, { planet: weakestPlanet }),
     composeSubject('remedy', context).paragraphs,
   );
 }

@@ -12,7 +12,7 @@ function createSuggestion(topic: AnswerableTopic, en: string, hi: string): Sugge
 const SUGGESTIONS = {
   marriageTiming: createSuggestion('marriage', 'When is marriage favoured?', 'विवाह का योग कब है?'),
   partner: createSuggestion('marriage', 'What is my partner like?', 'मेरा जीवनसाथी कैसा है?'),
-  love: createSuggestion('relationship', 'How am I in love?', 'रिश्तों में मेरा स्वभाव कैसा है?'),
+  love: createSuggestion('relationship', 'What am I like in love?', 'रिश्तों में मेरा स्वभाव कैसा है?'),
   loveTiming: createSuggestion(
     'relationship',
     'When does love get easier?',

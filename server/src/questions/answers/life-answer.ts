@@ -99,7 +99,9 @@ export function answerLifeQuestion(
 
   if (details.intent === 'when' || details.year !== null) {
     const timing = composeTiming(subject, context, details.year ?? undefined);
-    return { ...promoteSentence([...timing.paragraphs, verdict]), windows: timing.windows };
+    // Only the best window is explained; the app draws a card for each of the others.
+    const reasons = [...timing.paragraphs.slice(0, 1), verdict, ...factors.slice(0, 1)];
+    return { ...promoteSentence(reasons), windows: timing.windows };
   }
   if (topic === 'relationship' && details.cues.includes('otherPersonsMind')) {
     return createContent(OTHER_PERSON_HEADLINE, [verdict, ...factors.slice(0, -1)]);

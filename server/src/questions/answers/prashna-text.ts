@@ -35,7 +35,7 @@ export const VERDICTS: Record<Level, LocalizedText> = {
 };
 
 export const MATTER_LORD = text(
-  'The {house} stands for {matter}. Its lord, {planet}, is in the {lordHouse} in {sign}.',
+  'For {matter}, Prashna reads the {house}. Its lord, {planet}, is in the {lordHouse} in {sign}.',
   '{matter} का विचार {house} से होता है। इसका स्वामी {planet} {lordHouse} में, {sign} में है।',
 );
 
@@ -84,8 +84,8 @@ export const LORD_LINKS = {
     'दोनों स्वामी एक ही राशि में हैं, जो काम बनने का पुराना संकेत है।',
   ),
   querentInMatterHouse: text(
-    'It sits in the very house of the question: going after it yourself is what works.',
-    'वह सवाल के ही भाव में बैठा है: खुद आगे बढ़ने से बात बनेगी।',
+    'It also sits in the very house of the question, which counts in your favour.',
+    'वह सवाल के ही भाव में बैठा है, और यह बात आपके पक्ष में जाती है।',
   ),
   matterInAscendant: text(
     'The lord of the matter sits in the ascendant, so the opening may come to you.',
@@ -99,7 +99,7 @@ export const MOON_POSITION = text(
 );
 
 export const MOON_OUTLOOKS: Record<Level, LocalizedText> = {
-  high: text('Events are already moving your way.', 'हालात आपके पक्ष में बढ़ रहे हैं।'),
+  high: text('The current runs your way.', 'रुख आपके पक्ष में है।'),
   middle: text(
     'Events could turn either way, so keep a second option.',
     'बात किसी भी ओर जा सकती है, इसलिए दूसरा विकल्प भी रखें।',

@@ -31,6 +31,8 @@ const findCues = createFinder({
   spouse: 'wife, husband, hubby, spouse, our marriage, my marriage, pati, patni, biwi, dampatya',
   otherPersonsMind: `cheat*, affair, loyal, faithful, love me, loves me, like me, likes me, miss me,
     about me, come back, return, hiding, dhokha, wafadar, wapas, lautegi, lautega, mujhse pyar`,
+  gemstone: `gem, gemstone, stone, sapphire, emerald, ruby, pearl, coral, ratna, ratan, neelam,
+    pukhraj, moti, munga, panna`,
   deity: 'deity, god, goddess, worship, isht*, devta, devata, devi, bhagwan, aradhya, upasana',
 });
 
