@@ -9,6 +9,7 @@ import { createRouter } from '../src/http/define-route.js';
 import { createErrorHandler } from '../src/http/error-handler.js';
 import { devAccountRoutes } from './account-routes.js';
 import { createDatabaseIfMissing } from './database.js';
+import { devHistoryRoute } from './history-routes.js';
 import { createInboxRouter, InboxMailer } from './inbox.js';
 import { createDevProviderRoutes } from './provider-routes.js';
 import { createMockProviders } from './providers/mock-providers.js';
@@ -42,7 +43,7 @@ export async function createDevApp({ baseUrl, ...options }: DevAppOptions) {
   const app = express()
     .use(cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 600 }))
     .use(createInboxRouter(inbox))
-    .use(createRouter(devAccountRoutes, dependencies))
+    .use(createRouter([...devAccountRoutes, devHistoryRoute], dependencies))
     .use(createRouter(createDevProviderRoutes(providers), dependencies))
     .use(providers.router)
     .use(createApp(dependencies))

@@ -7,6 +7,7 @@ import supertest from 'supertest';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createDatabaseIfMissing, dropDatabase } from '../dev/database.js';
+import { chartPerson } from './seeded-charts.js';
 import { buildProductionEnvironment, findFreePort, startServerProcess } from './server-process.js';
 import {
   buildPersonInput,
@@ -75,21 +76,37 @@ describe('the production server', () => {
 });
 
 describe('two server processes', () => {
+  /** Creates 50 records at once, half through each process, and returns the sorted statuses. */
+  async function createInParallel(user, collection, body) {
+    const responses = await Promise.all(
+      Array.from({ length: 50 }, (_, index) =>
+        (index % 2 === 0 ? api : productionApi)
+          .put(`/${collection}/${randomUUID()}`)
+          .auth(user.token, { type: 'bearer' })
+          .send(body),
+      ),
+    );
+    return responses.map(({ status }) => status).sort();
+  }
+
   test('admit exactly the people limit from 50 parallel requests', async () => {
     const user = await createTestUser({ plan: 'premiumPlus' });
     await user.addPerson();
 
-    const responses = await Promise.all(
-      Array.from({ length: 50 }, (_, index) =>
-        (index % 2 === 0 ? api : productionApi)
-          .put(`/people/${randomUUID()}`)
-          .auth(user.token, { type: 'bearer' })
-          .send(buildPersonInput()),
-      ),
-    );
+    const statuses = await createInParallel(user, 'people', buildPersonInput());
 
-    const statuses = responses.map(({ status }) => status).sort();
     expect(statuses).toEqual([...Array(9).fill(200), ...Array(41).fill(402)]);
+  });
+
+  test('admit exactly the question limit from 50 parallel requests', async () => {
+    const user = await createTestUser({ plan: 'premium' });
+    const { id: personId, snapshot } = chartPerson(await user.addPerson()).input;
+    const question = { mode: 'chat', personId, text: 'Am I Manglik?', snapshot };
+
+    const statuses = await createInParallel(user, 'questions', question);
+
+    expect(statuses).toEqual([...Array(30).fill(200), ...Array(20).fill(402)]);
+    expect((await user.getEntitlement()).usage.questions).toBe(30);
   });
 
   test('share a rate limit', async () => {
