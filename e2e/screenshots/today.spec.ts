@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+import { ASHA, UNKNOWN_TIME } from '@/test/people';
+import { disconnectServer, expect, signIn } from '../support/app';
+import { defineScene } from '../support/scenes';
+
+async function openScreen(page: Page, path: string, now = '2027-01-10T04:11:00Z') {
+  await page.clock.setSystemTime(now);
+  await page.goto(path);
+  await expect(page.getByRole('heading').first()).toBeVisible();
+}
+
+defineScene('today', async ({ page, t, capture }) => {
+  await signIn(page);
+  await openScreen(page, '/');
+  await capture('1-first-screen');
+  await capture('2-whole', 2500);
+  await openScreen(page, '/', '2027-02-20T04:11:00Z');
+  await page.getByRole('button', { name: t('today.rashifal.expand') }).click();
+  await capture('3-alerts-and-full-rashifal', 3400);
+});
+
+defineScene('today-unknown-time', async ({ page, capture }) => {
+  const person = { ...ASHA, ...UNKNOWN_TIME, name: 'Lakshminarayanan', birthDate: '1992-08-13' };
+  await signIn(page, { people: [person] });
+  await openScreen(page, '/', '2026-11-08T04:11:00Z');
+  await capture('1-whole', 2500);
+});
+
+defineScene('today-no-person', async ({ page, t, capture }) => {
+  await signIn(page, { people: [] });
+  await openScreen(page, '/');
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await capture('1-prompt');
+});
+
+defineScene('today-offline', async ({ page, capture }) => {
+  await signIn(page);
+  await disconnectServer(page);
+  await openScreen(page, '/');
+  await capture('1-first-launch');
+});
+
+defineScene('today-alert-settings', async ({ page, t, capture }) => {
+  const tipSwitch = page.getByRole('switch', { name: t('alerts.dailyTip.name') });
+  await signIn(page);
+  await openScreen(page, '/settings');
+  await page.evaluate(() => (window.fakeNotifier.promptResult = 'blocked'));
+  await tipSwitch.click();
+  await capture('1-refused', 1000);
+  await page.reload();
+  await tipSwitch.click();
+  await expect(tipSwitch).toBeChecked();
+  await capture('2-enabled', 1000);
+  await page.getByRole('button', { name: t('alerts.time.label') }).click();
+  await capture('3-hour');
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.context().setOffline(true);
+  await capture('4-offline', 1000);
+});
