@@ -7,7 +7,11 @@ import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { Divider } from '@/components/ui/List';
 import { Term } from '@/components/ui/Term';
 import { Caption, Heading, Text } from '@/components/ui/Text';
-import { formatForecast, formatTransitSource } from '@/lib/i18n/descriptions/today';
+import {
+  formatFavourableAreas,
+  formatForecast,
+  formatTransitSource,
+} from '@/lib/i18n/descriptions/today';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { GocharEffect } from '@/lib/jyotish/gochar';
 import type { ClassicalPlanet } from '@/lib/jyotish/zodiac';
@@ -64,9 +68,10 @@ function Forecast({ transit, rashifal }: { transit: RashifalTransit; rashifal: R
 }
 
 export function RashifalCard({ rashifal }: { rashifal: Rashifal }) {
-  const { t } = useI18n();
+  const formatter = useI18n();
+  const { t } = formatter;
   const [isExpanded, setIsExpanded] = useState(false);
-  const { verdict, moon, areas, favourableCount } = rashifal;
+  const { verdict, moon, areas } = rashifal;
   const visibleAreas = isExpanded ? areas : areas.slice(0, COLLAPSED_AREA_COUNT);
   return (
     <Card className="gap-3 pb-1">
@@ -74,7 +79,7 @@ export function RashifalCard({ rashifal }: { rashifal: Rashifal }) {
         <IconTile {...VERDICT_TILES[verdict]} size={48} />
         <View className="flex-1">
           <Heading>{t(`today.rashifal.verdicts.${verdict}`)}</Heading>
-          <Caption>{t('today.rashifal.favourableCount', { count: favourableCount })}</Caption>
+          <Caption>{formatFavourableAreas(formatter, rashifal)}</Caption>
         </View>
       </View>
       {[moon, ...visibleAreas].map((transit) => (

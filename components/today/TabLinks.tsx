@@ -7,6 +7,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 const LINKS = [
   { key: 'panchang', href: '/panchang?section=day', icon: 'calendar-outline', color: 'accent' },
   { key: 'kundli', href: '/kundli', icon: 'grid-outline', color: 'jupiter' },
+  { key: 'palm', href: '/palm', icon: 'hand-left-outline', color: 'venus' },
 ] as const;
 
 export function TabLinks() {

@@ -6,6 +6,7 @@ import { CityButton } from '@/components/panchang/CityButton';
 import { PanchangHero } from '@/components/panchang/PanchangHero';
 import { usePanchangDay } from '@/components/panchang/use-panchang-day';
 import { useAccountHolder } from '@/components/people/use-selected-person';
+import { DailyReadingCard } from '@/components/readings/DailyReadingCard';
 import { Screen } from '@/components/ui/Screen';
 import { Caption } from '@/components/ui/Text';
 import type { Person } from '@/lib/api/people';
@@ -62,7 +63,7 @@ export function TodayScreen() {
       }
     >
       <PanchangHero day={day} now={now} />
-      {!person && <BirthDetailsPrompt />}
+      {person ? <DailyReadingCard person={person} /> : <BirthDetailsPrompt />}
       <Shortcuts />
       {hasRenderedOnce && <LowerSections person={person} today={today} />}
     </Screen>

@@ -23,7 +23,7 @@ describe('Today', () => {
   test('shows the rashifal of another sign in full', async () => {
     await renderApp('/');
     await pressButton('Leo', 'tab');
-    await pressButton('Read all seven');
+    await pressButton('Read in full');
     expect(screen.getAllByText(/ from Leo, until /)).toHaveLength(7);
   });
 

@@ -19,7 +19,7 @@ test('Today shows the Panchang, tip and rashifal, also offline', async ({ page }
   await expect(page.getByText('Rahu Kaal')).toBeVisible();
   await expect(page.getByText(/^This morning’s/)).toBeVisible();
   await page.getByRole('tab', { name: 'Leo' }).click();
-  await page.getByRole('button', { name: 'Read all seven' }).click();
+  await page.getByRole('button', { name: 'Read in full' }).click();
   await expect(page.getByText(/ from Leo, until /)).toHaveCount(7);
 });
 

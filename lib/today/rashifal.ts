@@ -49,8 +49,6 @@ export interface Rashifal {
   moon: RashifalTransit;
   /** The other six planets in weekday order, starting from the day's lord. */
   areas: RashifalTransit[];
-  /** Of the seven planets. */
-  favourableCount: number;
 }
 
 export function computeDayTransits(date: string, tzName: string): DayTransits {
@@ -96,6 +94,5 @@ export function computeRashifal(
     areas: [...transits.slice(weekdayIndex), ...transits.slice(0, weekdayIndex)].filter(
       ({ planet }) => planet !== 'moon',
     ),
-    favourableCount: transits.filter(({ effect }) => effect === 'favourable').length,
   };
 }

@@ -5,9 +5,9 @@ export type UpcomingItem =
   { date: string; festival: Festival } | { date: string; skyEventKind: SkyEvent['kind'] };
 
 /**
- * Selects, in date order, every observance of `today`, the next annual festival and the next vrat
- * after it, and the next sky event of each kind unless its alert is already active. Both lists must
- * be in date order.
+ * Selects, in date order, every observance of `today`, the next annual festival, the next monthly
+ * observance, and the next sky event of each kind unless its alert is already active. Both lists
+ * must be in date order.
  */
 export function selectUpcoming(
   festivals: readonly Festival[],

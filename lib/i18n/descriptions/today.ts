@@ -13,6 +13,14 @@ export function describeTip({ t }: Formatter, { lord, key, kind }: Tip) {
   return { title: t(`today.tip.${kind}`), body: t(`today.tips.${lord}.${key}`) };
 }
 
+export function formatFavourableAreas({ t }: Formatter, { areas }: Rashifal): string {
+  const names = areas
+    .filter(({ effect }) => effect === 'favourable')
+    .map(({ planet }) => t(`today.rashifal.areas.${planet}`));
+  if (names.length === 0) return t('today.rashifal.noFavourableArea');
+  return t('today.rashifal.favourableAreas', { areas: names.join(', ') });
+}
+
 export function formatForecast({ t }: Formatter, transit: RashifalTransit, date: string): string {
   const { planet, houseFromMoon, effect } = transit;
   const isObstructed = effect === 'obstructed';

@@ -67,7 +67,7 @@ export const planetForecasts = {
     '4': 'Home is where you are happiest. Make one room lovelier and invite someone in.',
     '5': 'Affection and play come naturally. Plan something only for the joy of it.',
     '6': 'Keeping score of chores sours things. Say thank you before you say what is missing.',
-    '7': 'You may expect someone to read your mind. Say what you would like, kindly.',
+    '7': 'Nobody can read your mind, however close. Say what you would like, kindly.',
     '8': 'Trust deepens in private. Share something you usually keep to yourself.',
     '9': 'Shared beliefs bring you closer. Visit a temple or a new place together.',
     '10': 'Work crowds out the people you love. Keep one evening for them, and keep it firmly.',
