@@ -35,6 +35,7 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 900_000, workers: 1 },
   ],
   webServer: [
     {
