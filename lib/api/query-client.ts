@@ -5,6 +5,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { ACCOUNT_KEY_PREFIX } from '@/lib/stores/account-store';
+import { serializeCache } from './cache-serializer';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -24,6 +25,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: `${ACCOUNT_KEY_PREFIX}queries.v1`,
+    serialize: serializeCache,
     throttleTime: 250,
   }),
   // Charts must open after any length of time offline.

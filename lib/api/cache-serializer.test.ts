@@ -1,0 +1,27 @@
+import { MAX_CACHE_BYTES, serializeCache } from './cache-serializer';
+
+function createQuery(queryHash, dataUpdatedAt, data) {
+  return { queryHash, state: { dataUpdatedAt, data } };
+}
+
+function listSavedHashes(queries) {
+  const saved = JSON.parse(serializeCache({ clientState: { mutations: [], queries } }));
+  return saved.clientState.queries.map((query) => query.queryHash);
+}
+
+test('the oldest query is left out when the UTF-8 size exceeds the limit', () => {
+  // Three bytes a character, so two of these texts fit and three do not.
+  const text = 'क'.repeat(MAX_CACHE_BYTES / 8);
+  const queries = [1, 3, 2].map((day) => createQuery(`day ${day}`, day, text));
+
+  expect(listSavedHashes(queries)).toEqual(['day 3', 'day 2']);
+});
+
+test('one oversized query does not displace older ones', () => {
+  const queries = [
+    createQuery('people', 1, []),
+    createQuery('history', 2, 'a'.repeat(MAX_CACHE_BYTES)),
+  ];
+
+  expect(listSavedHashes(queries)).toEqual(['people']);
+});
