@@ -26,7 +26,14 @@ const importZones = [
 
 const HERMES_MESSAGE = 'Hermes lacks this API, or takes its data from the operating system.';
 const hermesRestrictions = [
-  { property: 'toSorted', message: HERMES_MESSAGE },
+  ...[
+    'toSorted',
+    'localeCompare',
+    'toLocaleString',
+    'toLocaleDateString',
+    'toLocaleTimeString',
+  ].map((property) => ({ property, message: HERMES_MESSAGE })),
+  { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
   { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
   { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
 ];
@@ -55,7 +62,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__', 'Intl', 'WebAssembly'],
+      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'crypto', 'Intl', 'WebAssembly'],
       'no-restricted-properties': ['error', ...hermesRestrictions],
     },
   },

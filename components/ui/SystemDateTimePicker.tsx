@@ -9,8 +9,11 @@ import { useTheme } from '@/lib/theme/theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
-/** Times are edited on a date without a clock change, so that every minute can be chosen. */
-const TIME_REFERENCE_DATE = '2001-01-17';
+/**
+ * Times are edited on a date without a clock change, so that every minute can be chosen. It is
+ * recent, so that Hermes and the native picker agree on its UTC offset.
+ */
+const TIME_REFERENCE_DATE = '2026-01-14';
 
 function toNativeOptions({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) {
   return {
