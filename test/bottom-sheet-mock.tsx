@@ -1,12 +1,13 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 export {
   ScrollView as BottomSheetScrollView,
   TextInput as BottomSheetTextInput,
-  View as BottomSheetModalProvider,
 } from 'react-native';
 
-/** Renders its content in place once presented; the real sheet needs layout and animation. */
+/** Portals its content once presented; the real sheet needs layout and animation. */
 export function BottomSheetModal({
   ref,
   children,
@@ -16,5 +17,5 @@ export function BottomSheetModal({
 }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

@@ -28,11 +28,17 @@ test('the picker does not offer a child', async () => {
   expect(screen.queryByText(CHILD.name)).toBeNull();
 });
 
+test('an open picker hides the screen behind it from screen readers', async () => {
+  await renderApp('/match', { people: [ASHA, ROHAN] });
+  await pressButton(/^Bride:/);
+  expect(screen.queryByRole('button', { name: /^Groom:/ })).toBeNull();
+});
+
 test('a child who is added from the picker takes no side, and the screen says why', async () => {
   await renderApp('/match');
   await pressButton('Choose the groom');
   act(() => void queryClient.setQueryData(PEOPLE_QUERY_KEY, [ASHA, CHILD]));
-  await advanceTime();
+  await pressButton('Close');
   expect(screen.getByText(/^Kabir Verma is saved, but is under 18/)).toBeOnTheScreen();
 });
 

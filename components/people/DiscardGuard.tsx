@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useI18n } from '@/lib/i18n/use-i18n';
 
@@ -11,10 +10,7 @@ export function DiscardGuard({ hasUnsavedInput }: { hasUnsavedInput: boolean }) 
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
 
   if (!blockedAction) return null;
   return (

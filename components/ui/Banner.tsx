@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { tintColor } from '@/lib/theme/color';
 import { useTheme } from '@/lib/theme/theme';
 import { Icon, type IconName } from './Icon';
@@ -28,6 +29,7 @@ interface BannerProps {
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps) {
   const { colors } = useTheme();
   const { color } = TONES[tone];
+  useAnnouncement(tone === 'error' || tone === 'success' ? message : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { mergeClasses } from '@/lib/theme/class-names';
 import { Icon, type IconName } from './Icon';
 import { Caption, Text } from './Text';
@@ -13,6 +14,7 @@ export interface FieldProps {
 
 /** A control with its label above and its error, or else its hint, below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View className="gap-1">
       <Caption weight="semibold">{label}</Caption>

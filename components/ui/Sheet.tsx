@@ -6,9 +6,10 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { registerOpenSheet } from '@/lib/stores/open-sheets';
 import { useTheme } from '@/lib/theme/theme';
 import { SCREEN_PADDING } from '@/lib/theme/tokens';
 import { IconButton } from './IconButton';
@@ -67,6 +68,8 @@ export function Sheet({
 
   useEffect(() => {
     isMountedRef.current = true;
+    // An open keyboard would cover the sheet.
+    Keyboard.dismiss();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
@@ -74,6 +77,8 @@ export function Sheet({
       subscription.remove();
     };
   }, []);
+
+  useEffect(() => registerOpenSheet(), []);
 
   // An unmounted sheet still animates out, and its late dismissal must not close its successor.
   function handleDismiss() {

@@ -18,7 +18,8 @@ export function ToggleSwitch({ label, value, onChange, disabled }: ToggleProps) 
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // The native Switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={disabled}
