@@ -53,7 +53,7 @@ export function AlertHourRow({ localHour, disabled, onChange }: AlertHourRowProp
                 label={formatTime(toClockTime(hour))}
                 isSelected={hour === localHour}
                 onPress={() => selectHour(hour)}
-                className="grow basis-[30%] px-1"
+                className="grow basis-[30%] px-0"
               />
             ))}
           </View>

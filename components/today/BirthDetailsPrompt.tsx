@@ -24,7 +24,12 @@ export function BirthDetailsPrompt() {
     );
   }
   if (people.isError && !people.isFetching) {
-    return <ErrorBanner error={people.error} onRetry={() => void people.refetch()} />;
+    return (
+      <Card>
+        <Heading>{t('readings.yourDay')}</Heading>
+        <ErrorBanner error={people.error} onRetry={() => void people.refetch()} />
+      </Card>
+    );
   }
   return <Skeleton heights={[180]} />;
 }

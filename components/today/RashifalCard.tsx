@@ -23,8 +23,8 @@ const COLLAPSED_AREA_COUNT = 1;
 
 const EFFECT_COLORS: Record<GocharEffect, ColorName> = {
   favourable: 'success',
-  obstructed: 'mutedForeground',
-  unfavourable: 'accent',
+  obstructed: 'jupiter',
+  unfavourable: 'moon',
 };
 
 const AREA_ICONS: Record<ClassicalPlanet, IconName> = {

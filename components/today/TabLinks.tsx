@@ -8,6 +8,7 @@ const LINKS = [
   { key: 'panchang', href: '/panchang?section=day', icon: 'calendar-outline', color: 'accent' },
   { key: 'kundli', href: '/kundli', icon: 'grid-outline', color: 'jupiter' },
   { key: 'palm', href: '/palm', icon: 'hand-left-outline', color: 'venus' },
+  { key: 'ask', href: '/ask', icon: 'chatbubbles-outline', color: 'saturn' },
 ] as const;
 
 export function TabLinks() {

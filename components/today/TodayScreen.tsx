@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { AlertInvitation } from '@/components/alerts/AlertInvitation';
 import { TabHeader } from '@/components/navigation/Headers';
 import { CityButton } from '@/components/panchang/CityButton';
+import { FestivalList } from '@/components/panchang/festivals/FestivalList';
+import { useFestivals } from '@/components/panchang/festivals/use-festivals';
 import { PanchangHero } from '@/components/panchang/PanchangHero';
 import { usePanchangDay } from '@/components/panchang/use-panchang-day';
 import { useAccountHolder } from '@/components/people/use-selected-person';
@@ -42,6 +44,7 @@ export function TodayScreen() {
   const { t, formatDate } = useI18n();
   const { now, today } = useToday();
   const day = usePanchangDay(today);
+  const festivals = useFestivals(today, today);
   const person = useAccountHolder();
   // False in the first render only, which keeps the lower sections' calculations out of it.
   const hasRenderedOnce = useDeferredValue(true, false);
@@ -63,6 +66,7 @@ export function TodayScreen() {
       }
     >
       <PanchangHero day={day} now={now} />
+      {festivals.length > 0 && <FestivalList festivals={festivals} today={today} />}
       {person ? <DailyReadingCard person={person} /> : <BirthDetailsPrompt />}
       <Shortcuts />
       {hasRenderedOnce && <LowerSections person={person} today={today} />}

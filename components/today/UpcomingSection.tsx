@@ -28,8 +28,7 @@ export function UpcomingSection({ skyEvents, today }: { skyEvents: SkyEvent[]; t
   }
 
   function formatCountdown(date: string): string {
-    const count = countDaysBetween(today, date);
-    const countdown = count === 0 ? t('common.today') : t('today.upcoming.countdown', { count });
+    const countdown = t('today.upcoming.countdown', { count: countDaysBetween(today, date) });
     return `${countdown} · ${formatDate(date, 'weekday')}`;
   }
 

@@ -29,7 +29,7 @@ describe('Today', () => {
 
   test('names both Moon signs that an unknown birth time allows', async () => {
     await renderApp('/', { people: [{ ...ASHA, ...UNKNOWN_TIME, birthDate: '1992-08-13' }] });
-    expect(screen.getByText(/The Moon was in both Capricorn and Aquarius/)).toBeOnTheScreen();
+    expect(screen.getByText(/The Moon was in Capricorn and Aquarius/)).toBeOnTheScreen();
   });
 
   test('shows the Panchang, tip and rashifal when the server is unreachable', async () => {
@@ -44,7 +44,12 @@ describe('Today', () => {
     expect(screen.getByText('Sunday, 10 January')).toBeOnTheScreen();
     await advanceTime(60_000);
     expect(screen.getByText('Monday, 11 January')).toBeOnTheScreen();
-    expect(screen.getByText('Monday · Moon’s day')).toBeOnTheScreen();
+    expect(screen.getByText('Monday’s planet: Moon')).toBeOnTheScreen();
+  });
+
+  test('shows a festival on its day', async () => {
+    await renderApp('/', { now: '2026-11-08T04:00:00Z' });
+    expect(screen.getByText('Diwali')).toBeOnTheScreen();
   });
 
   test('shows the alerts that are active', async () => {

@@ -13,7 +13,7 @@ defineScene('today', async ({ page, t, capture }) => {
   await signIn(page);
   await openScreen(page, '/');
   await capture('1-first-screen');
-  await capture('2-whole', 2500);
+  await capture('2-whole', 2700);
   await openScreen(page, '/', '2027-02-20T04:11:00Z');
   await page.getByRole('button', { name: t('today.rashifal.expand') }).click();
   await capture('3-alerts-and-full-rashifal', 3400);
@@ -23,7 +23,7 @@ defineScene('today-unknown-time', async ({ page, capture }) => {
   const person = { ...ASHA, ...UNKNOWN_TIME, name: 'Lakshminarayanan', birthDate: '1992-08-13' };
   await signIn(page, { people: [person] });
   await openScreen(page, '/', '2026-11-08T04:11:00Z');
-  await capture('1-whole', 2500);
+  await capture('1-whole', 2700);
 });
 
 defineScene('today-no-person', async ({ page, t, capture }) => {
@@ -33,10 +33,11 @@ defineScene('today-no-person', async ({ page, t, capture }) => {
   await capture('1-prompt');
 });
 
-defineScene('today-offline', async ({ page, capture }) => {
+defineScene('today-offline', async ({ page, t, capture }) => {
   await signIn(page);
   await disconnectServer(page);
   await openScreen(page, '/');
+  await expect(page.getByText(t('today.rashifal.title'))).toBeVisible();
   await capture('1-first-launch');
 });
 

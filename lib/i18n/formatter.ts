@@ -12,6 +12,7 @@ const DATE_PATTERNS = {
   short: 'd MMM yyyy',
   long: 'd MMMM yyyy',
   dayMonth: 'd MMM',
+  dayLongMonth: 'd\u00a0MMMM',
   weekdayDayMonth: 'EEEE, d MMMM',
   monthYear: 'MMM yyyy',
   longMonthYear: 'MMMM yyyy',

@@ -5,9 +5,8 @@ export type UpcomingItem =
   { date: string; festival: Festival } | { date: string; skyEventKind: SkyEvent['kind'] };
 
 /**
- * Selects, in date order, every observance of `today`, the next annual festival, the next monthly
- * observance, and the next sky event of each kind unless its alert is already active. Both lists
- * must be in date order.
+ * Selects, in date order, the first annual festival and the first monthly observance after `today`,
+ * and the next sky event of each kind unless its alert is active. Both lists must be in date order.
  */
 export function selectUpcoming(
   festivals: readonly Festival[],
@@ -16,7 +15,6 @@ export function selectUpcoming(
 ): UpcomingItem[] {
   const laterFestivals = festivals.filter(({ date }) => date > today);
   const selectedFestivals = [
-    ...festivals.filter(({ date }) => date === today),
     laterFestivals.find(isAnnualFestival),
     laterFestivals.find((festival) => !isAnnualFestival(festival)),
   ].filter((festival) => festival !== undefined);

@@ -19,8 +19,8 @@ export function describeSkyAlert(
     title: t(getTitleKey(event, date)),
     body: t(`alerts.${event.kind}.body`, {
       time: formatTime(toLocalDateTime(event.start, tzName).time),
-      start: formatDate(event.startDate, 'dayMonth'),
-      end: formatDate(event.endDate, 'dayMonth'),
+      start: formatDate(event.startDate, 'dayLongMonth'),
+      end: formatDate(event.endDate, 'dayLongMonth'),
     }),
   };
 }

@@ -47,7 +47,7 @@ export function formatTransitSource(
     sign: formatSign(transit.signIndex),
     ordinal: t(`zodiac.ordinals.${transit.houseFromMoon}`),
     moonSign: formatSign(signIndex),
-    end: formatDate(endDate, isDistant ? 'short' : 'dayMonth'),
+    end: formatDate(endDate, isDistant ? 'long' : 'dayLongMonth'),
   });
   if (transit.effect !== 'obstructed') return source;
   const planets = transit.obstructingPlanets.map((planet) => t(`zodiac.bodies.${planet}`));

@@ -30,6 +30,6 @@ export const alerts = {
   schedulingFailed: 'Your phone could not set the alerts.',
   invitation: {
     title: 'Get a morning reminder',
-    description: 'The day’s tip, full Moons and Mercury retrograde',
+    description: 'Tips, full Moons and retrogrades',
   },
 };

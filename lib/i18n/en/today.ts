@@ -14,7 +14,7 @@ export const today = {
   tip: {
     upay: 'This morning’s upay',
     vastu: 'This morning’s Vastu tip',
-    weekdayLord: '%{weekday} · %{planet}’s day',
+    weekdayLord: '%{weekday}’s planet: %{planet}',
   },
   tips,
   rashifal: {
@@ -22,7 +22,7 @@ export const today = {
     signs: 'Moon sign',
     ownSign: '%{sign} · yours',
     uncertainSign:
-      'The Moon was in both %{signs} on the day you were born. Without a birth time, read the two.',
+      'The Moon was in %{signs} on the day you were born. Without a birth time, read both signs.',
     verdicts: { strong: 'A day to act', steady: 'A steady day', gentle: 'A day to go gently' },
     favourableAreas: 'In your favour: %{areas}',
     noFavourableArea: 'One thing at a time works best',
@@ -35,7 +35,7 @@ export const today = {
       venus: 'Love',
       saturn: 'Duties',
     },
-    effects: { favourable: 'Favourable', obstructed: 'Held back', unfavourable: 'Take care' },
+    effects: { favourable: 'Favourable', obstructed: 'Held back', unfavourable: 'Needs patience' },
     obstructedMoon: {
       a: 'Some things may need a second try.',
       b: 'Allow extra time for everything.',

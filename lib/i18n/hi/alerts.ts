@@ -32,6 +32,6 @@ export const alerts: typeof english = {
   schedulingFailed: 'आपका फ़ोन सूचनाएँ सेट नहीं कर पाया।',
   invitation: {
     title: 'हर सुबह सूचना पाएँ',
-    description: 'दिन का उपाय, पूरा चाँद और बुध वक्री',
+    description: 'उपाय, पूरा चाँद और बुध वक्री',
   },
 };

@@ -14,7 +14,7 @@ export const today: typeof english = {
   tip: {
     upay: 'आज सुबह का उपाय',
     vastu: 'आज का वास्तु सुझाव',
-    weekdayLord: '%{weekday} · %{planet} का दिन',
+    weekdayLord: '%{weekday} के स्वामी: %{planet}',
   },
   tips,
   rashifal: {
@@ -35,7 +35,7 @@ export const today: typeof english = {
       venus: 'रिश्ते',
       saturn: 'ज़िम्मेदारी',
     },
-    effects: { favourable: 'अनुकूल', obstructed: 'थोड़ी रुकावट', unfavourable: 'ध्यान रखें' },
+    effects: { favourable: 'अनुकूल', obstructed: 'थोड़ी रुकावट', unfavourable: 'धीरज चाहिए' },
     obstructedMoon: {
       a: 'कोई काम दूसरी कोशिश में बन सकता है।',
       b: 'हर काम में थोड़ा ज़्यादा समय लेकर चलें।',
