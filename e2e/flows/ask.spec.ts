@@ -44,7 +44,7 @@ test('a question whose reply was lost is charged once after a retry', async ({ p
 
   await retryButton.click();
 
-  await expect(page.getByRole('heading', { name: /^Mars is in/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Mars is at .* Taurus/ })).toBeVisible();
   await expect(page.getByText('4 of 5 questions left')).toBeVisible();
 });
 
