@@ -37,6 +37,12 @@ function ReadingOffers({ person }: { person: Person }) {
         subtitle={t('readings.list.startMatch')}
         onPress={() => router.push('/match')}
       />
+      <ListRow
+        leading={<IconTile name="hand-left-outline" color="sun" />}
+        title={t('palm.handAndStars.title')}
+        subtitle={t('readings.list.startPalm')}
+        onPress={() => router.navigate('/palm')}
+      />
     </ListCard>
   );
 }

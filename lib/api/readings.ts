@@ -1,4 +1,5 @@
 import {
+  infiniteQueryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -53,6 +54,24 @@ async function downloadMissingReadings(api: ApiClient, ids: readonly string[]) {
   }
 }
 
+function getPagesOptions(api: ApiClient, group: ReadingGroup) {
+  return infiniteQueryOptions({
+    queryKey: [...LISTS_QUERY_KEY, group],
+    initialPageParam: null as number | null,
+    queryFn: async ({ pageParam }) => {
+      const query = { group, cursor: pageParam ?? undefined };
+      const page = await readResponse(api.GET('/readings', { params: { query } }));
+      // A failed download is repeated by the next fetch of the page, or when the reading is opened.
+      downloadMissingReadings(
+        api,
+        page.readings.map(({ id }) => id),
+      ).catch(() => undefined);
+      return page;
+    },
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
 /** The server returns the saved reading when one is current, so a retry under a new id is free. */
 async function saveReading(api: ApiClient, queryClient: QueryClient, body: ReadingInput) {
   try {
@@ -60,6 +79,10 @@ async function saveReading(api: ApiClient, queryClient: QueryClient, body: Readi
     const reading = await readResponse(api.PUT('/readings/{id}', { params, body }));
     await storeReading(reading);
     void queryClient.invalidateQueries({ queryKey: LISTS_QUERY_KEY });
+    // The list must name the reading offline, even if its screen is not opened before then.
+    void queryClient.prefetchInfiniteQuery(
+      getPagesOptions(api, body.kind === 'daily' ? 'daily' : 'reports'),
+    );
     return reading;
   } catch (error) {
     // The birth details were changed on another phone.
@@ -108,22 +131,7 @@ export function useSaveReading(buildInput: () => ReadingInput) {
 }
 
 export function useReadingPages(group: ReadingGroup) {
-  const api = useApi();
-  return useInfiniteQuery({
-    queryKey: [...LISTS_QUERY_KEY, group],
-    initialPageParam: null as number | null,
-    queryFn: async ({ pageParam }) => {
-      const query = { group, cursor: pageParam ?? undefined };
-      const page = await readResponse(api.GET('/readings', { params: { query } }));
-      // A failed download is repeated by the next fetch of the page, or when the reading is opened.
-      downloadMissingReadings(
-        api,
-        page.readings.map(({ id }) => id),
-      ).catch(() => undefined);
-      return page;
-    },
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return useInfiniteQuery(getPagesOptions(useApi(), group));
 }
 
 /** The key leaves out `date`, so that yesterday's list still serves offline; callers check periods. */

@@ -38,12 +38,12 @@ function getSourceValues(formatter: Formatter, source: Source): Record<string, s
     }),
     ...('level' in source && { level: t(`glossary.${source.level}.name`).toLowerCase() }),
     ...('startDate' in source && {
-      start: formatDate(source.startDate),
-      end: formatDate(source.endDate),
+      start: formatDate(source.startDate, 'long'),
+      end: formatDate(source.endDate, 'long'),
     }),
     ...('tara' in source && {
       tara: t(`match.attributes.tara.${source.tara}`),
-      date: formatDate(source.date),
+      date: formatDate(source.date, 'long'),
     }),
     ...('dosha' in source && { dosha: t(`glossary.${source.dosha}.name`) }),
     ...('koota' in source && {
@@ -80,9 +80,9 @@ export function formatSourceLabel(formatter: Formatter, source: Source): string 
         ? t(`glossary.${source.dosha}.name`)
         : t('readings.sources.labels.absentDosha', values);
     case 'palmLine':
-      return t(`readings.sources.palmLines.${source.line}`);
+      return t(`palm.lines.${source.line}.name`);
     case 'palmMount':
-      return t('readings.sources.mountName', values);
+      return t('palm.mountName', values);
     case 'handShape':
       return t(`readings.sources.handShapes.${source.element}`);
     default:
@@ -149,6 +149,12 @@ function listMeanings(formatter: Formatter, source: Source): SourceDescription['
     meanings.unshift({
       title: formatPlanet(formatter, source.planet),
       text: t(`interpretations.planets.${source.planet}`),
+    });
+  }
+  if (source.type === 'palmLine') {
+    meanings.push({
+      title: t(`palm.lines.${source.line}.name`),
+      text: t(`palm.lines.${source.line}.theme`),
     });
   }
   const term = findGlossaryTerm(source);

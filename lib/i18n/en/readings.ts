@@ -68,13 +68,13 @@ export const readings = {
     jupiter: 'Jupiter',
     saturn: 'Saturn',
     rahu: 'Rahu',
-    seasons: 'Month by month',
+    seasons: 'Through the year',
     windows: 'Good windows',
     portraits: 'The two of you',
     emotions: 'Feelings',
     communication: 'Talking',
     affection: 'Affection',
-    conflict: 'Quarrels',
+    conflict: 'Making up',
     expectations: 'What each looks for',
     kootas: 'The eight kootas',
     yearsAhead: 'The time ahead',
@@ -145,6 +145,7 @@ export const readings = {
   list: {
     forPerson: 'For %{name}',
     startMatch: 'Start by matching two Kundlis',
+    startPalm: 'The palm and the chart, side by side',
     saved: 'Saved',
     groups: {
       reports: 'Full readings',

@@ -33,7 +33,7 @@ export const readings: typeof english = {
   },
   offers: {
     natal: {
-      title: 'पूरी कुंडली, एक साथ पढ़ी हुई',
+      title: 'पूरी कुंडली का सार',
       message:
         'जीवन का हर पक्ष उसके भाव, स्वामी और योगों से तौला जाता है, और स्कैन हो तो हथेली से भी। हर बात के साथ उसका आधार दिखता है।',
     },
@@ -68,13 +68,13 @@ export const readings: typeof english = {
     jupiter: 'गुरु',
     saturn: 'शनि',
     rahu: 'राहु',
-    seasons: 'महीने-दर-महीने',
+    seasons: 'साल के पड़ाव',
     windows: 'अनुकूल समय',
     portraits: 'आप दोनों',
     emotions: 'भावनाएँ',
     communication: 'बातचीत',
     affection: 'स्नेह',
-    conflict: 'मतभेद',
+    conflict: 'मतभेद और सुलह',
     expectations: 'किसे क्या चाहिए',
     kootas: 'आठ कूट',
     yearsAhead: 'आगे का समय',
@@ -145,6 +145,7 @@ export const readings: typeof english = {
   list: {
     forPerson: '%{name} के लिए',
     startMatch: 'पहले दो कुंडलियाँ मिलाएँ',
+    startPalm: 'हथेली और कुंडली, साथ-साथ',
     saved: 'सहेजे हुए',
     groups: {
       reports: 'पूरे फलादेश',

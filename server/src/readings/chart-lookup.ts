@@ -2,6 +2,8 @@ import { DAY_MS } from '../time.js';
 import type { ChartFacts, ChartSnapshot, Dasha, HouseFacts, Transit } from './snapshot-schemas.js';
 import type { DashaLevel, House, HouseReference, Planet } from './vocabulary.js';
 
+const DAYS_PER_YEAR = 365;
+
 export interface DateRange {
   startDate: string;
   endDate: string;
@@ -76,4 +78,26 @@ export function countDays({ startDate, endDate }: DateRange): number {
 /** Returns the first item with the highest score. `items` must not be empty. */
 export function findHighest<Item>(items: readonly Item[], getScore: (item: Item) => number): Item {
   return items.reduce((best, item) => (getScore(item) > getScore(best) ? item : best));
+}
+
+/** Returns the period that covers most of `range`. */
+export function findLongest<Period extends DateRange>(
+  periods: Period[],
+  range: DateRange,
+): Period | null {
+  const overlapping = periods.filter((period) => overlaps(period, range));
+  if (overlapping.length === 0) return null;
+  return findHighest(overlapping, (period) => countDays(intersect(period, range)));
+}
+
+export function getYearAhead({ date }: ChartSnapshot): DateRange {
+  return { startDate: date, endDate: addDays(date, DAYS_PER_YEAR) };
+}
+
+/** Returns Jupiter's longest stay in the year ahead. */
+export function findMainJupiterStay(snapshot: ChartSnapshot): Transit | null {
+  return findLongest(
+    snapshot.transits.filter(({ planet }) => planet === 'jupiter'),
+    getYearAhead(snapshot),
+  );
 }

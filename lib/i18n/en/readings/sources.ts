@@ -8,7 +8,7 @@ export const sources = {
     aspect: '%{planet} aspects %{ordinal}',
     dasha: '%{planet} %{level}',
     transit: '%{planet} transits %{ordinal}',
-    moonTransit: '%{planet} %{ordinal} from Moon',
+    moonTransit: '%{planet} %{ordinal} from birth Moon',
     tara: '%{tara} tara',
     absentDosha: 'No %{dosha}',
     timingWindow: 'Window from %{start}',
@@ -39,14 +39,6 @@ export const sources = {
     koota: 'The two birth Moons score %{score} of %{max} here.',
     gunaMilan: 'The eight kootas add up to %{total} of 36.',
   },
-  palmLines: {
-    heart: 'Heart line',
-    head: 'Head line',
-    life: 'Life line',
-    fate: 'Fate line',
-    sun: 'Sun line',
-  },
-  mountName: '%{planet} mount',
   handShapes: { earth: 'Earth hand', air: 'Air hand', fire: 'Fire hand', water: 'Water hand' },
   links: {
     charts: 'See the chart',

@@ -40,14 +40,6 @@ export const sources: typeof english = {
     koota: 'दोनों के जन्म के चंद्रमा को यहाँ %{max} में से %{score} अंक मिलते हैं।',
     gunaMilan: 'आठों कूट मिलाकर 36 में से %{total} गुण बनते हैं।',
   },
-  palmLines: {
-    heart: 'हृदय रेखा',
-    head: 'मस्तिष्क रेखा',
-    life: 'जीवन रेखा',
-    fate: 'भाग्य रेखा',
-    sun: 'सूर्य रेखा',
-  },
-  mountName: '%{planet} पर्वत',
   handShapes: {
     earth: 'पृथ्वी तत्व का हाथ',
     air: 'वायु तत्व का हाथ',

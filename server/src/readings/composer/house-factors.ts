@@ -1,5 +1,5 @@
 /** The factors of a subject's house: its lord, occupants and aspects, and what activates it now. */
-import { findDasha, findTransit, getHouseFacts, getItem } from '../chart-lookup.js';
+import { countDays, findDasha, findTransit, getHouseFacts, getItem } from '../chart-lookup.js';
 import type { ChartSnapshot } from '../snapshot-schemas.js';
 import type { LocalizedText } from '../source-schemas.js';
 import {
@@ -21,7 +21,7 @@ import { DASHA_LEVEL_NAMES, PLANET_NAMES } from '../text/names.js';
 import type { AspectingPlanet } from '../text/subjects/subject-text.js';
 import type { House, Planet } from '../vocabulary.js';
 import type { Factor } from './factor.js';
-import { getHousePhrase, getPlacementValues } from './phrases.js';
+import { getHousePhrase, getPlacementValues, pickFrame } from './phrases.js';
 import { isDignified, isMaleficInGrowthHouse, weighPlanet } from './strength.js';
 import { LIFE_SUBJECTS, SUBJECT_RULES, type LifeSubject, type SubjectRule } from './subjects.js';
 
@@ -34,6 +34,7 @@ const TRANSIT_WEIGHT = 2;
 const BENEFIC_POINTS = 0.75;
 const MALEFIC_POINTS = -1;
 const MAX_OCCUPANT_COUNT = 3;
+const MIN_REMAINING_DAY_COUNT = 30;
 const ASPECTING_PLANETS: readonly AspectingPlanet[] = ['jupiter', 'saturn', 'mars'];
 const ASPECT_POINTS: Record<AspectingPlanet, number> = { jupiter: 1, saturn: -0.75, mars: -0.5 };
 
@@ -62,7 +63,7 @@ export function createFocus(subject: LifeSubject, snapshot: ChartSnapshot): Focu
     housePhrase: isMoonHouse ? HOUSE_PHRASES.moonSign : getHousePhrase(snapshot, house),
     lord,
     occupants: occupants.filter((planet) => !(isMoonHouse && planet === 'moon')),
-    frameIndex: LIFE_SUBJECTS.indexOf(subject) % LORD_FRAMES.length,
+    frameIndex: LIFE_SUBJECTS.indexOf(subject),
   };
 }
 
@@ -73,13 +74,13 @@ function createLordFactor({ snapshot, rule, house, housePhrase, lord, frameIndex
   // The lord of the Moon's sign only colours the mind; the Moon's own factor carries the effect.
   if (!lordHouses) {
     const text = joinSentences(fillText(FACT_FRAMES.dispositor, values), influences[lord]);
-    return { weight: DISPOSITOR_WEIGHT, text, sources: [source] };
+    return { weight: DISPOSITOR_WEIGHT, text, sources: [citePlacement(snapshot, 'moon')] };
   }
   const strength = weighPlanet(snapshot, lord);
   return {
     weight: LORD_WEIGHT + Math.abs(strength),
     text: joinSentences(
-      fillText(getItem(LORD_FRAMES, frameIndex), values),
+      fillText(pickFrame(LORD_FRAMES, frameIndex), values),
       influences[lord],
       fillText(FACT_FRAMES.lordPlacement, getPlacementValues(snapshot, lord)),
       lordHouses[snapshot.planets[lord].house],
@@ -91,17 +92,19 @@ function createLordFactor({ snapshot, rule, house, housePhrase, lord, frameIndex
 }
 
 /** A benefic helps its house and a malefic strains it, each more or less by its strength. */
-function weighOccupant(snapshot: ChartSnapshot, planet: Planet): number {
+function weighOccupant({ snapshot, rule }: Focus, planet: Planet): number {
   const placement = snapshot.planets[planet];
   const strength = weighPlanet(snapshot, planet);
-  if (isMaleficInGrowthHouse(placement)) return strength;
+  // A malefic does well in a growth house, but never for the mind of the Moon beside it.
+  if (rule.house !== 'moon' && isMaleficInGrowthHouse(placement)) return strength;
   return strength / 2 + (placement.isBenefic ? BENEFIC_POINTS : MALEFIC_POINTS);
 }
 
-function listOccupantFactors({ snapshot, rule, housePhrase, lord, occupants }: Focus): Factor[] {
+function listOccupantFactors(focus: Focus): Factor[] {
+  const { snapshot, rule, housePhrase, lord, occupants } = focus;
   return occupants
     .filter((planet) => planet !== lord)
-    .map((planet) => ({ planet, points: weighOccupant(snapshot, planet) }))
+    .map((planet) => ({ planet, points: weighOccupant(focus, planet) }))
     .sort((first, second) => Math.abs(second.points) - Math.abs(first.points))
     .slice(0, MAX_OCCUPANT_COUNT)
     .map(({ planet, points }, rank) => {
@@ -156,13 +159,13 @@ function listDashaFactors({ snapshot, lord, occupants }: Focus): Factor[] {
   return [{ weight: DASHA_WEIGHT, text, sources: [citeDasha(dasha)] }];
 }
 
-function listTransitFactors({ snapshot, rule, house, housePhrase }: Focus): Factor[] {
+function listTransitFactors({ snapshot, house, housePhrase }: Focus): Factor[] {
   return (['jupiter', 'saturn'] as const).flatMap((planet) => {
     const transit = findTransit(snapshot, planet);
     if (transit?.house !== house) return [];
+    if (countDays({ ...transit, startDate: snapshot.date }) < MIN_REMAINING_DAY_COUNT) return [];
     const text = fillText(FACT_FRAMES[`${planet}Transit`], {
       house: housePhrase,
-      topic: rule.text.topic,
       end: formatMonth(transit.endDate),
     });
     return [{ weight: TRANSIT_WEIGHT, text, sources: [citeHouseTransit(snapshot, transit)] }];

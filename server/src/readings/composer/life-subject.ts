@@ -6,7 +6,7 @@ import { citePlacement, createParagraph, mergeParagraphs } from '../sources.js';
 import { CONTRAST_FRAMES, REASON_FRAMES } from '../text/frames.js';
 import { fillText, joinSentences } from '../text/localized-text.js';
 import { TIMING_FRAMES } from '../text/periods.js';
-import type { Planet, Tone } from '../vocabulary.js';
+import type { Tone } from '../vocabulary.js';
 import type { ComposerContext, Composition } from './context.js';
 import type { Factor, FactorEffect } from './factor.js';
 import {
@@ -24,6 +24,7 @@ import {
   listKarakaFactors,
   listYogaFactors,
 } from './planet-factors.js';
+import { pickFrame } from './phrases.js';
 import { getTone } from './strength.js';
 import { SUBJECT_RULES, type LifeSubject } from './subjects.js';
 
@@ -67,7 +68,7 @@ function markContrast({ snapshot, frameIndex }: Focus, factors: Factor[]): Facto
   const contrasting = leading && others.find((factor) => getNature(factor) !== getNature(leading));
   return factors.map((factor) =>
     factor === contrasting
-      ? { ...factor, text: joinSentences(getItem(CONTRAST_FRAMES, frameIndex), factor.text) }
+      ? { ...factor, text: joinSentences(pickFrame(CONTRAST_FRAMES, frameIndex), factor.text) }
       : factor,
   );
 }
@@ -91,17 +92,23 @@ function writeVerdict(
     return createParagraph(joinSentences(verdict, conflict), [support.source, friction.source]);
   }
   const strongest = support.points >= -friction.points ? support : friction;
-  const reason = fillText(getItem(REASON_FRAMES, frameIndex), { factor: strongest.label });
+  const reason = fillText(pickFrame(REASON_FRAMES, frameIndex), { factor: strongest.label });
   return createParagraph(joinSentences(verdict, reason), [strongest.source]);
+}
+
+/** Returns true only the first time that `key` is claimed. */
+function claimFact(toldFacts: Set<string>, key: string): boolean {
+  const isNew = !toldFacts.has(key);
+  toldFacts.add(key);
+  return isNew;
 }
 
 function writeFactor(
   snapshot: ChartSnapshot,
   { text, sources, planet }: Factor,
-  describedPlanets: Set<Planet>,
+  toldFacts: Set<string>,
 ): CitedParagraph {
-  if (!planet || describedPlanets.has(planet)) return createParagraph(text, sources);
-  describedPlanets.add(planet);
+  if (!planet || !claimFact(toldFacts, planet)) return createParagraph(text, sources);
   const condition = describeCondition(snapshot, planet);
   return createParagraph(joinSentences(text, condition?.text), [
     ...sources,
@@ -120,12 +127,12 @@ export function findAgeNote(
 
 /**
  * The first paragraph is the verdict, and the last says what activates the subject now, if anything
- * does. A planet's condition is told once: it is skipped for, then added to, `describedPlanets`.
+ * does. Calls that share `toldFacts` tell each planet's condition and each activation only once.
  */
 export function composeLifeSubject(
   subject: LifeSubject,
   context: ComposerContext,
-  describedPlanets = new Set<Planet>(),
+  toldFacts = new Set<string>(),
 ): Composition {
   const ageNote = findAgeNote(subject, context);
   if (ageNote) return { tone: 'mixed', paragraphs: [ageNote] };
@@ -142,9 +149,13 @@ export function composeLifeSubject(
     paragraphs: [
       writeVerdict(focus, tone, effects),
       ...markContrast(focus, factors).map((factor) =>
-        writeFactor(context.snapshot, factor, describedPlanets),
+        writeFactor(context.snapshot, factor, toldFacts),
       ),
-      ...mergeParagraphs(listActivationFactors(focus)),
+      ...mergeParagraphs(
+        listActivationFactors(focus).filter(({ sources }) =>
+          claimFact(toldFacts, JSON.stringify(sources)),
+        ),
+      ),
     ],
   };
 }

@@ -102,10 +102,16 @@ export function describePratyantardashas(
 ): CitedParagraph[] {
   return dashas.map((dasha, index) => {
     const isFirstOfLord = dashas.findIndex(({ lord }) => lord === dasha.lord) === index;
+    const { house } = snapshot.planets[dasha.lord];
+    const previous = dashas[index - 1];
+    const keepsFocus = previous && snapshot.planets[previous.lord].house === house;
+    const frame = keepsFocus
+      ? PERIOD_FRAMES.continuedPratyantardasha
+      : PERIOD_FRAMES.pratyantardasha;
     const template = isFirstOfLord
-      ? joinSentences(PERIOD_FRAMES.pratyantardasha, PRATYANTARDASHA_TEXTS[dasha.lord])
+      ? joinSentences(frame, PRATYANTARDASHA_TEXTS[dasha.lord])
       : PERIOD_FRAMES.repeatedPratyantardasha;
-    const theme = HOUSE_THEMES[snapshot.planets[dasha.lord].house];
+    const theme = HOUSE_THEMES[house];
     const values = { planet: PLANET_NAMES[dasha.lord], theme, ...getDateValues(dasha) };
     return createParagraph(fillText(template, values), [
       citeDasha(dasha),

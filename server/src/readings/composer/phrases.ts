@@ -1,4 +1,4 @@
-import { getHouseReference, type DateRange } from '../chart-lookup.js';
+import { getHouseReference, getItem, type DateRange } from '../chart-lookup.js';
 import type { ChartFacts } from '../snapshot-schemas.js';
 import type { LocalizedText } from '../source-schemas.js';
 import { HOUSE_PHRASES } from '../text/frames.js';
@@ -15,9 +15,10 @@ export function getHousePhrase(chart: ChartFacts, house: House): LocalizedText {
 /** The values of `{planet}`, `{house}` and `{sign}` for the natal `planet`. */
 export function getPlacementValues(chart: ChartFacts, planet: Planet) {
   const placement = chart.planets[planet];
+  const definesHouses = planet === 'moon' && !chart.ascendant;
   return {
     planet: PLANET_NAMES[planet],
-    house: getHousePhrase(chart, placement.house),
+    house: definesHouses ? HOUSE_PHRASES.moonChart : getHousePhrase(chart, placement.house),
     sign: getDignifiedSignName(placement),
   };
 }
@@ -28,4 +29,9 @@ export function getMonthValues({ startDate, endDate }: DateRange) {
 
 export function getDateValues({ startDate, endDate }: DateRange) {
   return { start: formatDate(startDate), end: formatDate(endDate) };
+}
+
+/** Takes `frames` in turn as `index` rises. */
+export function pickFrame<Frame>(frames: readonly Frame[], index: number): Frame {
+  return getItem(frames, index % frames.length);
 }

@@ -34,13 +34,19 @@ const KARAKA_WEIGHT = 2.5;
 const YOGA_POINTS = 0.75;
 const MAX_YOGA_COUNT = 2;
 
+/** Names the planet by its sign when that decides its strength, and otherwise by its house. */
 function createPlacementEffect(
   snapshot: ChartSnapshot,
   planet: Planet,
   points: number,
 ): FactorEffect {
-  const sign = getSignName(snapshot.planets[planet].signIndex);
-  const label = fillText(FACTOR_LABELS.placement, { planet: PLANET_NAMES[planet], sign });
+  const placement = snapshot.planets[planet];
+  const isSignDecisive =
+    !snapshot.ascendant || isDignified(placement) || placement.dignity === 'debilitated';
+  const label = fillText(isSignDecisive ? FACTOR_LABELS.placement : FACTOR_LABELS.occupant, {
+    ...getPlacementValues(snapshot, planet),
+    sign: getSignName(placement.signIndex),
+  });
   return { points, label, source: citePlacement(snapshot, planet) };
 }
 
@@ -144,7 +150,7 @@ export function describeCondition(snapshot: ChartSnapshot, planet: Planet): Cite
 
   const isNode = planet === 'rahu' || planet === 'ketu';
   const note =
-    (placement.isCombust && PLANET_NOTES.combust) ||
+    (placement.isCombust && planet !== 'moon' && PLANET_NOTES.combust) ||
     (isDignified(placement) && STRONG_PLANET_TEXTS[planet]) ||
     (placement.isVargottama && PLANET_NOTES.vargottama) ||
     (placement.isRetrograde && !isNode && PLANET_NOTES.retrograde);

@@ -31,6 +31,8 @@ const HOUSE_POINTS: Record<House, number> = {
 /** The upachayas, in which a malefic does well. */
 const GROWTH_HOUSES: readonly House[] = [3, 6, 10, 11];
 const MALEFIC_GROWTH_POINTS = 0.75;
+/** The nodes rule no sign, so their strength does not compare with that of the others. */
+const VISIBLE_PLANETS = PLANETS.filter((planet) => planet !== 'rahu' && planet !== 'ketu');
 const COMBUST_POINTS = -0.75;
 const VARGOTTAMA_POINTS = 0.5;
 
@@ -57,11 +59,11 @@ export function weighPlanet(chart: ChartFacts, planet: Planet): number {
 }
 
 export function findStrongestPlanet(chart: ChartFacts): Planet {
-  return findHighest(PLANETS, (planet) => weighPlanet(chart, planet));
+  return findHighest(VISIBLE_PLANETS, (planet) => weighPlanet(chart, planet));
 }
 
 export function findWeakestPlanet(chart: ChartFacts): Planet {
-  return findHighest(PLANETS, (planet) => -weighPlanet(chart, planet));
+  return findHighest(VISIBLE_PLANETS, (planet) => -weighPlanet(chart, planet));
 }
 
 export function getTone(

@@ -139,6 +139,7 @@ export function describeBestWindows(snapshot: ChartSnapshot, range: DateRange): 
       snapshot.timingWindows.find((window) => window.topic === topic && overlaps(window, range)) ??
       [],
   );
+  windows.sort((first, second) => first.startDate.localeCompare(second.startDate));
   return windows.flatMap((window) => {
     const sameWindows = windows.filter(({ startDate }) => startDate === window.startDate);
     if (sameWindows[0] !== window) return [];

@@ -1,13 +1,13 @@
 /** Compares the two charts of a couple, planet by planet. */
 import {
   findDasha,
-  findTransit,
+  findMainJupiterStay,
   getElement,
   getHouseFacts,
   getItem,
   type Element,
 } from '../chart-lookup.js';
-import { getHousePhrase } from '../composer/phrases.js';
+import { getHousePhrase, getMonthValues } from '../composer/phrases.js';
 import type { ChartSnapshot } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText } from '../source-schemas.js';
 import {
@@ -173,12 +173,12 @@ function describeFocus({ name, snapshot }: Partner): CitedParagraph | null {
     };
     return createParagraph(fillText(COUPLE_FRAMES.dasha, values), [citeDasha(dasha)]);
   }
-  const transit = findTransit(snapshot, 'jupiter');
+  const transit = findMainJupiterStay(snapshot);
   if (!transit) return null;
   const values = {
     name,
     theme: HOUSE_THEMES[transit.houseFromMoon],
-    end: formatMonth(transit.endDate),
+    ...getMonthValues(transit),
   };
   return createParagraph(fillText(COUPLE_FRAMES.transit, values), [citeTransit(transit)]);
 }

@@ -75,9 +75,9 @@ function describeExtremes(snapshot: ChartSnapshot): CitedParagraph {
 
 export function composeNatalReading(context: ComposerContext): Draft {
   const { snapshot, isAdult } = context;
-  const describedPlanets = new Set<Planet>();
+  const toldFacts = new Set<string>();
   const chapters = (isAdult ? ADULT_CHAPTERS : CHILD_CHAPTERS).map(([key, subject]) => {
-    const { paragraphs, tone } = composeLifeSubject(subject, context, describedPlanets);
+    const { paragraphs, tone } = composeLifeSubject(subject, context, toldFacts);
     return createSection(key, paragraphs, tone);
   });
   return {

@@ -2,7 +2,9 @@ import {
   addDays,
   containsDate,
   countDays,
-  findHighest,
+  findLongest,
+  findMainJupiterStay,
+  getYearAhead,
   findTransit,
   intersect,
   overlaps,
@@ -21,7 +23,7 @@ import {
 } from '../composer/periods.js';
 import { getDateValues, getMonthValues, getPlacementValues } from '../composer/phrases.js';
 import { describeBestWindows } from '../composer/timing.js';
-import type { ChartSnapshot } from '../snapshot-schemas.js';
+import type { ChartSnapshot, Dasha } from '../snapshot-schemas.js';
 import type { CitedParagraph } from '../source-schemas.js';
 import {
   citeDasha,
@@ -37,15 +39,8 @@ import { HOUSE_THEMES } from '../text/periods.js';
 import type { House } from '../vocabulary.js';
 import { createBody, createSection, type Draft } from './draft.js';
 
-const DAYS_PER_YEAR = 365;
 /** A sub-period with fewer days inside the year is too brief to plan around. */
 const MIN_SEASON_DAY_COUNT = 14;
-
-function findLongest<Period extends DateRange>(periods: Period[], year: DateRange): Period | null {
-  const periodsOfYear = periods.filter((period) => overlaps(period, year));
-  if (periodsOfYear.length === 0) return null;
-  return findHighest(periodsOfYear, (period) => countDays(intersect(period, year)));
-}
 
 /** The house that the year turns on: that of its main antardasha's lord, or else Jupiter's. */
 function findTheme(
@@ -64,10 +59,7 @@ function findTheme(
       paragraphs: [createParagraph(text, [citeDasha(dasha), citePlacement(snapshot, dasha.lord)])],
     };
   }
-  const transit = findLongest(
-    snapshot.transits.filter(({ planet }) => planet === 'jupiter'),
-    year,
-  );
+  const transit = findMainJupiterStay(snapshot);
   if (!transit) return { house: 1, paragraphs: [] };
   const house = transit.houseFromMoon;
   const text = fillText(YEAR_FRAMES.mainTransit, {
@@ -111,14 +103,23 @@ function describeOpening(snapshot: ChartSnapshot, year: DateRange): CitedParagra
   }));
 }
 
+/** A mahadasha that begins in the year stands for its first antardasha, which has the same lord. */
+function listMainPeriods(snapshot: ChartSnapshot, year: DateRange): Dasha[] {
+  const mahadashas = listDashas(snapshot, 'mahadasha', year);
+  const antardashas = listDashas(snapshot, 'antardasha', year).filter(
+    ({ startDate }) =>
+      startDate <= year.startDate ||
+      mahadashas.every((mahadasha) => mahadasha.startDate !== startDate),
+  );
+  return [...mahadashas, ...antardashas].sort((first, second) =>
+    first.startDate.localeCompare(second.startDate),
+  );
+}
+
 export function composeYearAheadReading(context: ComposerContext): Draft {
   const { snapshot, isAdult } = context;
-  const year = { startDate: snapshot.date, endDate: addDays(snapshot.date, DAYS_PER_YEAR) };
+  const year = getYearAhead(snapshot);
   const theme = findTheme(snapshot, year);
-  const dashas = [
-    ...listDashas(snapshot, 'mahadasha', year),
-    ...listDashas(snapshot, 'antardasha', year),
-  ].sort((first, second) => first.startDate.localeCompare(second.startDate));
   const seasons = listDashas(snapshot, 'pratyantardasha', year).filter(
     (dasha) => countDays(intersect(dasha, year)) >= MIN_SEASON_DAY_COUNT,
   );
@@ -132,7 +133,7 @@ export function composeYearAheadReading(context: ComposerContext): Draft {
         ...describeOpening(snapshot, year),
         ...describeUnknownTime(snapshot),
       ]),
-      createSection('dashas', describeDashas(snapshot, dashas)),
+      createSection('dashas', describeDashas(snapshot, listMainPeriods(snapshot, year))),
       createSection('seasons', describePratyantardashas(snapshot, seasons)),
       ...SLOW_PLANETS.map((planet) =>
         createSection(planet, describeTransits(snapshot, planet, year)),

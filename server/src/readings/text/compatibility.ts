@@ -26,8 +26,8 @@ export const COUPLE_FRAMES = {
     '{name}, आपके धन भाव का स्वामी {planet} है।',
   ),
   moonHouse: text(
-    '{Name}, {other}’s Moon falls in {house}: {effect}',
-    '{name}, {other} का चंद्रमा आपके {house} में पड़ता है: {effect}',
+    '{Name}, in your chart {other}’s Moon falls in {house}: {effect}',
+    '{name}, {other} का चंद्रमा आपके लिए {house} में पड़ता है: {effect}',
   ),
   portrait: text(
     '{Name}, your birth star is {nakshatra}.',
@@ -70,19 +70,19 @@ export const COUPLE_FRAMES = {
     'परंपरा आप दोनों की कुंडलियों में इस दोष का परिहार मानती है, हालाँकि अंक वापस नहीं जुड़ते।',
   ),
   dasha: text(
-    '{Name} is in the antardasha of {planet} until {end}, with the mind on {theme}.',
+    '{Name} is in the antardasha of {planet} until {end}, and is occupied with {theme}.',
     '{name} की कुंडली में {planet} की अंतर्दशा {end} तक है, और ध्यान {theme} पर है।',
   ),
   transit: text(
-    'For {name}, Jupiter is bringing {theme} forward until {end}.',
-    '{name} के लिए गुरु {end} तक {theme} को सामने ला रहा है।',
+    'From {start} to {end}, Jupiter turns {name}’s attention to {theme}.',
+    '{start} से {end} तक गुरु {name} का ध्यान {theme} की ओर ले जाता है।',
   ),
   sadeSati: text(
     'Sade Sati also runs until {end}, so a little extra patience from the other goes a long way.',
     '{end} तक साढ़ेसाती भी है, इसलिए साथी का थोड़ा ज़्यादा धीरज बहुत काम आएगा।',
   ),
   sharedWindow: text(
-    'Both charts support marrying, or deepening a marriage, from {start} to {end}.',
+    'Both charts support marrying or deepening a marriage from {start} to {end}.',
     '{start} से {end} तक दोनों कुंडलियाँ विवाह या वैवाहिक जीवन की मज़बूती का साथ देती हैं।',
   ),
 };
@@ -90,7 +90,7 @@ export const COUPLE_FRAMES = {
 export const BAND_TEXTS = {
   low: text(
     'That is below the traditional mark of 18. It says that your instincts differ, and that you will need to explain things other couples can assume; it does not say how you treat each other.',
-    'यह परंपरा के 18 अंकों से कम है। इसका मतलब है कि आपके स्वभाव अलग हैं, और जो बातें दूसरे जोड़े मानकर चलते हैं वे आपको समझानी होंगी; आप एक-दूसरे से कैसा बर्ताव करते हैं, यह अंक नहीं बताते।',
+    'यह परंपरा में ज़रूरी माने गए 18 गुणों से कम है। इसका मतलब है कि आपके स्वभाव अलग हैं, और जो बातें दूसरे जोड़े मानकर चलते हैं वे आपको समझानी होंगी; आप एक-दूसरे से कैसा बर्ताव करते हैं, यह अंक नहीं बताते।',
   ),
   fair: text(
     'That clears the traditional mark of 18: enough in common to build on, with a few differences that are worth knowing by name.',
@@ -187,7 +187,7 @@ export const PAIR_TEXTS: Record<'moon' | 'mercury' | 'venus' | 'mars', PairText>
       ),
       air: text(
         'love is shown in conversation, teasing and shared friends.',
-        'प्यार बातों, छेड़छाड़ और साझा दोस्तों में दिखता है।',
+        'प्यार बातों, नोकझोंक और साझा दोस्तों में दिखता है।',
       ),
       water: text(
         'love is shown in tenderness, private time and remembered dates.',
@@ -231,7 +231,7 @@ export const PAIR_TEXTS: Record<'moon' | 'mercury' | 'venus' | 'mars', PairText>
     relations: {
       same: text(
         'You quarrel by the same rules, which is fair but can produce a long draw. Agree in a calm hour on who calls the break.',
-        'दोनों के झगड़ने के नियम एक हैं, इसलिए बात बराबरी पर देर तक अटक सकती है। शांत समय में तय कर लें कि विराम कौन कहेगा।',
+        'दोनों के झगड़ने के नियम एक हैं, इसलिए बात बराबरी पर देर तक अटक सकती है। शांत समय में तय कर लें कि बहस रोकने की पहल कौन करेगा।',
       ),
       allied: text(
         'You keep a similar pace in a dispute, so quarrels usually get somewhere and clear the air.',

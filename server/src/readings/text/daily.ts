@@ -22,7 +22,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       ),
     ],
     [
-      text('Feelings near the surface', 'मन सतह के पास'),
+      text('Feelings near the surface', 'चेहरे पर मन का हाल'),
       text(
         'People can read you easily today. Eat well, dress well and say plainly how you are.',
         'आज आपका हाल सबको दिखेगा। अच्छा खाएँ, अच्छा पहनें और मन की बात सीधे कहें।',
@@ -45,7 +45,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       ),
     ],
     [
-      text('Back to the family table', 'परिवार के साथ एक थाली'),
+      text('Back to the family table', 'अपनों के साथ भोजन'),
       text(
         'A meal with your own people settles more than a discussion would.',
         'अपनों के साथ बैठकर खाना किसी चर्चा से ज़्यादा बातें सुलझा देगा।',
@@ -114,7 +114,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       ),
     ],
     [
-      text('The heart has opinions', 'दिल की अपनी राय'),
+      text('The heart has opinions', 'आज दिल हावी है'),
       text(
         'You may read too much into a loved one’s tone. Ask what they meant.',
         'किसी प्रिय के लहजे का मतलब मन में बड़ा हो सकता है। उन्हीं से पूछ लें।',
@@ -172,7 +172,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       text('Go gently', 'आज धीरे चलें'),
       text(
         'This is the low tide of your month, and it passes within three days. Keep the list short.',
-        'यह आपके महीने का उतार है, जो दो-तीन दिन में बीत जाता है। कामों की सूची छोटी रखें।',
+        'यह महीने का धीमा दौर है, जो दो-तीन दिन में बीत जाता है। कामों की सूची छोटी रखें।',
       ),
     ],
     [
@@ -206,7 +206,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       ),
     ],
     [
-      text('Change the scenery', 'नज़ारा बदलें'),
+      text('Change the scenery', 'थोड़ा माहौल बदलें'),
       text(
         'Routine chafes. A different route, a temple or a few pages of a good book is enough.',
         'रोज़ का ढर्रा खलेगा। नया रास्ता, मंदिर या अच्छी किताब के कुछ पन्ने काफ़ी हैं।',
@@ -241,7 +241,7 @@ export const MOON_DAY_TEXTS: Record<House, [DayText, DayText, DayText]> = {
       text('A good day to ask', 'माँगने का अच्छा दिन'),
       text(
         'This is the high tide of your month. Follow up on what you are waiting for.',
-        'यह आपके महीने का सबसे अच्छा चढ़ाव है। जिस जवाब का इंतज़ार है, उसकी याद दिलाएँ।',
+        'ये महीने के आपके सबसे अच्छे दिन हैं। जिस जवाब का इंतज़ार है, उसकी याद दिलाएँ।',
       ),
     ],
     [
@@ -300,7 +300,7 @@ export const TARA_TEXTS: Record<Tara, LocalizedText> = {
   ),
   kshema: text(
     'it is a star of ease, and things need little forcing',
-    'यह कुशलता का तारा है, और ज़्यादा ज़ोर नहीं लगाना पड़ेगा',
+    'यह कुशल-मंगल का तारा है, और ज़्यादा ज़ोर नहीं लगाना पड़ेगा',
   ),
   pratyari: text(
     'it is a star of crossed purposes, so do not press a point',
@@ -320,7 +320,7 @@ export const TARA_TEXTS: Record<Tara, LocalizedText> = {
   ),
   atiMitra: text(
     'it is the friendliest star of all, so reach out to someone',
-    'यह सबसे मित्र तारा है, इसलिए किसी की ओर हाथ बढ़ाएँ',
+    'यह परम मित्र तारा है, इसलिए किसी की ओर हाथ बढ़ाएँ',
   ),
 };
 
@@ -338,7 +338,7 @@ export const DAY_FRAMES = {
   taraInFavour: text('Happily, for you {tara}.', 'अच्छी बात यह कि आपके लिए {tara}।'),
   weekdayLord: text(
     'The day’s ruler, {planet}, sits in {house}: {action}',
-    'आज का स्वामी {planet} आपके {house} में है: {action}',
+    'आज का स्वामी {planet} आपके लिए {house} में है: {action}',
   ),
 };
 

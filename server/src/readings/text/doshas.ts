@@ -75,7 +75,7 @@ export const REMEDY_FRAMES = {
   ),
   weakest: text(
     '{Planet} has the least support in your chart, so a small habit that builds {themes} does the most good.',
-    'आपकी कुंडली में सबसे कम सहारा {planet} को है, इसलिए {themes} को बढ़ाने वाली छोटी आदत सबसे ज़्यादा काम आएगी।',
+    'आपकी कुंडली में {planet} का बल सबसे कम है, इसलिए {themes} को बढ़ाने वाली छोटी आदत सबसे ज़्यादा काम आएगी।',
   ),
   dasha: text('{Planet} runs your antardasha until {end}.', '{end} तक {planet} की अंतर्दशा है।'),
   saturn: text(

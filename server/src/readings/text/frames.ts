@@ -2,8 +2,9 @@
 import { text } from './localized-text.js';
 
 export const HOUSE_PHRASES = {
+  moonChart: text('the 1st house of your Moon chart', 'चंद्र कुंडली के पहले भाव'),
   ascendant: text('your {house}', '{house}'),
-  moon: text('the {house} from your Moon', 'चंद्रमा से {house}'),
+  moon: text('the {house} from your Moon', 'चंद्र कुंडली के {house}'),
   moonSign: text('your Moon sign', 'आपकी चंद्र राशि'),
 };
 
@@ -15,7 +16,7 @@ export const LORD_FRAMES = [
   ),
   text(
     'As ruler of {house}, {planet} sets the tone for {topic}.',
-    '{house} का स्वामी होने से {planet} {topic} का रंग तय करता है।',
+    '{house} का स्वामी होने से {planet} {topic} की दिशा तय करता है।',
   ),
   text(
     '{Planet} rules {house}, and so has a large say in {topic}.',
@@ -57,20 +58,20 @@ export const FACT_FRAMES = {
     'आपकी कुंडली में कोई प्रमुख योग नहीं बनता। यह कोई कमी नहीं: ग्रहों की अपनी स्थिति इससे ज़्यादा बताती है।',
   ),
   activeLord: text(
-    'This part of life is in the foreground now: {planet}, which rules it, runs your {level} until {end}.',
-    'जीवन का यह हिस्सा अभी सामने है: इसके स्वामी {planet} की {level} {end} तक चल रही है।',
+    'This part of life is in the foreground now, since you are in the {level} of its ruler, {planet}, until {end}.',
+    'अभी जीवन के इस पक्ष पर ज़ोर है, क्योंकि {end} तक इसी के स्वामी {planet} की {level} है।',
   ),
   activeOccupant: text(
-    'What {planet} does here is especially noticeable now, since its {level} runs until {end}.',
-    'यहाँ {planet} का असर अभी ख़ास तौर पर दिखेगा, क्योंकि उसकी {level} {end} तक चल रही है।',
+    'What {planet} does here is at its clearest now, since you are in its {level} until {end}.',
+    'यहाँ {planet} का असर अभी सबसे साफ़ दिखेगा, क्योंकि {end} तक उसी की {level} है।',
   ),
   jupiterTransit: text(
-    'Until {end}, Jupiter is passing through {house}, a once-in-twelve-years lift for {topic}.',
-    '{end} तक गुरु {house} से गुज़र रहा है; {topic} के लिए ऐसा सहारा बारह साल में एक बार आता है।',
+    'Jupiter is passing through {house} until {end}, a lift for this side of life that comes round every twelve years.',
+    '{end} तक गुरु {house} से गुज़र रहा है; इस पक्ष को ऐसा सहारा बारह साल में एक बार मिलता है।',
   ),
   saturnTransit: text(
-    'Until {end}, Saturn is passing through {house}, so this area asks for more patience than it normally would.',
-    '{end} तक शनि {house} से गुज़र रहा है, इसलिए यह पक्ष अभी पहले से ज़्यादा धीरज माँगता है।',
+    'Saturn is passing through {house} until {end}, so this side of life asks for more patience than usual.',
+    '{end} तक शनि {house} से गुज़र रहा है, इसलिए यह पक्ष अभी ज़्यादा धीरज माँगता है।',
   ),
   planet: text(
     '{Planet} is at {degree}° of {sign}, in {house}, in the nakshatra {nakshatra}.',
@@ -115,9 +116,9 @@ export const FACTOR_LABELS = {
 
 /** For a verdict whose factors do not conflict. Subjects take these in turn. */
 export const REASON_FRAMES = [
-  text('That comes chiefly from {factor}.', 'यह बात सबसे ज़्यादा {factor} से आती है।'),
+  text('That comes chiefly from {factor}.', 'इसके पीछे सबसे बड़ा हाथ {factor} का है।'),
   text('The clearest sign of it is {factor}.', 'इसका सबसे साफ़ संकेत {factor} से मिलता है।'),
-  text('{Factor} weighs most in this.', 'इसमें सबसे ज़्यादा वज़न {factor} का है।'),
+  text('{Factor} weighs most in this.', 'यहाँ सबसे ज़्यादा असर {factor} का है।'),
 ];
 
 /** Opens the paragraph of a planet that pulls against the leading one. */
@@ -125,4 +126,7 @@ export const CONTRAST_FRAMES = [
   text('There is another side to this.', 'इसका एक दूसरा पहलू भी है।'),
   text('A different streak shows at other times.', 'कभी-कभी एक अलग रंग भी उभरता है।'),
   text('That is not the whole of it, though.', 'पर बात इतनी ही नहीं है।'),
+  text('A second habit runs alongside.', 'साथ में एक और आदत भी चलती है।'),
+  text('You want something else as well.', 'आपकी एक चाह और भी है।'),
+  text('Another planet pulls a different way.', 'एक और ग्रह दूसरी ओर खींचता है।'),
 ];

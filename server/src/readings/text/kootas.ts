@@ -28,7 +28,7 @@ export const KOOTA_TEXTS: Record<Koota, KootaText> = {
   },
   vashya: {
     name: text('Vashya', 'वश्य'),
-    theme: text('give and take', 'एक-दूसरे की बात मानना'),
+    theme: text('compromise', 'समझौता'),
     high: text(
       'Either of you can persuade the other, and giving way does not feel like losing.',
       'दोनों एक-दूसरे को मना सकते हैं, और झुकना हार जैसा नहीं लगता।',
@@ -99,12 +99,12 @@ export const KOOTA_TEXTS: Record<Koota, KootaText> = {
     ),
     low: text(
       'One of you smooths things over and the other confronts them. Each is right about half the time.',
-      'एक बात को सँभाल लेता है, दूसरा सीधे टकराता है। आधी-आधी बार दोनों सही होते हैं।',
+      'एक का ढंग बात सँभालने का है, दूसरे का सीधे टकराने का। कभी एक सही होता है, कभी दूसरा।',
     ),
   },
   bhakoot: {
     name: text('Bhakoot', 'भकूट'),
-    theme: text('home life', 'गृहस्थी चलाना'),
+    theme: text('home life', 'घर-गृहस्थी'),
     high: text(
       'Your Moon signs sit well together for shared routines, spending and family plans.',
       'साझा दिनचर्या, ख़र्च और परिवार की योजनाओं के लिए आपकी राशियाँ अच्छी बैठती हैं।',
@@ -116,7 +116,7 @@ export const KOOTA_TEXTS: Record<Koota, KootaText> = {
   },
   nadi: {
     name: text('Nadi', 'नाड़ी'),
-    theme: text('balance under pressure', 'एक-दूसरे को संतुलित करना'),
+    theme: text('balance under pressure', 'मुश्किल में आपसी संतुलन'),
     high: text(
       'You react to pressure differently, so one can usually steady the other.',
       'दबाव में दोनों की प्रतिक्रिया अलग होती है, इसलिए एक दूसरे को सँभाल लेता है।',

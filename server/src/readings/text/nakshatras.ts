@@ -48,7 +48,7 @@ export const BIRTH_NAKSHATRA_TEXTS = [
   ),
   text(
     'You are the friend who actually turns up. A promise is a contract to you, and you are puzzled when others treat it lightly.',
-    'ज़रूरत पर सच में पहुँचने वाले दोस्तों में आपका नाम है। वादा आपके लिए पक्की लिखत है, और दूसरों की लापरवाही पर हैरानी होती है।',
+    'ज़रूरत पर सच में पहुँचने वाले दोस्तों में आपका नाम है। वादा आपके लिए पत्थर की लकीर है, और दूसरों की लापरवाही पर हैरानी होती है।',
   ),
   text(
     'You are handy, resourceful and quick with a joke. You trust what you can do yourself, which makes handing things over hard.',
@@ -96,7 +96,7 @@ export const BIRTH_NAKSHATRA_TEXTS = [
   ),
   text(
     'You are private, and drawn to puzzles that others have given up on. You think best alone and distrust easy answers.',
-    'आपका मन निजी है, और वे पहेलियाँ खींचती हैं जिन्हें दूसरे छोड़ चुके। सोच अकेले में खुलती है और आसान जवाबों पर भरोसा नहीं होता।',
+    'मन की बात आप तक ही रहती है, और आपको वे पहेलियाँ खींचती हैं जिन्हें दूसरे छोड़ चुके। सोच अकेले में खुलती है और आसान जवाबों पर भरोसा नहीं होता।',
   ),
   text(
     'There is more fire in you than your manner suggests. For an ideal, you can give up comforts that others cling to.',

@@ -13,11 +13,11 @@ export const NATAL_FRAMES = {
   ),
   strongest: text(
     'Your best-placed planet is {planet}, in {house}, in {sign}. When in doubt, rely on {themes}.',
-    'आपका सबसे अच्छी स्थिति वाला ग्रह {planet} है, जो {house} में, {sign} में है। दुविधा हो तो {themes} का सहारा लें।',
+    'आपकी कुंडली का सबसे बलवान ग्रह {planet} है, जो {house} में, {sign} में है। दुविधा हो तो {themes} का सहारा लें।',
   ),
   weakest: text(
     '{Planet}, in {house}, has the least support, so {themes} are where you grow by practice.',
-    'सबसे कम सहारा {house} में बैठे {planet} को है, इसलिए {themes} का पक्ष अभ्यास से निखरता है।',
+    '{house} में बैठे {planet} का बल सबसे कम है, इसलिए {themes} का पक्ष अभ्यास से निखरता है।',
   ),
 };
 
@@ -34,7 +34,7 @@ export const YEAR_FRAMES = {
   headline: text('A year about {theme}', '{theme} का साल'),
   dashaChange: text(
     'The main event is a new mahadasha, that of {planet}, from {start}. Such changes come only a few times in a life, and the months either side can feel like moving house.',
-    'साल की सबसे बड़ी बात {start} से {planet} की नई महादशा है। ऐसा बदलाव जीवन में गिनी-चुनी बार आता है, और उसके आगे-पीछे के महीने घर बदलने जैसे लग सकते हैं।',
+    'साल की सबसे बड़ी बात {start} से {planet} की नई महादशा है। ऐसा बदलाव जीवन में गिनी-चुनी बार आता है, और उसके आगे-पीछे के महीनों में थोड़ी उथल-पुथल लग सकती है।',
   ),
   mainDasha: text(
     'The antardasha of {planet} covers the largest part of these twelve months, and from {house} it keeps bringing you back to {theme}.',
@@ -45,8 +45,8 @@ export const YEAR_FRAMES = {
     'इन बारह महीनों में गुरु सबसे ज़्यादा आपके चंद्रमा से {house} में रहेगा, और ध्यान बार-बार {theme} पर लाएगा।',
   ),
   improves: text(
-    'That changes on {start}, when Jupiter moves to a helpful house, so plan the larger step for after that.',
-    '{start} को यह बदलेगा, जब गुरु अनुकूल भाव में आएगा; बड़ा क़दम उसके बाद के लिए रखें।',
+    'That changes from {start} to {end}, when Jupiter is in a helpful house, so plan the larger step for then.',
+    '{start} से {end} तक यह बदलेगा, जब गुरु अनुकूल भाव में होगा; बड़ा क़दम उसी समय के लिए रखें।',
   ),
   eases: text(
     'Jupiter leaves its helpful house on {start}, so begin the larger things before then.',

@@ -4,7 +4,7 @@ import { text } from './localized-text.js';
 
 /** One noun each, so that several can be listed. In Hindi a postposition follows. */
 export const HOUSE_THEMES: Record<House, LocalizedText> = {
-  1: text('your own direction', 'अपनी दिशा'),
+  1: text('personal direction', 'अपनी दिशा'),
   2: text('family finances', 'घर की जमा-पूँजी'),
   3: text('new skills', 'नए हुनर'),
   4: text('home life', 'घर-गृहस्थी'),
@@ -15,7 +15,7 @@ export const HOUSE_THEMES: Record<House, LocalizedText> = {
   9: text('beliefs', 'आस्था'),
   10: text('career', 'करियर'),
   11: text('long-held goals', 'पुराने सपनों'),
-  12: text('time away', 'एकांत'),
+  12: text('stepping back', 'एकांत'),
 };
 
 export const MAHADASHA_TEXTS: Record<Planet, LocalizedText> = {
@@ -80,7 +80,7 @@ export const ANTARDASHA_TEXTS: Record<Planet, LocalizedText> = {
   ),
   venus: text(
     'Life softens, and charm gets more done than force.',
-    'इसमें जीवन नरम पड़ता है, और ज़ोर से ज़्यादा काम मिठास से बनते हैं।',
+    'इसमें जीवन में सुकून बढ़ता है, और ज़ोर से ज़्यादा काम मिठास से बनते हैं।',
   ),
   saturn: text(
     'Things take longer and count for more.',
@@ -99,7 +99,7 @@ export const ANTARDASHA_TEXTS: Record<Planet, LocalizedText> = {
 export const PRATYANTARDASHA_TEXTS: Record<Planet, LocalizedText> = {
   sun: text(
     'Ask for the meeting and put your name to the work.',
-    'मुलाक़ात का समय माँगें और अपने काम पर अपना नाम रखें।',
+    'मुलाक़ात का समय माँगें और अपने काम का श्रेय लें।',
   ),
   moon: text(
     'Keep evenings free and stay close to your own people.',
@@ -107,7 +107,7 @@ export const PRATYANTARDASHA_TEXTS: Record<Planet, LocalizedText> = {
   ),
   mars: text(
     'Take on the job that needs nerve, and count to ten in arguments.',
-    'हिम्मत वाला काम हाथ में लें, और बहस में दस तक गिनें।',
+    'हिम्मत वाला काम हाथ में लें, और बहस में जवाब देने से पहले ठहरें।',
   ),
   mercury: text(
     'Send the applications, take the course and clear the paperwork.',
@@ -117,7 +117,10 @@ export const PRATYANTARDASHA_TEXTS: Record<Planet, LocalizedText> = {
     'Seek out someone who knows more, and plan further ahead than usual.',
     'किसी जानकार से मिलें, और दूर तक की योजना बनाएँ।',
   ),
-  venus: text('Accept invitations and mend a friendship.', 'न्योते स्वीकार करें और कोई रूठी दोस्ती मनाएँ।'),
+  venus: text(
+    'Accept invitations and mend a friendship.',
+    'न्योते स्वीकार करें और किसी रूठे दोस्त को मनाएँ।',
+  ),
   saturn: text(
     'Clear the backlog before you add anything new.',
     'नया जोड़ने से पहले पिछला बाक़ी काम निपटाएँ।',
@@ -145,7 +148,7 @@ export const DASHA_HOUSE_TEXTS: Record<House, LocalizedText> = {
   ),
   4: text(
     'the story is mostly at home: where you live, your mother, and what makes you feel settled.',
-    'कहानी ज़्यादातर घर की है: रहने की जगह, माँ और मन का ठहराव।',
+    'ध्यान ज़्यादातर घर पर रहता है: रहने की जगह, माँ और मन का ठहराव।',
   ),
   5: text(
     'study, creative work and the people you love take the front seat.',
@@ -182,6 +185,10 @@ export const DASHA_HOUSE_TEXTS: Record<House, LocalizedText> = {
 };
 
 export const PERIOD_FRAMES = {
+  continuedPratyantardasha: text(
+    '{Planet} takes over from {start} to {end}, and the focus stays on {theme}.',
+    '{start} से {end} तक {planet} की बारी है, और ध्यान {theme} पर ही रहता है।',
+  ),
   nextMahadasha: text(
     'In {start} a new mahadasha begins, that of {planet}, and runs to {end}.',
     '{start} में {planet} की नई महादशा शुरू होगी, जो {end} तक चलेगी।',
@@ -210,13 +217,10 @@ export const PERIOD_FRAMES = {
     '{Planet} has another turn from {start} to {end}, a chance to finish what began earlier in the year.',
     '{start} से {end} तक फिर {planet} की बारी है; साल में पहले शुरू हुआ काम पूरा करने का मौक़ा।',
   ),
-  lordHouse: text(
-    '{Planet} sits in {house}, so {effect}',
-    '{planet} आपके {house} में है, इसलिए {effect}',
-  ),
+  lordHouse: text('{Planet} sits in {house}, so {effect}', '{planet} {house} में है, इसलिए {effect}'),
   ruledHouses: text(
     'Through the houses it rules, the period also touches {themes}.',
-    'जिन भावों का यह स्वामी है, उनके ज़रिए यह दौर {themes} से भी जुड़ता है।',
+    'साथ ही इस दौर का असर {themes} पर भी पड़ता है।',
   ),
   strongLord: text(
     'It is well placed, so this period tends to repay what you put in.',
@@ -224,7 +228,7 @@ export const PERIOD_FRAMES = {
   ),
   weakLord: text(
     'It has little support where it stands, so allow more time than seems necessary.',
-    'इसे कुंडली में सहारा कम है, इसलिए हर काम के लिए थोड़ा ज़्यादा समय रखें।',
+    'कुंडली में इसका बल कम है, इसलिए हर काम के लिए थोड़ा ज़्यादा समय रखें।',
   ),
   currentTransit: text(
     '{Planet} is in {sign}, the {house} from your Moon, until {end}.',
@@ -260,7 +264,7 @@ export const CLIMATE_TEXTS = {
   ),
   neither: text(
     'Neither Jupiter nor Saturn is pushing you forward, which makes this a time for preparing: skills, routines and repairs done now are what the next opening rests on.',
-    'गुरु और शनि, दोनों अभी आगे नहीं धकेल रहे, यानी यह तैयारी का समय है: अभी सँवारे हुनर और आदतों पर ही अगला मौक़ा टिकेगा।',
+    'गुरु और शनि, दोनों का अभी ख़ास साथ नहीं है, यानी यह तैयारी का समय है: अभी सँवारे हुनर और आदतों पर ही अगला मौक़ा टिकेगा।',
   ),
 };
 
@@ -274,8 +278,8 @@ export const TIMING_FRAMES = {
     '{topic} के लिए अनुकूल समय अभी चल रहा है और {end} तक रहेगा।',
   ),
   inYear: text(
-    'For {topic}, {start} to {end} is well supported.',
-    '{topic} के लिए {start} से {end} तक का समय अनुकूल है।',
+    'From {start} to {end}, your chart supports {topic}.',
+    '{start} से {end} तक का समय {topic} के लिए अनुकूल है।',
   ),
   earlier: text(
     'An earlier opening runs from {start} to {end}.',
@@ -288,7 +292,7 @@ export const TIMING_FRAMES = {
   ),
   dashaAndJupiter: text(
     'The antardasha of {planet} bears on this matter, and Jupiter backs it from {sign}.',
-    'तब {planet} की अंतर्दशा इस विषय को जगाती है, और गुरु {sign} राशि से साथ देता है।',
+    'तब {planet} की अंतर्दशा इस विषय से जुड़ती है, और गुरु {sign} राशि से साथ देता है।',
   ),
   jupiterOnly: text(
     'Jupiter backs the matter from {sign}.',

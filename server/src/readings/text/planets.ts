@@ -7,13 +7,13 @@ type PlanetTexts = Record<Planet, LocalizedText>;
 /** A noun phrase; in Hindi a postposition follows. */
 export const PLANET_THEMES: PlanetTexts = {
   sun: text('confidence and authority', 'आत्मविश्वास और अधिकार'),
-  moon: text('calm and self-care', 'भावना और ममता'),
+  moon: text('calm and self-care', 'शांति और संवेदना'),
   mars: text('drive and courage', 'जोश और साहस'),
-  mercury: text('reasoning and speech', 'बुद्धि और वाणी'),
-  jupiter: text('judgement and growth', 'विवेक और विस्तार'),
-  venus: text('affection and taste', 'प्रेम और सुरुचि'),
-  saturn: text('patience and duty', 'धीरज और कर्तव्य'),
-  rahu: text('ambition and the unfamiliar', 'महत्वाकांक्षा और नएपन'),
+  mercury: text('clear thought and speech', 'बुद्धि और वाणी'),
+  jupiter: text('judgement and optimism', 'विवेक और आशा'),
+  venus: text('warmth and tact', 'प्रेम और सुरुचि'),
+  saturn: text('patience and discipline', 'धीरज और अनुशासन'),
+  rahu: text('ambition and daring', 'महत्वाकांक्षा और नएपन'),
   ketu: text('detachment and insight', 'वैराग्य और अंतर्दृष्टि'),
 };
 
@@ -60,40 +60,40 @@ export const STRONG_PLANET_TEXTS: PlanetTexts = {
 /** For a debilitated planet. */
 export const WEAK_PLANET_TEXTS: PlanetTexts = {
   sun: text(
-    'In this sign the Sun defers too readily, so practise stating your view before you ask for everyone else’s.',
-    'इस राशि में सूर्य जल्दी झुक जाता है, इसलिए सबकी राय पूछने से पहले अपनी राय कहने का अभ्यास करें।',
+    'In this sign, though, the Sun defers too readily, so practise stating your view before you ask for everyone else’s.',
+    'पर इस राशि में सूर्य जल्दी झुक जाता है, इसलिए सबकी राय पूछने से पहले अपनी राय कहने का अभ्यास करें।',
   ),
   moon: text(
-    'In this sign the Moon expects the worst first, so check a fear against the facts before you believe it.',
-    'इस राशि में चंद्रमा पहले बुरा ही सोचता है, इसलिए किसी डर को मानने से पहले तथ्यों से मिला लें।',
+    'In this sign, though, the Moon expects the worst first, so check a fear against the facts before you believe it.',
+    'पर इस राशि में चंद्रमा पहले बुरा ही सोचता है, इसलिए किसी डर को मानने से पहले तथ्यों से मिला लें।',
   ),
   mars: text(
-    'In this sign Mars stores up annoyance, so raise small things while they are small.',
-    'इस राशि में मंगल नाराज़गी जमा करता है, इसलिए छोटी बात छोटी रहते ही कह दें।',
+    'In this sign, though, Mars stores up annoyance, so raise small things while they are small.',
+    'पर इस राशि में मंगल नाराज़गी जमा करता है, इसलिए छोटी बात छोटी रहते ही कह दें।',
   ),
   mercury: text(
-    'In this sign Mercury sees the whole picture and misses a detail, so write things down and read them twice.',
-    'इस राशि में बुध पूरी तस्वीर देखता है पर बारीकी चूक जाता है, इसलिए बातें लिखें और दो बार पढ़ें।',
+    'In this sign, though, Mercury sees the whole picture and misses a detail, so write things down and read them twice.',
+    'पर इस राशि में बुध पूरी तस्वीर देखता है पर बारीकी चूक जाता है, इसलिए बातें लिखें और दो बार पढ़ें।',
   ),
   jupiter: text(
-    'In this sign Jupiter trusts only what is proven, so you may aim lower than you could.',
-    'इस राशि में गुरु सिर्फ़ परखी हुई बात मानता है, इसलिए आपका लक्ष्य क्षमता से छोटा रह सकता है।',
+    'In this sign, though, Jupiter trusts only what is proven, so you may aim lower than you could.',
+    'पर इस राशि में गुरु सिर्फ़ परखी हुई बात मानता है, इसलिए आपका लक्ष्य क्षमता से छोटा रह सकता है।',
   ),
   venus: text(
-    'In this sign Venus notices the flaw first, so let good enough be good now and then.',
-    'इस राशि में शुक्र को कमी पहले दिखती है, इसलिए कभी-कभी “ठीक-ठाक” को भी अच्छा मान लें।',
+    'In this sign, though, Venus notices the flaw first, so let good enough be good now and then.',
+    'पर इस राशि में शुक्र को कमी पहले दिखती है, इसलिए कभी-कभी “ठीक-ठाक” को भी अच्छा मान लें।',
   ),
   saturn: text(
-    'In this sign Saturn wants slow results quickly, so the main skill is staying on after the first frustration.',
-    'इस राशि में शनि धीमे काम का फल जल्दी चाहता है, इसलिए असली हुनर पहली झुँझलाहट के बाद टिके रहना है।',
+    'In this sign, though, Saturn wants slow results quickly, so the main skill is staying on after the first frustration.',
+    'पर इस राशि में शनि धीमे काम का फल जल्दी चाहता है, इसलिए असली हुनर पहली झुँझलाहट के बाद टिके रहना है।',
   ),
   rahu: text(
-    'In this sign Rahu suspects more than it needs to, so ask before you assume.',
-    'इस राशि में राहु ज़रूरत से ज़्यादा शक करता है, इसलिए मान लेने से पहले पूछ लें।',
+    'In this sign, though, Rahu suspects more than it needs to, so ask before you assume.',
+    'पर इस राशि में राहु ज़रूरत से ज़्यादा शक करता है, इसलिए मान लेने से पहले पूछ लें।',
   ),
   ketu: text(
-    'In this sign Ketu is torn between holding on and letting go, so simplify a little at a time.',
-    'इस राशि में केतु पकड़ने और छोड़ने के बीच अटकता है, इसलिए थोड़ा-थोड़ा करके बोझ घटाएँ।',
+    'In this sign, though, Ketu is torn between holding on and letting go, so simplify a little at a time.',
+    'पर इस राशि में केतु पकड़ने और छोड़ने के बीच अटकता है, इसलिए थोड़ा-थोड़ा करके बोझ घटाएँ।',
   ),
 };
 

@@ -12,7 +12,7 @@ export const ASCENDANT_TEXTS = [
   ),
   text(
     'You come across as quick, curious and younger than your age. You can talk to anyone, and choosing one thing feels like losing all the others.',
-    'आपकी छवि फुर्तीली, जिज्ञासु और उम्र से छोटी है। बात किसी से भी हो जाती है, और एक चीज़ चुनना बाक़ी सब खोने जैसा लगता है।',
+    'आपमें फुर्ती और जिज्ञासा है, और उम्र असल से कम लगती है। बात किसी से भी हो जाती है, और एक चीज़ चुनना बाक़ी सब खोने जैसा लगता है।',
   ),
   text(
     'You approach sideways and check that it is safe. Once someone is yours you look after them for good, and you remember both kindness and slights in detail.',
@@ -100,7 +100,7 @@ export const MOON_SIGN_TEXTS = [
   ),
   text(
     'You soak up the mood around you and cannot always tell which part is yours. Music, prayer or time near water rinses it out.',
-    'आसपास का माहौल आपके मन में उतर जाता है, और पता नहीं चलता कि कौन-सी उदासी अपनी है। संगीत, प्रार्थना या पानी के पास बिताया समय मन धो देता है।',
+    'आसपास का माहौल आपके मन में उतर जाता है, और पता नहीं चलता कि कौन-सी उदासी अपनी है। संगीत, प्रार्थना या पानी के पास बिताया समय मन हल्का कर देता है।',
   ),
 ];
 
@@ -115,8 +115,8 @@ export const MOON_HOUSE_TEXTS = [
     'दूसरे भाव में होने से आपका चैन भरी रसोई और परिवार की शांति पर टिका है।',
   ),
   text(
-    'In the 3rd house, it needs an outlet: a notebook, a craft or a call to a sibling.',
-    'तीसरे भाव में होने से मन को निकास चाहिए: डायरी, कोई हुनर या भाई-बहन को एक फ़ोन।',
+    'In the 3rd house, your mind needs an outlet: a notebook, a craft or a call to a sibling.',
+    'तीसरे भाव में होने से मन की बात कहीं निकलनी चाहिए: डायरी, कोई हुनर या भाई-बहन को एक फ़ोन।',
   ),
   text(
     'In the 4th house, an evening in your own home repairs most things.',

@@ -9,7 +9,7 @@ export const SLOW_TRANSIT_TEXTS: Record<SlowPlanet, Record<House, LocalizedText>
   jupiter: {
     1: text(
       'You are rethinking what you want, and may feel too big for your present arrangements. Explore before you uproot anything.',
-      'अपनी चाहतों पर नए सिरे से सोच चलती है, और मौजूदा ढाँचा छोटा लग सकता है। कुछ उखाड़ने से पहले टटोल लें।',
+      'अपनी चाहतों पर नए सिरे से सोच चलती है, और मौजूदा ढाँचा छोटा लग सकता है। बड़ा बदलाव करने से पहले अच्छी तरह परख लें।',
     ),
     2: text(
       'Family occasions multiply and your words are taken seriously. It is a good time to ask for what your work is worth.',
@@ -83,7 +83,7 @@ export const SLOW_TRANSIT_TEXTS: Record<SlowPlanet, Record<House, LocalizedText>
     ),
     7: text(
       'Partnerships are asked to be fair in practice. The sound ones come out with clearer terms.',
-      'रिश्तों और साझेदारियों में बराबरी की परख होती है। मज़बूत रिश्ते और साफ़ होकर निकलते हैं।',
+      'रिश्तों और साझेदारियों में बराबरी की परख होती है। मज़बूत रिश्ते इससे और निखरते हैं।',
     ),
     8: text(
       'This is a dhaiya, in which delays are common and mostly not your doing. Keep spare time in every plan.',
@@ -153,7 +153,7 @@ export const SLOW_TRANSIT_TEXTS: Record<SlowPlanet, Record<House, LocalizedText>
     ),
     12: text(
       'Distant places and late nights both tempt you; the first is the better bargain.',
-      'दूर की जगहें और देर रात तक जागना, दोनों लुभाते हैं; पहला सौदा बेहतर है।',
+      'दूर की जगहें और देर रात तक जागना, दोनों लुभाते हैं; यात्रा को हाँ कहें, रतजगे को ना।',
     ),
   },
 };

@@ -7,7 +7,7 @@ export type FastPlanet = 'sun' | 'mars' | 'mercury' | 'venus';
 export const WEEK_HEADLINES = {
   rising: text('A slow start and a stronger finish', 'धीमी शुरुआत, मज़बूत अंत'),
   falling: text('Do the big things early', 'बड़े काम शुरू में कर लें'),
-  supportive: text('A week with the wind behind you', 'इस हफ़्ते हवा आपके साथ है'),
+  supportive: text('A week with the wind behind you', 'इस हफ़्ते समय आपके साथ है'),
   mixed: text('A week for picking your days', 'दिन चुनकर चलने का हफ़्ता'),
   demanding: text('A week for steady, quiet work', 'शांत और सधे काम का हफ़्ता'),
 } satisfies Record<Tone | 'rising' | 'falling', LocalizedText>;
@@ -31,7 +31,7 @@ export const WEEK_FRAMES = {
   ),
   planet: text('{Planet} is in the {house} from your Moon.', '{planet} आपकी राशि से {house} में है।'),
   signChange: text(
-    'By {weekday} it has moved to the {house}.',
+    'By {weekday} it will have moved to the {house}.',
     '{weekday} तक यह {house} में पहुँच जाएगा।',
   ),
   retrograde: text(
@@ -65,11 +65,11 @@ export const MOON_PASSAGE_TEXTS: Record<House, LocalizedText> = {
   ),
   4: text(
     'You will want familiar surroundings, so plan for home over outings.',
-    'जानी-पहचानी जगह अच्छी लगेगी, इसलिए बाहर की जगह घर का कार्यक्रम रखें।',
+    'जानी-पहचानी जगह अच्छी लगेगी, इसलिए बाहर जाने के बजाय घर पर समय बिताएँ।',
   ),
   5: text(
     'It is good for drafting and dreaming, and less good for final versions.',
-    'कच्चा ख़ाका और कल्पना अच्छी चलेगी, आख़िरी रूप देना कम।',
+    'योजना बनाने के लिए समय अच्छा है, उसे पक्का बाद में करें।',
   ),
   6: text(
     'Schedule the awkward jobs here; you will get through them briskly.',
@@ -77,7 +77,7 @@ export const MOON_PASSAGE_TEXTS: Record<House, LocalizedText> = {
   ),
   7: text(
     'Meetings, introductions and evenings for two go well.',
-    'मुलाक़ातें, परिचय और दो लोगों की शाम अच्छी रहेगी।',
+    'मुलाक़ातें, परिचय और किसी अपने के साथ की शाम अच्छी रहेगी।',
   ),
   8: text(
     'This is Chandrashtama, the month’s natural pause. Plan less and rest more.',
@@ -107,7 +107,7 @@ export const FAST_TRANSIT_TEXTS: Record<FastPlanet, Record<House, LocalizedText>
     ),
     2: text(
       'You want your worth recognised, and it is best argued with facts.',
-      'अपनी क़द्र की चाह रहेगी, और वह तथ्यों से सबसे अच्छी मनवाई जाएगी।',
+      'अपनी क़द्र की चाह रहेगी, और अपना काम दिखाना ही सबसे अच्छी दलील होगी।',
     ),
     3: text(
       'Initiative is rewarded, so volunteer before you are asked.',
@@ -115,7 +115,7 @@ export const FAST_TRANSIT_TEXTS: Record<FastPlanet, Record<House, LocalizedText>
     ),
     4: text(
       'Home pulls at your working hours; tell people when you are unavailable.',
-      'घर की बातें काम के समय में घुसेंगी; लोगों को बता दें कि कब समय नहीं है।',
+      'घर की बातें काम के बीच आएँगी; लोगों को बता दें कि कब समय नहीं है।',
     ),
     5: text(
       'You are attached to your own idea; let a colleague poke at it early.',
@@ -123,7 +123,7 @@ export const FAST_TRANSIT_TEXTS: Record<FastPlanet, Record<House, LocalizedText>
     ),
     6: text(
       'You get the better of obstacles, and seniors notice who solved them.',
-      'रुकावटें आपसे हारेंगी, और वरिष्ठ देखेंगे कि हल किसने निकाला।',
+      'रुकावटें दूर होंगी, और वरिष्ठ देखेंगे कि हल किसने निकाला।',
     ),
     7: text(
       'Others want their say; sharing the credit gets things through faster.',
@@ -160,7 +160,7 @@ export const FAST_TRANSIT_TEXTS: Record<FastPlanet, Record<House, LocalizedText>
       'खरी बात महँगी पड़ेगी; भेजने से पहले दोबारा पढ़ें।',
     ),
     3: text('You have the drive to finish what has been stuck.', 'अटका काम पूरा करने का जोश आपमें है।'),
-    4: text('Leave the office argument at the door.', 'दफ़्तर की बहस दरवाज़े के बाहर छोड़ें।'),
+    4: text('Leave the office argument at the door.', 'दफ़्तर की बहस घर न लाएँ।'),
     5: text(
       'You are tempted to skip steps, and the steps are there for a reason.',
       'सीढ़ियाँ फाँदने का मन होगा, पर वे किसी वजह से हैं।',
@@ -210,7 +210,7 @@ export const FAST_TRANSIT_TEXTS: Record<FastPlanet, Record<House, LocalizedText>
     ),
     5: text(
       'Clever schemes appeal more than they deserve to.',
-      'चतुर योजनाएँ अपनी असलियत से ज़्यादा लुभाएँगी।',
+      'लुभावनी योजनाएँ जितनी अच्छी दिखेंगी, उतनी होंगी नहीं।',
     ),
     6: text(
       'You spot errors quickly, so go through the statement you usually skip.',

@@ -90,7 +90,7 @@ export const YOGA_TEXTS = {
     name: text('Chandra-Mangala Yoga', 'चंद्र-मंगल योग'),
     meaning: text(
       'You have an earner’s instinct: when you feel insecure, you go out and do something about it.',
-      'कमाने की सहज लगन आपमें है: असुरक्षा लगते ही हाथ-पैर चलने लगते हैं।',
+      'कमाने की सहज लगन आपमें है: तंगी की आहट होते ही आपकी मेहनत बढ़ जाती है।',
     ),
   },
   sunapha: {
@@ -125,7 +125,7 @@ export const YOGA_TEXTS = {
     name: text('Anapha Yoga', 'अनफा योग'),
     meaning: text(
       'You have an inner reserve, and can enjoy your own company without feeling lonely.',
-      'आपके भीतर अपना एक भंडार है, और अकेले रहना अकेलापन नहीं लगता।',
+      'आपका मन अपने आप में भरा-पूरा है, और अकेले रहना अकेलापन नहीं लगता।',
     ),
   },
   durudhara: {

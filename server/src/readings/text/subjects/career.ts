@@ -14,7 +14,7 @@ export const career: SubjectText = {
     ),
     demanding: text(
       'Yours is a career that builds late and on skill. Recognition trails your effort, so keep a record of what you have done.',
-      'आपका करियर हुनर के बल पर और समय लेकर बनता है। पहचान मेहनत के पीछे-पीछे आती है, इसलिए अपने काम का लेखा रखते चलें।',
+      'आपका करियर हुनर के बल पर और समय लेकर बनता है। मेहनत पहले होती है, पहचान बाद में मिलती है, इसलिए अपने काम का लेखा रखते चलें।',
     ),
   },
   conflict: text(
@@ -44,7 +44,7 @@ export const career: SubjectText = {
     ),
     venus: text(
       'Taste and tact are your working tools. Design, media, clothing, hospitality and client work suit you, and good relations carry you further than rank.',
-      'सुरुचि और व्यवहार आपके औज़ार हैं। डिज़ाइन, मीडिया, परिधान, आतिथ्य और ग्राहकों से जुड़ा काम जँचता है, और पद से ज़्यादा आगे अच्छे संबंध ले जाते हैं।',
+      'सुरुचि और व्यवहार आपकी ताक़त हैं। डिज़ाइन, मीडिया, परिधान, आतिथ्य और ग्राहकों से जुड़ा काम जँचता है, और पद से ज़्यादा आगे अच्छे संबंध ले जाते हैं।',
     ),
     saturn: text(
       'You rise by being the one who is still there and still reliable. Large organisations, infrastructure, manufacturing and process work reward you, more so after your early thirties.',
@@ -98,7 +98,7 @@ export const career: SubjectText = {
     ),
     10: text(
       'A ruler in its own house favours staying with one field until you are known for it.',
-      'स्वामी का अपने ही भाव में होना कहता है कि एक क्षेत्र में तब तक टिकें जब तक वह आपकी पहचान न बन जाए।',
+      'स्वामी अपने ही भाव में है, इसलिए एक क्षेत्र में तब तक टिकें जब तक वह आपकी पहचान न बन जाए।',
     ),
     11: text(
       'Your next role usually comes through someone you already know, and large networks multiply what you do.',
@@ -116,7 +116,7 @@ export const career: SubjectText = {
     ),
     saturn: text(
       'You are often doing the bigger job well before you are given its title.',
-      'बड़े पद का काम आपके पास पहले आता है, पद बाद में।',
+      'इससे बड़ी ज़िम्मेदारी पहले मिलती है, पद बाद में।',
     ),
     mars: text(
       'You push hard and dislike slow bosses; choose which disagreements are worth having.',

@@ -6,7 +6,7 @@ export const family: SubjectText = {
   verdicts: {
     supportive: text(
       'Home is where you refuel. Whatever its quirks, your family is something you can lean on.',
-      'घर वह जगह है जहाँ आपकी ताक़त लौटती है। छोटी-मोटी बातें जो भी हों, परिवार आपका सहारा है।',
+      'घर लौटकर आपकी थकान उतर जाती है। छोटी-मोटी बातें जो भी हों, परिवार आपका सहारा है।',
     ),
     mixed: text(
       'Family is both your comfort and your homework: you are close, and you also need a door you can shut.',
@@ -52,7 +52,7 @@ export const family: SubjectText = {
     ),
     rahu: text(
       'You want a different kind of home from the one you knew, and may move more than once to find it. Belonging comes from people sooner than from the address.',
-      'आपको बचपन के घर से अलग तरह का घर चाहिए, और उसकी तलाश में ठिकाने बदल सकते हैं। अपनापन पते से पहले लोगों से मिलेगा।',
+      'आपको बचपन के घर से अलग तरह का घर चाहिए, और उसकी तलाश में ठिकाने बदल सकते हैं। अपनापन जगह से नहीं, लोगों से मिलेगा।',
     ),
     ketu: text(
       'You can feel like a fond visitor in your own family. A simple, uncluttered home suits you, and a regular call keeps the thread.',

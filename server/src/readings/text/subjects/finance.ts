@@ -14,7 +14,7 @@ export const finance: SubjectText = {
     ),
     demanding: text(
       'Keeping money takes more attention from you than earning it. It leaves for reasons that each seem good at the time.',
-      'आपके लिए कमाने से ज़्यादा ध्यान सँभालने में लगता है। पैसा ऐसी वजहों से निकलता है जो उस समय ठीक ही लगती हैं।',
+      'आपके लिए पैसा कमाने से कठिन उसे रोककर रखना है। पैसा ऐसी वजहों से निकलता है जो उस समय ठीक ही लगती हैं।',
     ),
   },
   conflict: text(
@@ -24,7 +24,7 @@ export const finance: SubjectText = {
   influences: {
     sun: text(
       'Money means dignity to you. You reach for the bill first, buy the better make, and find it very hard to ask for what you are owed.',
-      'आपके लिए पैसा स्वाभिमान की बात है। बिल पर पहला हाथ आपका जाता है, चीज़ बढ़िया ही चाहिए, और अपना बकाया माँगना सबसे कठिन लगता है।',
+      'आपके लिए पैसा स्वाभिमान की बात है। बिल चुकाने को सबसे पहले आपका हाथ बढ़ता है, चीज़ बढ़िया ही चाहिए, और अपना बकाया माँगना सबसे कठिन लगता है।',
     ),
     moon: text(
       'Your spending follows your mood and your family’s needs. A cushion put by matters to you for the sleep it gives, more than for the sum.',
@@ -36,7 +36,7 @@ export const finance: SubjectText = {
     ),
     mercury: text(
       'You compare, calculate and enjoy a good bargain. You like having more than one source of income, and small purchases are where you lose count.',
-      'तुलना करना, हिसाब लगाना और अच्छा सौदा पाना आपको भाता है। आमदनी के एक से ज़्यादा रास्ते पसंद हैं; गिनती छोटी ख़रीदों में छूटती है।',
+      'तुलना करना, हिसाब लगाना और अच्छा सौदा पाना आपको भाता है। आमदनी के एक से ज़्यादा रास्ते पसंद हैं; हिसाब छोटी-छोटी ख़रीदों में बिगड़ता है।',
     ),
     jupiter: text(
       'You trust that there will be enough, and spend gladly on learning, guests and good causes. Saying no to a relative is your difficulty.',
@@ -74,7 +74,7 @@ export const finance: SubjectText = {
     ),
     4: text(
       'Your money flows towards the home, and you feel richest in things you can live in or touch.',
-      'आपका पैसा घर की ओर बहता है, और संपन्नता का एहसास उन्हीं चीज़ों से होता है जिन्हें बरता जा सके।',
+      'आपका पैसा ज़्यादातर घर पर लगता है, और संपन्नता का एहसास उन्हीं चीज़ों से होता है जिन्हें बरता जा सके।',
     ),
     5: text(
       'Your wits earn for you, and you spend most readily on learning, hobbies and the young.',

@@ -14,12 +14,12 @@ export const marriage: SubjectText = {
     ),
     demanding: text(
       'Partnership is where you do much of your growing. It rewards patience and plain speech, and tends to be better in its later years than its first.',
-      'रिश्ता वह जगह है जहाँ आपको सबसे ज़्यादा सीखने को मिलता है। धीरज और साफ़ बात से वह सँवरता है, और शुरुआती सालों से बेहतर बाद के साल रहते हैं।',
+      'आपको सबसे ज़्यादा सीख रिश्ते से मिलती है। धीरज और साफ़ बात से वह सँवरता है, और शुरुआती सालों से बेहतर बाद के साल रहते हैं।',
     ),
   },
   conflict: text(
     '{Support} brings the warmth, while {friction} brings a recurring argument. Neither cancels the other: expect the same disagreement to return, and to matter less each time.',
-    '{support} से रिश्ते में अपनापन आता है और {friction} से एक बहस बार-बार लौटती है। कोई किसी को काटता नहीं: वही मतभेद फिर आएगा, पर हर बार हल्का होकर।',
+    '{support} से रिश्ते में अपनापन आता है और {friction} से एक बहस बार-बार लौटती है। दोनों साथ चलते हैं: वही मतभेद फिर आएगा, पर हर बार हल्का होकर।',
   ),
   influences: {
     sun: text(
@@ -40,7 +40,7 @@ export const marriage: SubjectText = {
     ),
     jupiter: text(
       'You look for good character and shared values, and you give a partner room to grow. Watch that advice does not take the place of listening.',
-      'आपको साथी में अच्छा चरित्र और मिलते संस्कार चाहिए, और उसे बढ़ने की जगह देना आपको आता है। बस सलाह सुनने की जगह न ले ले।',
+      'आपको साथी में अच्छा चरित्र और मिलते संस्कार चाहिए, और उसे बढ़ने की जगह देना आपको आता है। बस ध्यान रहे कि सलाह देने में सुनना न छूट जाए।',
     ),
     venus: text(
       'Affection has to be shown for you to feel it: time, touch, a little ceremony. You keep the peace well, at times by leaving the real subject alone.',
@@ -48,7 +48,7 @@ export const marriage: SubjectText = {
     ),
     saturn: text(
       'You commit slowly and then completely. Love, to you, is turning up and doing your share, though a partner may also need to hear it said.',
-      'भरोसा करने में आपको समय लगता है, पर फिर वह पूरा होता है। आपके लिए प्यार का मतलब ज़िम्मेदारी निभाना है, हालाँकि साथी को उसे सुनना भी होता है।',
+      'भरोसा करने में आपको समय लगता है, पर फिर पूरे मन से होता है। आपके लिए प्यार का मतलब ज़िम्मेदारी निभाना है, हालाँकि साथी को उसे सुनना भी होता है।',
     ),
     rahu: text(
       'Someone from a different background or way of life holds your interest. You expect a lot of a partner, and are happiest once the real person replaces the imagined one.',
@@ -70,7 +70,7 @@ export const marriage: SubjectText = {
     ),
     3: text(
       'The bond lives on messages, errands and short trips together, and wilts when you only discuss chores.',
-      'रिश्ता संदेशों, साथ की भागदौड़ और छोटी यात्राओं से जीता है; बात सिर्फ़ कामकाज की रह जाए तो मुरझाने लगता है।',
+      'रिश्ता संदेशों, साथ की भागदौड़ और छोटी यात्राओं से हरा रहता है; बात सिर्फ़ कामकाज की रह जाए तो मुरझाने लगता है।',
     ),
     4: text(
       'Making a home together is the heart of it, and a partner’s bond with your mother colours the rest.',
@@ -106,7 +106,7 @@ export const marriage: SubjectText = {
     ),
     12: text(
       'Distance or travel is often part of the story, and you are closest when away from everyone else.',
-      'दूरी या यात्रा अक्सर इस कहानी का हिस्सा होती है, और सबसे ज़्यादा नज़दीकी सबसे दूर, अकेले में मिलती है।',
+      'दूरी या यात्रा अक्सर इस रिश्ते का हिस्सा होती है, और सबसे ज़्यादा नज़दीकी भीड़ से दूर मिलती है।',
     ),
   },
   aspects: {

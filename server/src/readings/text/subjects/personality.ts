@@ -19,7 +19,7 @@ export const personality: SubjectText = {
   },
   conflict: text(
     '{Support} gives you footing, while {friction} makes you question it. Others mostly see the first; the second is what you meet when you are tired, so judge yourself on a rested day.',
-    '{support} से आपको मज़बूत ज़मीन मिलती है, पर {friction} के कारण उसी पर सवाल भी उठते हैं। लोग अक्सर पहला रूप देखते हैं; दूसरा थकान में सामने आता है, इसलिए ख़ुद को थके हुए दिन में न आँकें।',
+    '{support} से आपको मज़बूत ज़मीन मिलती है, पर {friction} के कारण उसी पर सवाल भी उठते हैं। लोग अक्सर पहला रूप देखते हैं; दूसरा थकान में सामने आता है, इसलिए थकान में अपने बारे में राय न बनाएँ।',
   ),
   influences: {
     sun: text(
@@ -70,7 +70,7 @@ export const personality: SubjectText = {
     ),
     3: text(
       'You are largely self-made, and you find out what you can do by trying it with your own hands.',
-      'आपने ख़ुद को काफ़ी हद तक ख़ुद गढ़ा है; अपनी क्षमता का पता आपको हाथ आज़माकर ही चलता है।',
+      'आपने अपनी राह काफ़ी हद तक ख़ुद बनाई है; अपनी क्षमता का पता आपको हाथ आज़माकर ही चलता है।',
     ),
     4: text(
       'Your strength comes from having a base: when home is settled, you can face almost anything outside it.',
@@ -111,7 +111,7 @@ export const personality: SubjectText = {
   },
   aspects: {
     jupiter: text(
-      'It lends you a benefit of the doubt: strangers trust you quickly, and you recover your good humour after a setback.',
+      'It earns you the benefit of the doubt: strangers trust you quickly, and you recover your good humour after a setback.',
       'इससे अनजान लोग भी आप पर जल्दी भरोसा करते हैं, और झटके के बाद आपकी सहजता लौट आती है।',
     ),
     saturn: text(

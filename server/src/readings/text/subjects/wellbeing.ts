@@ -10,7 +10,7 @@ export const wellbeing: SubjectText = {
     ),
     mixed: text(
       'Your calm is real, but it needs upkeep: it holds while your routine does, and frays when you skip your quiet time.',
-      'आपकी शांति सच्ची है, पर देखभाल माँगती है: दिनचर्या बनी रहे तो टिकती है, अपने लिए समय न मिले तो बिखरने लगती है।',
+      'आपका मन शांत रह सकता है, पर यह शांति देखभाल माँगती है: दिनचर्या बनी रहे तो टिकती है, अपने लिए समय न मिले तो बिखरने लगती है।',
     ),
     demanding: text(
       'You feel things at full strength and keep turning them over, so calm is something you practise.',
@@ -28,11 +28,11 @@ export const wellbeing: SubjectText = {
     ),
     moon: text(
       'Your feelings come in tides and pass by themselves if you let them. Familiar food, water and your own people bring you back.',
-      'भावनाएँ लहरों की तरह आती हैं और रोकें नहीं तो ख़ुद उतर जाती हैं। घर का खाना, पानी का किनारा और अपने लोग मन को लौटा लाते हैं।',
+      'भावनाएँ लहरों की तरह आती हैं और रोकें नहीं तो ख़ुद उतर जाती हैं। घर का खाना, पानी का किनारा और अपने लोग मन को सँभाल लेते हैं।',
     ),
     mars: text(
       'Worry turns into irritation in you, and it needs an outlet. A fast walk does more than a long talk.',
-      'आपकी चिंता चिड़चिड़ाहट बनकर निकलती है और उसे रास्ता चाहिए। लंबी बातचीत से ज़्यादा काम तेज़ सैर करती है।',
+      'आपकी चिंता चिड़चिड़ाहट बनकर निकलती है और उसे रास्ता चाहिए। लंबी बातचीत से ज़्यादा राहत तेज़ सैर से मिलती है।',
     ),
     mercury: text(
       'You think your feelings through, sometimes in circles. Writing a worry down usually shrinks it to its true size.',
@@ -66,7 +66,7 @@ export const wellbeing: SubjectText = {
     ),
     saturn: text(
       'You take things seriously and are slow to let yourself enjoy them. Put rest in the diary, or it will not happen.',
-      'हर बात गंभीरता से लेने की आदत है, और ख़ुश होने की इजाज़त ख़ुद को देर से मिलती है। आराम का समय पहले से तय करें, वरना वह टलता रहेगा।',
+      'हर बात गंभीरता से लेने की आदत है, और खुलकर ख़ुश होने में वक़्त लगता है। आराम का समय पहले से तय करें, वरना वह टलता रहेगा।',
     ),
     mars: text(
       'Your reactions are fast, and the first one is rarely your considered one.',
