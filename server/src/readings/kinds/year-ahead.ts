@@ -7,7 +7,6 @@ import {
   getYearAhead,
   findTransit,
   intersect,
-  overlaps,
   type DateRange,
 } from '../chart-lookup.js';
 import { describeUnknownTime } from '../composer/chart-facts.js';
