@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { openPlans } from '@/components/billing/open-plans';
 import { Banner } from '@/components/ui/Banner';
@@ -52,8 +52,11 @@ export function Conversation(props: ConversationProps) {
   const { t, language } = useI18n();
   const isOnline = useIsOnline();
   const { scrollViewRef, revealExchange } = useExchangeScrolling();
-  const questions = history.data ?? [];
-  const isEmpty = !history.isPending && questions.length === 0 && !openExchange;
+  // A page of answers is first drawn in a background render, so that opening the tab does not wait.
+  const isHistoryShown = useDeferredValue(!history.isPending, false);
+  const questions = (isHistoryShown && history.data) || [];
+  const hasEarlierPage = isHistoryShown && history.hasNextPage;
+  const isEmpty = isHistoryShown && questions.length === 0 && !openExchange;
   const canSuggest = isOnline && !props.isPending && quota?.remaining !== 0;
   const openExchangeKey = `${openExchange?.draft.id}:${openExchange?.reply?.outcome}:${openExchange?.error?.name}`;
 
@@ -62,11 +65,11 @@ export function Conversation(props: ConversationProps) {
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={history.hasNextPage ? { minIndexForVisible: 1 } : undefined}
+      maintainVisibleContentPosition={hasEarlierPage ? { minIndexForVisible: 1 } : undefined}
       contentContainerStyle={{ gap: 16, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 }}
     >
-      {history.isPending && <Skeleton heights={[48, 220]} />}
-      {history.hasNextPage && (
+      {!isHistoryShown && <Skeleton heights={[48, 220]} />}
+      {hasEarlierPage && (
         <Button
           variant="plain"
           label={t('ask.showEarlier')}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { TabHeader } from '@/components/navigation/Headers';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
@@ -8,6 +8,7 @@ import { useSelectedPerson } from '@/components/people/use-selected-person';
 import { ChipTabs } from '@/components/ui/ChipTabs';
 import { FadeInColumn } from '@/components/ui/FadeInColumn';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/States';
 import type { Person } from '@/lib/api/people';
 import { useNow } from '@/lib/hooks/use-now';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -23,10 +24,12 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
   const now = useNow(CLOCK_INTERVAL_MS);
   const scrollViewRef = useRef<ScrollView>(null);
   const section = SECTIONS.find(({ key }) => key === sectionKey) ?? SECTIONS[0];
+  // The header and the chips respond at once; the section is calculated in a background render.
+  const shownSection = useDeferredValue<typeof section | null>(section, null);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [section]);
+  }, [shownSection]);
 
   return (
     <Screen
@@ -44,11 +47,19 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
       }
     >
       {!chart.ascendant && (
-        <UnknownTimeBanner person={person} chart={chart} isBrief={section !== SECTIONS[0]} />
+        <UnknownTimeBanner
+          person={person}
+          chart={chart}
+          isBrief={(shownSection ?? section) !== SECTIONS[0]}
+        />
       )}
-      <FadeInColumn key={section.key}>
-        <section.Component person={person} chart={chart} now={now} />
-      </FadeInColumn>
+      {shownSection ? (
+        <FadeInColumn key={shownSection.key}>
+          <shownSection.Component person={person} chart={chart} now={now} />
+        </FadeInColumn>
+      ) : (
+        <Skeleton heights={[400, 160]} />
+      )}
     </Screen>
   );
 }

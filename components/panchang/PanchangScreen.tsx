@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { TabHeader } from '@/components/navigation/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Skeleton } from '@/components/ui/States';
 import { toLocalDateTime } from '@/lib/geo/time-zone';
 import { useNow } from '@/lib/hooks/use-now';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -29,13 +30,15 @@ export function PanchangScreen({ sectionKey, requestedDate = '' }: PanchangScree
   const today = toLocalDateTime(now, useHomeCity().tzName).date;
   const date = isPanchangDate(requestedDate) ? requestedDate : today;
   const section = SECTION_KEYS.find((key) => key === sectionKey) ?? 'day';
+  // The header responds at once; the section is calculated in a background render.
+  const shownSection = useDeferredValue<typeof section | null>(section, null);
   // Held here, so that the search survives a look at one of its days.
   const muhuratForm = useMuhuratForm(today);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [section]);
+  }, [shownSection]);
 
   // Today is stored as no date, so that the screen follows the calendar past midnight.
   function openDay(selectedDate: string) {
@@ -60,11 +63,14 @@ export function PanchangScreen({ sectionKey, requestedDate = '' }: PanchangScree
         </>
       }
     >
-      {section === 'day' && <DaySection date={date} today={today} now={now} onOpenDay={openDay} />}
-      {section === 'festivals' && (
+      {shownSection === null && <Skeleton heights={[56, 280, 200]} />}
+      {shownSection === 'day' && (
+        <DaySection date={date} today={today} now={now} onOpenDay={openDay} />
+      )}
+      {shownSection === 'festivals' && (
         <FestivalsSection key={date} initialDate={date} today={today} onOpenDay={openDay} />
       )}
-      {section === 'muhurat' && (
+      {shownSection === 'muhurat' && (
         <MuhuratSection form={muhuratForm} today={today} now={now} onOpenDay={openDay} />
       )}
     </Screen>

@@ -25,3 +25,15 @@ test('one oversized query does not displace older ones', () => {
 
   expect(listSavedHashes(queries)).toEqual(['people']);
 });
+
+test('a query marked persistsFirstPageOnly is saved without its later pages', () => {
+  const data = { pages: ['newest', 'older'], pageParams: [null, 'cursor'] };
+  const query = { ...createQuery('history', 1, data), meta: { persistsFirstPageOnly: true } };
+
+  const saved = JSON.parse(serializeCache({ clientState: { mutations: [], queries: [query] } }));
+
+  expect(saved.clientState.queries[0].state.data).toEqual({
+    pages: ['newest'],
+    pageParams: [null],
+  });
+});

@@ -40,6 +40,8 @@ export function useQuestionHistory(personId: string, mode: QuestionMode) {
       ),
     initialPageParam: FIRST_PAGE_CURSOR,
     getNextPageParam: (page) => page.nextCursor,
+    // Every restored page would be drawn and fetched again at each launch.
+    meta: { persistsFirstPageOnly: true },
     select: ({ pages }) => pages.flatMap((page) => page.questions).reverse(),
   });
 }

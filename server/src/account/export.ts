@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
+import { constants } from 'node:zlib';
 
 import { ZipArchive } from 'archiver';
 import type { Transaction } from 'sequelize';
@@ -33,6 +34,19 @@ async function readUserData(userId: string, transaction: Transaction): Promise<J
   return files;
 }
 
+/** Yields an array one row at a time, so that a long history does not block other requests. */
+function* serializeJson(content: unknown): Generator<string> {
+  if (!Array.isArray(content)) {
+    yield JSON.stringify(content, null, 2);
+    return;
+  }
+  yield '[';
+  for (const [index, row] of content.entries()) {
+    yield `${index === 0 ? '' : ','}\n${JSON.stringify(row, null, 2)}`;
+  }
+  yield '\n]';
+}
+
 /** Waits for each entry to be written, so that memory holds one photo at a time. */
 async function writeArchive(
   archive: ZipArchive,
@@ -41,7 +55,7 @@ async function writeArchive(
   photoStore: PhotoStore,
 ): Promise<void> {
   for (const [name, content] of files) {
-    await once(archive.append(JSON.stringify(content, null, 2), { name }), 'entry');
+    await once(archive.append(Readable.from(serializeJson(content)), { name }), 'entry');
   }
   for (const key of await photoStore.list(userId)) {
     const photo = await photoStore.read(key);
@@ -66,7 +80,7 @@ export async function createExport(userId: string, dependencies: Dependencies): 
     };
   });
 
-  const archive = new ZipArchive();
+  const archive = new ZipArchive({ zlib: { level: constants.Z_BEST_SPEED } });
   const timeout = setTimeout(() => archive.destroy(), EXPORT_TIMEOUT_MS);
   archive.on('close', async () => {
     clearTimeout(timeout);
