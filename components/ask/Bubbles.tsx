@@ -14,7 +14,7 @@ export function QuestionBubble({ text }: { text: string }) {
 export function ReplyBubble({ headline, children }: { headline: string; children: ReactNode }) {
   return (
     <Card className="mr-3 gap-3 rounded-bl">
-      <Text role="heading" aria-live="polite" weight="bold">
+      <Text role="heading" weight="bold">
         {headline}
       </Text>
       {children}

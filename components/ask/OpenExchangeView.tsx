@@ -18,7 +18,7 @@ function PendingReply({ mode }: { mode: QuestionMode }) {
   const { t } = useI18n();
   const { colors } = useTheme();
   return (
-    <Card aria-live="polite" className="flex-row items-center gap-3 self-start rounded-bl py-3">
+    <Card className="flex-row items-center gap-3 self-start rounded-bl py-3">
       <ActivityIndicator aria-hidden color={colors.primary} />
       <Text color="mutedForeground" className="shrink">
         {t(`ask.pending.${mode}`)}

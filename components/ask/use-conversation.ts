@@ -8,9 +8,13 @@ import {
   useAskQuestion,
   useQuestionHistory,
   type QuestionMode,
+  type QuestionReply,
   type QuestionTopic,
   type UnchargedReply,
 } from '@/lib/api/questions';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import type { Formatter } from '@/lib/i18n/formatter';
+import { useI18n } from '@/lib/i18n/use-i18n';
 import { useHomeCity } from '@/lib/stores/home-city';
 import { buildQuestionInput, type QuestionDraft } from './question-input';
 
@@ -47,11 +51,19 @@ function useQuota(): Quota | null {
   return { remaining: Math.max(0, limit - entitlement.usage.questions), limit };
 }
 
+function getReplyHeadline(reply: QuestionReply, { t, language }: Formatter): string {
+  if (reply.outcome === 'answered') return reply.question.answer.headline[language];
+  const isSelfHarm = reply.outcome === 'refused' && reply.isSelfHarm;
+  return t(`ask.${isSelfHarm ? 'selfHarm' : reply.outcome}.title`);
+}
+
 export function useConversation({ person, mode, onRejected }: ConversationOptions) {
   const city = useHomeCity();
   const quota = useQuota();
   const history = useQuestionHistory(person.id, mode);
   const mutation = useAskQuestion(buildQuestionInput);
+  const formatter = useI18n();
+  useAnnouncement(mutation.data && getReplyHeadline(mutation.data, formatter));
 
   function sendDraft(draft: QuestionDraft) {
     mutation.mutate(draft, {

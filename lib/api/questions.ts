@@ -14,10 +14,8 @@ export type QuestionMode = components['schemas']['QuestionMode'];
 export type QuestionTopic = components['schemas']['QuestionTopic'];
 export type AnswerWindow = components['schemas']['AnswerWindow'];
 export type PrashnaMoment = components['schemas']['PrashnaMoment'];
-export type UnchargedReply = Exclude<
-  components['schemas']['QuestionReply'],
-  { outcome: 'answered' }
->;
+export type QuestionReply = components['schemas']['QuestionReply'];
+export type UnchargedReply = Exclude<QuestionReply, { outcome: 'answered' }>;
 
 type History = InfiniteData<components['schemas']['QuestionPage'], string | null>;
 

@@ -64,6 +64,14 @@ describe.each(QUESTIONS)('the answer to "%s"', (text) => {
   });
 });
 
+test('a "when" question on money gets a window within five years', () => {
+  const firstStartDates = SNAPSHOTS.map(
+    (snapshot) => getAnswer('When will my money improve?', snapshot).windows[0].startDate,
+  );
+
+  expect(firstStartDates.filter((date) => date >= '2032')).toEqual([]);
+});
+
 describe('the direct answer', () => {
   // On 5 February 1962 the seven visible planets were all in sidereal Capricorn.
   const { snapshot } = createSeededChart({

@@ -6,12 +6,12 @@ import {
   type ComposerContext,
   type Dosha,
 } from '../../readings/composer/index.js';
+import { findWeakestPlanet } from '../../readings/composer/strength.js';
 import { fillText, text } from '../../readings/text/localized-text.js';
 import { PLANET_NAMES } from '../../readings/text/names.js';
 import type { Planet } from '../../readings/vocabulary.js';
 import type { QuestionDetails } from '../classification/details.js';
 import { createContent, promoteSentence, type AnswerContent } from './content.js';
-import { findExtremePlanet } from './fact-answer.js';
 
 const DOSHA_PLANETS: Record<Dosha, Planet> = {
   manglik: 'mars',
@@ -69,7 +69,7 @@ export function answerRemedyQuestion(
     const values = { topic: rule.text.topic, planet: PLANET_NAMES[lord] };
     return createContent(fillText(HEADLINES.topicRemedy, values), describeRemedy(lord, context));
   }
-  const weakestPlanet = PLANET_NAMES[findExtremePlanet(context, -1)];
+  const weakestPlanet = PLANET_NAMES[findWeakestPlanet(context.snapshot)];
   return createContent(
     fillText(template, { planet: weakestPlanet }),
     composeSubject('remedy', context).paragraphs,

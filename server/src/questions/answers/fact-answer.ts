@@ -1,5 +1,5 @@
 /** Questions about the chart itself. The headline states the fact. */
-import { getHouseFacts } from '../../readings/chart-lookup.js';
+import { findHighest, getHouseFacts } from '../../readings/chart-lookup.js';
 import {
   describeAscendant,
   describeHouse,
@@ -10,6 +10,7 @@ import {
   type ComposerContext,
 } from '../../readings/composer/index.js';
 import { createMoonFactor } from '../../readings/composer/planet-factors.js';
+import { findWeakestPlanet } from '../../readings/composer/strength.js';
 import type { LocalizedText } from '../../readings/source-schemas.js';
 import { createParagraph } from '../../readings/sources.js';
 import { fillText, joinList, joinSentences, text } from '../../readings/text/localized-text.js';
@@ -68,11 +69,8 @@ function statePlanet(headline: LocalizedText, planet: Planet, context: ComposerC
   return createContent(fillText(headline, values), describePlanet(planet, context));
 }
 
-/** `direction` is 1 for the strongest planet and -1 for the weakest. */
-export function findExtremePlanet({ snapshot }: ComposerContext, direction: 1 | -1): Planet {
-  return PLANETS.reduce((best, planet) =>
-    direction * (weighPlanet(snapshot, planet) - weighPlanet(snapshot, best)) > 0 ? planet : best,
-  );
+function findStrongestPlanet({ snapshot }: ComposerContext): Planet {
+  return findHighest(PLANETS, (planet) => weighPlanet(snapshot, planet));
 }
 
 function stateAscendant(context: ComposerContext): AnswerContent {
@@ -130,9 +128,9 @@ const FACT_WRITERS: Record<Fact, (context: ComposerContext) => AnswerContent> = 
   yogas: stateYogas,
   retrograde: stateRetrogradePlanets,
   strongestPlanet: (context) =>
-    statePlanet(HEADLINES.strongest, findExtremePlanet(context, 1), context),
+    statePlanet(HEADLINES.strongest, findStrongestPlanet(context), context),
   weakestPlanet: (context) =>
-    statePlanet(HEADLINES.weakest, findExtremePlanet(context, -1), context),
+    statePlanet(HEADLINES.weakest, findWeakestPlanet(context.snapshot), context),
   luckyAttributes: (context) =>
     statePlanet(HEADLINES.luckyAttributes, getHouseFacts(context.snapshot, 1).lord, context),
 };

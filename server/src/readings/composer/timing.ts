@@ -1,5 +1,6 @@
+import { DAY_MS } from '../../time.js';
 import { containsDate, findDasha, overlaps, type DateRange } from '../chart-lookup.js';
-import type { ChartSnapshot, TimingWindow } from '../snapshot-schemas.js';
+import type { ChartSnapshot, TimingWindow, Transit } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText, Source } from '../source-schemas.js';
 import {
   citeDasha,
@@ -12,7 +13,7 @@ import {
 import { fillText, joinList, joinSentences } from '../text/localized-text.js';
 import { getSignName, PLANET_NAMES } from '../text/names.js';
 import { TIMING_FRAMES, TIMING_TOPIC_NAMES } from '../text/periods.js';
-import { TimingTopicSchema } from '../vocabulary.js';
+import { TimingTopicSchema, type House } from '../vocabulary.js';
 import type { ComposerContext } from './context.js';
 import { createFocus, type Focus } from './house-factors.js';
 import { findAgeNote } from './life-subject.js';
@@ -23,6 +24,9 @@ import type { LifeSubject } from './subjects.js';
 /** A "when" question is about the next few years, so a window in them outranks a later one. */
 const NEAR_YEAR_COUNT = 4;
 const MAX_WINDOW_COUNT = 3;
+/** The houses that Jupiter aspects, counting its own as the first. */
+const JUPITER_ASPECTS = [5, 7, 9];
+const MIN_ASPECT_DAY_COUNT = 90;
 
 type RatedWindow = Pick<TimingWindow, 'startDate' | 'endDate' | 'strength'>;
 
@@ -52,7 +56,16 @@ function explainTimingWindow(snapshot: ChartSnapshot, window: TimingWindow): Exp
   };
 }
 
-/** For a subject without timing windows: the periods of its planets, then Jupiter's visits. */
+function isLastingJupiterAspect(transit: Transit, house: House): boolean {
+  const dayCount = (Date.parse(transit.endDate) - Date.parse(transit.startDate)) / DAY_MS;
+  return (
+    transit.planet === 'jupiter' &&
+    JUPITER_ASPECTS.includes(((house - transit.house + 12) % 12) + 1) &&
+    dayCount >= MIN_ASPECT_DAY_COUNT
+  );
+}
+
+/** For a subject without timing windows: the periods of its planets, then Jupiter's transits. */
 function listActivations({
   snapshot,
   house,
@@ -83,7 +96,18 @@ function listActivations({
       reason: fillText(TIMING_FRAMES.jupiterTransit, { house: housePhrase }),
       sources: [citeHouseTransit(snapshot, transit)],
     }));
-  return [...dashaWindows, ...transitWindows];
+  const aspectWindows = snapshot.transits
+    .filter((transit) => isLastingJupiterAspect(transit, house))
+    .map((transit) => ({
+      ...transit,
+      strength: 'moderate' as const,
+      reason: fillText(TIMING_FRAMES.jupiterAspect, {
+        house: housePhrase,
+        sign: getSignName(transit.signIndex),
+      }),
+      sources: [citeHouseTransit(snapshot, transit)],
+    }));
+  return [...dashaWindows, ...transitWindows, ...aspectWindows];
 }
 
 /** Best first, with the near ones ahead of the far ones. */

@@ -307,6 +307,10 @@ export const TIMING_FRAMES = {
     'यह {planet} की अंतर्दशा है, जो {house} में बैठा है।',
   ),
   jupiterTransit: text('Jupiter is then passing through {house}.', 'तब गुरु {house} से गुज़रता है।'),
+  jupiterAspect: text(
+    'From {sign}, Jupiter then casts its aspect on {house}.',
+    'तब गुरु {sign} राशि से {house} पर दृष्टि डालता है।',
+  ),
   noWindow: text(
     'No single stretch stands out for {topic} in the next ten years, so your own readiness is the better guide.',
     'अगले दस साल में {topic} के लिए कोई एक दौर अलग से नहीं उभरता, इसलिए अपनी तैयारी को ही संकेत मानें।',
