@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { createRange } from '@/lib/collections';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { mergeClasses } from '@/lib/theme/class-names';
-import { CODE_LENGTH, normalizeCode } from './auth-input';
+import { CODE_LENGTH, getEditedCode } from './auth-input';
 
 interface CodeInputProps {
   code: string;
@@ -37,7 +37,7 @@ export function CodeInput({ code, error, onChange }: CodeInputProps) {
         <TextInput
           aria-label={t('auth.code.label')}
           value={code}
-          onChangeText={(text) => onChange(normalizeCode(text))}
+          onChangeText={(text) => onChange(getEditedCode(code, text))}
           inputMode="numeric"
           autoComplete="one-time-code"
           autoFocus

@@ -14,12 +14,12 @@ export function EmailScreen() {
 
   function sendCode() {
     const email = submitEmail();
-    if (email) requestCode(email, () => router.push('/sign-in/code'));
+    if (email) requestCode(email, () => router.navigate('/sign-in/code'));
   }
 
   function openPasswordScreen() {
     useSignInState.setState({ email: text });
-    router.push('/sign-in/password');
+    router.navigate('/sign-in/password');
   }
 
   return (

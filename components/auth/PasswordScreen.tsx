@@ -20,13 +20,15 @@ export function PasswordScreen() {
   const secondsLeft = useResendSecondsLeft(email ?? '');
 
   function submitPassword() {
+    if (signIn.isPending) return;
     const validEmail = submitEmail();
     if (validEmail && password) signIn.mutate({ method: 'password', email: validEmail, password });
   }
 
   function resetPassword() {
+    signIn.reset();
     const validEmail = submitEmail();
-    if (validEmail) reset.requestCode(validEmail, () => router.push('/sign-in/reset'));
+    if (validEmail) reset.requestCode(validEmail, () => router.navigate('/sign-in/reset'));
   }
 
   return (
@@ -50,7 +52,7 @@ export function PasswordScreen() {
         onChange={setPassword}
         onSubmit={submitPassword}
       />
-      <ErrorBanner error={reset.error ?? signIn.error} />
+      <ErrorBanner error={signIn.error ?? reset.error} />
       <Button
         variant="plain"
         label={

@@ -26,6 +26,7 @@ export function ResetPasswordScreen() {
   }
 
   function submitReset() {
+    if (signIn.isPending) return;
     setHasSubmitted(true);
     if (code.length === CODE_LENGTH && isValidPassword(password))
       signIn.mutate({ method: 'reset', email, code, password });

@@ -34,7 +34,7 @@ export function WelcomeScreen() {
   function acceptTerms(method: IdentityProvider | 'email') {
     useSignInState.setState({ hasAcceptedTerms: true });
     setChosenMethod(null);
-    if (method === 'email') router.push('/sign-in/email');
+    if (method === 'email') router.navigate('/sign-in/email');
     else identitySignIn.startSignIn(method);
   }
 

@@ -17,6 +17,16 @@ export function normalizeCode(text: string): string {
   return normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
+/**
+ * Returns the code after the input's text changed from `code` to `text`. A paste or an autofill
+ * appends to the text, so a whole code, or any digit after a whole code, starts a new code.
+ */
+export function getEditedCode(code: string, text: string): string {
+  const appendedCode = text.startsWith(code) ? normalizeCode(text.slice(code.length)) : '';
+  const overflows = code.length + appendedCode.length > CODE_LENGTH;
+  return overflows ? appendedCode : normalizeCode(text);
+}
+
 export function isValidPassword(password: string): boolean {
   return password.length >= 8 && password.length <= 128;
 }

@@ -26,8 +26,8 @@ useSession.subscribe(({ token }, previousSession) => {
 /** The epoch milliseconds at which each address may request another code. */
 const useResendDeadlines = createAccountStore<Record<string, number>>('resendDeadlines', 1, {});
 
-export function startResendCountdown(email: string) {
-  useResendDeadlines.setState({ [email]: Date.now() + RESEND_DELAY_SECONDS * 1000 });
+export function startResendCountdown(email: string, delaySeconds: number) {
+  useResendDeadlines.setState({ [email]: Date.now() + delaySeconds * 1000 });
 }
 
 export function isResendCountdownRunning(email: string): boolean {

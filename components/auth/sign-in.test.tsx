@@ -17,6 +17,10 @@ function renderSignedOut(routes = {}) {
   });
 }
 
+function waitForAbort({ signal }) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+}
+
 async function submitEmail(email = 'asha@example.com') {
   await pressButton('Continue with email');
   await pressButton('I am 18 or older, and I agree');
@@ -75,8 +79,6 @@ test('the countdown survives leaving the code screen', async () => {
 });
 
 test('a request without a reply times out after 15 seconds and offers a retry', async () => {
-  const waitForAbort = ({ signal }) =>
-    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
   await renderSignedOut({ 'POST /auth/email/start': waitForAbort });
   await submitEmail();
   await advanceTime(14_000);
@@ -85,12 +87,71 @@ test('a request without a reply times out after 15 seconds and offers a retry', 
   expect(screen.getByText('Try again')).toBeOnTheScreen();
 });
 
+test('a code that was mailed without a reply can still be entered', async () => {
+  await renderSignedOut({
+    'POST /auth/email/start': () =>
+      createErrorResponse(429, { code: 'rateLimited', retryAfterSeconds: 40 }),
+  });
+  await submitEmail();
+  expect(screen.getByRole('button', { name: /Resend code in (39|40) s/ })).toBeDisabled();
+});
+
+test('the hourly limit on codes is reported with its wait', async () => {
+  await renderSignedOut({
+    'POST /auth/email/start': () =>
+      createErrorResponse(429, { code: 'rateLimited', retryAfterSeconds: 1200 }),
+  });
+  await submitEmail();
+  expect(screen.getByText(/Wait 20 minutes/)).toBeOnTheScreen();
+});
+
+test('the return key sends no second request while one is pending', async () => {
+  const { requests } = await renderSignedOut({
+    'POST /auth/email/start': () => new Promise(() => {}),
+  });
+  await submitEmail();
+  fireEvent(screen.getByLabelText('Email address'), 'submitEditing');
+  await advanceTime();
+  expect(requests).toHaveLength(1);
+});
+
+test.each([
+  ['a rejected code', '000000'],
+  ['a partly typed code', '12'],
+])('a code pasted after %s replaces it', async (_description, typedCode) => {
+  const { requests } = await renderSignedOut({
+    'POST /auth/email/verify': () => createErrorResponse(422, { code: 'codeIncorrect' }),
+  });
+  await submitEmail();
+  await enterCode(typedCode);
+  await enterCode(`${typedCode}123 456`);
+  expect(requests.at(-1).body.code).toBe('123456');
+});
+
 test('a 401 returns to sign-in', async () => {
   const { services } = await renderApp('/kundli', {
     routes: { 'GET /people': () => createErrorResponse(401, { code: 'unauthenticated' }) },
   });
   expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
   expect(await services.tokenStore.read()).toBeNull();
+});
+
+test('a connection that drops during the body is a network failure', async () => {
+  const response = new Response('{"people":', { headers: { 'Content-Type': 'application/json' } });
+  response.text = async () => failWithNetworkError();
+  await renderApp('/kundli', { routes: { 'GET /people': () => response } });
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('a body that stalls times out after 15 seconds', async () => {
+  function createStalledResponse({ signal }) {
+    const response = new Response('', { headers: { 'Content-Type': 'application/json' } });
+    response.text = () => waitForAbort({ signal });
+    return response;
+  }
+  await renderApp('/kundli', { routes: { 'GET /people': createStalledResponse } });
+  await advanceTime(15_000);
+  expect(screen.getByText(/No answer came within 15 seconds/)).toBeOnTheScreen();
 });
 
 test('a network failure keeps the session', async () => {

@@ -22,7 +22,7 @@ export function useIdentitySignIn() {
       const email = hasErrorCode(error, 'emailCodeRequired') && error.details?.email;
       if (!email) throw error;
       useSignInState.setState({ email, pendingCredential: credential });
-      codeRequest.requestCode(email, () => router.push('/sign-in/code'));
+      codeRequest.requestCode(email, () => router.navigate('/sign-in/code'));
     }
   }
 

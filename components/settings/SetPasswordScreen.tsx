@@ -20,6 +20,7 @@ export function SetPasswordScreen() {
   const isCurrentWrong = hasErrorCode(savePassword.error, 'credentialsIncorrect');
 
   function submitPassword() {
+    if (savePassword.isPending) return;
     setHasSubmitted(true);
     if (isValidPassword(password))
       savePassword.mutate({ password, currentPassword: currentPassword || undefined });

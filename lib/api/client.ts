@@ -5,15 +5,22 @@ import { endSession, useSession } from '@/lib/stores/session';
 import { ApiError, type ServerError } from './errors';
 import type { paths } from './generated/schema';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
+
+/** `fetch` resolves at the headers, so a JSON body is read here, where the timeout covers it. */
+async function bufferJsonBody(response: Response): Promise<Response> {
+  const { status, headers } = response;
+  if (!headers.get('Content-Type')?.includes('json')) return response;
+  return new Response(await response.text(), { status, headers });
+}
 
 async function fetchWithTimeout(request: Request): Promise<Response> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    return await fetch(request, { signal: controller.signal });
+    return await bufferJsonBody(await fetch(request, { signal: controller.signal }));
   } catch {
     throw new ApiError(controller.signal.aborted ? 'timeout' : 'network');
   } finally {

@@ -23,7 +23,11 @@ export async function sendEmailCode(
   { mailer, rateLimits, secretKey }: Dependencies,
 ): Promise<void> {
   await rateLimits.codeResendByEmail.consume(email);
-  await rateLimits.codeSendByEmail.consume(email);
+  await rateLimits.codeSendByEmail.consume(email).catch(async (error: unknown) => {
+    // The app reads a running resend delay as proof that a code was mailed.
+    await rateLimits.codeResendByEmail.reset(email);
+    throw error;
+  });
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {

@@ -49,6 +49,19 @@ describe('requesting a code', () => {
     await startSignIn(email).expect(429);
   });
 
+  test('reports the hourly wait on each request past the hourly limit', async () => {
+    const email = createTestEmail();
+    for (let count = 0; count < 10; count += 1) {
+      await requestCode(email);
+      advanceClock(MINUTE_MS + 1);
+    }
+    await startSignIn(email);
+
+    const { body } = await startSignIn(email).expect(429);
+
+    expect(body.error.retryAfterSeconds).toBeGreaterThan(60);
+  });
+
   test('can be retried at once after the SMTP server fails', async () => {
     const email = createTestEmail();
     vi.spyOn(inbox, 'send').mockRejectedValueOnce(new Error('SMTP failure'));
