@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
@@ -12,8 +14,10 @@ import {
   type OneOffType,
 } from '@/lib/api/entitlement';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { useServices } from '@/lib/services/services';
 import { CurrentPlanCard } from './CurrentPlanCard';
 import { ONE_OFFS, OneOffCard } from './OneOffCard';
+import { clearBlockedFeature } from './open-plans';
 import { PlanCard } from './PlanCard';
 import { StoreFooter } from './StoreFooter';
 
@@ -50,11 +54,18 @@ function BlockedBanner({ feature, entitlement }: { feature: Feature; entitlement
 
 export function PlansScreen({ feature, personIds }: PlansScreenProps) {
   const { t } = useI18n();
+  const { billing } = useServices();
   const entitlementQuery = useEntitlement();
   const offers = useOffers();
   const purchase = usePurchase();
+  const scrollViewRef = useRef<ScrollView>(null);
   const entitlement = entitlementQuery.data;
   const header = <StackHeader title={t('navigation.menu.plans.title')} />;
+
+  // "Add person" in a report's sheet can reach a limit while this screen is scrolled down.
+  useEffect(() => {
+    if (feature) scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [feature]);
 
   if (!entitlement) {
     return (
@@ -73,8 +84,10 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
 
   function placeOrder(order: Order) {
     purchase.mutate(order, {
-      onSuccess: (result) =>
-        router.push({ pathname: '/plans/result', params: { result, offer: order.offer } }),
+      onSuccess: (result) => {
+        if (result === 'paid') clearBlockedFeature();
+        router.navigate({ pathname: '/plans/result', params: { result, offer: order.offer } });
+      },
     });
   }
 
@@ -86,6 +99,8 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
     };
   }
 
+  // One store cannot replace a subscription of the other, so the user would pay both.
+  const otherStore = billing && entitlement.store !== billing.store ? entitlement.store : null;
   const requestedType = ONE_OFF_TYPES.find(
     (type) => ONE_OFFS[type].personCount === personIds.length,
   );
@@ -101,11 +116,18 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
   );
 
   return (
-    <Screen header={header} footer={purchase.error && <ErrorBanner error={purchase.error} />}>
+    <Screen
+      header={header}
+      scrollViewRef={scrollViewRef}
+      footer={purchase.error && <ErrorBanner error={purchase.error} />}
+    >
       {feature && <BlockedBanner feature={feature} entitlement={entitlement} />}
       <ErrorBanner error={offers.error} onRetry={() => void offers.refetch()} />
       {requestedType ? renderOneOff(requestedType) : <CurrentPlanCard entitlement={entitlement} />}
       <SectionHeading title={t('billing.monthlyTitle')} />
+      {otherStore && (
+        <Banner message={t('billing.otherStore', { store: t(`billing.stores.${otherStore}`) })} />
+      )}
       {entitlement.plans
         .filter(({ plan }) => plan !== 'free')
         .map(({ plan, limits }) => (
@@ -119,6 +141,7 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
               if (productId) placeOrder({ offer: plan, productId });
             }}
             {...getPurchaseProps(plan)}
+            disabled={purchase.isPending || Boolean(otherStore)}
           />
         ))}
       <SectionHeading title={t('billing.oneOffTitle')} />

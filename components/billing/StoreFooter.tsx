@@ -9,6 +9,7 @@ import { Caption } from '@/components/ui/Text';
 import { useRestorePurchases } from '@/lib/api/billing';
 import type { Entitlement } from '@/lib/api/entitlement';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { clearBlockedFeature } from './open-plans';
 
 const SUBSCRIPTION_URLS = {
   apple: 'https://apps.apple.com/account/subscriptions',
@@ -20,6 +21,13 @@ export function StoreFooter({ store }: Pick<Entitlement, 'store'>) {
   const { t } = useI18n();
   const restorePurchases = useRestorePurchases();
   const [notice, setNotice] = useState<NoticeName>();
+
+  function restoreFromStore() {
+    restorePurchases.mutate(undefined, {
+      onSuccess: (paidCount) => paidCount > 0 && clearBlockedFeature(),
+    });
+  }
+
   return (
     <>
       <Caption className="px-1">{t('billing.renewalTerms')}</Caption>
@@ -28,7 +36,7 @@ export function StoreFooter({ store }: Pick<Entitlement, 'store'>) {
         icon="refresh-outline"
         label={t('billing.restore')}
         isBusy={restorePurchases.isPending}
-        onPress={() => restorePurchases.mutate()}
+        onPress={restoreFromStore}
       />
       {restorePurchases.isSuccess && (
         <Banner

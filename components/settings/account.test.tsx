@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openPlansIfBlocked } from '@/components/billing/open-plans';
+import { ApiError } from '@/lib/api/errors';
 import { createErrorResponse } from '@/test/fake-api';
 import { ASHA, ROHAN } from '@/test/people';
 import { advanceTime, pressButton, renderApp } from '@/test/render-app';
@@ -26,12 +28,17 @@ const ROUTES = {
   },
 };
 
+function createPremiumEntitlement(store) {
+  return { ...ROUTES['GET /entitlement'], plan: 'premium', limits: PREMIUM_LIMITS, store };
+}
+
 function createBilling() {
   const purchase = { id: 'purchase-1', productId: 'premium_monthly', receipt: 'receipt' };
   return {
     store: 'apple',
     getProducts: async () => [{ id: 'premium_monthly', displayPrice: '$2.99' }],
     purchase: async () => ({ status: 'completed', purchase }),
+    restore: async () => [purchase],
     listUnfinished: async () => [],
     finish: jest.fn(),
     addListener: () => ({ remove() {} }),
@@ -42,6 +49,47 @@ test('adding a person at the limit opens Plans with the reason', async () => {
   await renderApp('/people', { people: [ASHA, ROHAN], routes: ROUTES });
   await pressButton('Add person');
   expect(screen.getByText('Your plan holds 2 people')).toBeOnTheScreen();
+});
+
+test('a double tap on "Add person" opens one editor', async () => {
+  const { getPathname } = await renderApp('/people', { routes: ROUTES });
+  const button = screen.getByRole('button', { name: 'Add person' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime();
+  await pressButton('Back');
+  expect(getPathname()).toBe('/people');
+});
+
+test('restoring a plan removes the reason that led to Plans', async () => {
+  await renderApp('/plans?feature=people', {
+    routes: { ...ROUTES, 'POST /billing/receipts': { status: 'paid' } },
+    services: { billing: createBilling() },
+  });
+  await pressButton('Restore purchases');
+  expect(screen.queryByText(/Your plan holds/)).toBeNull();
+});
+
+test('a plan that lapsed since the last fetch is not shown as current', async () => {
+  const entitlements = [ROUTES['GET /entitlement'], createPremiumEntitlement('apple')];
+  await renderApp('/people', {
+    routes: { ...ROUTES, 'GET /entitlement': () => entitlements.pop() },
+  });
+  act(() => openPlansIfBlocked(new ApiError('planLimitReached', { feature: 'people' })));
+  await advanceTime();
+  expect(screen.getByText('Your plan holds 2 people')).toBeOnTheScreen();
+});
+
+test('a plan from the other store cannot be bought a second time', async () => {
+  await renderApp('/plans', {
+    routes: {
+      ...ROUTES,
+      'GET /entitlement': { ...createPremiumEntitlement('google'), plan: 'family' },
+    },
+    services: { billing: createBilling() },
+  });
+  expect(screen.getByRole('button', { name: 'Change to Premium' })).toBeDisabled();
+  expect(screen.getByText(/billed by Google Play/)).toBeOnTheScreen();
 });
 
 test('the account holder has no delete button', async () => {

@@ -59,6 +59,8 @@ export const billing = {
     apple: 'App Store',
     google: 'Google Play',
   },
+  otherStore:
+    'Your plan is billed by %{store}. Change it on the phone where you bought it, so that you do not pay twice.',
   backToPlans: 'Back to plans',
   blocked: {
     people: {

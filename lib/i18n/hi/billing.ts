@@ -58,6 +58,8 @@ export const billing: typeof english = {
     apple: 'App Store',
     google: 'Google Play',
   },
+  otherStore:
+    'आपके प्लान का भुगतान %{store} से होता है। प्लान उसी फ़ोन से बदलें जिससे लिया था, ताकि दो बार पैसे न कटें।',
   backToPlans: 'प्लान पर लौटें',
   blocked: {
     people: {

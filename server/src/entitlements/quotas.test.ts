@@ -72,6 +72,14 @@ describe('questions', () => {
 });
 
 describe('palm scans', () => {
+  test('of a plan that has ended are reported as the one free scan', async () => {
+    const user = await createTestUser({ plan: 'premium' });
+    await user.setEntitlement({ usage: { palmScans: 7 } });
+    advanceClock(40 * DAY_MS);
+
+    expect(await user.getEntitlement()).toMatchObject({ plan: 'free', usage: { palmScans: 1 } });
+  });
+
   test.each([
     ['free', 1],
     ['premium', 10],

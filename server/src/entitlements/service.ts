@@ -89,7 +89,8 @@ export async function summarizeEntitlement(
     usage: {
       people: entitlement.peopleCount,
       questions: entitlement[getQuestionCounter(plan)],
-      palmScans: entitlement.palmScansUsed,
+      // Scans made under a plan that has ended can exceed the free limit.
+      palmScans: Math.min(entitlement.palmScansUsed, PLAN_LIMITS[plan].palmScans ?? Infinity),
       readings: paid?.readingsUsed ?? 0,
       compatibilityReports: paid?.compatibilityReportsUsed ?? 0,
     },
