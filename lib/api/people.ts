@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { setLatinName } from '@/lib/stores/latin-names';
 import { removeStoredReadings } from '@/lib/stores/stored-readings';
 import { readResponse, useApi } from './client';
 import type { components, paths } from './generated/schema';
@@ -50,6 +51,7 @@ export function useDeletePerson() {
       queryClient.setQueryData<Person[]>(PEOPLE_QUERY_KEY, (people) =>
         people?.filter(({ id }) => id !== deletedId),
       );
+      setLatinName(deletedId, undefined);
       // Their cached scans, questions and readings go with them.
       queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(deletedId) });
       void removeStoredReadings(deletedId);

@@ -19,6 +19,7 @@ export type ManglikCancellation =
 export interface ManglikCheck {
   status: ManglikStatus;
   marsSignIndex: number;
+  moonSignIndex: number;
   /** Null when the birth time is unknown; `status` then rests on the Moon alone. */
   houseFromAscendant: House | null;
   houseFromMoon: House;
@@ -80,7 +81,8 @@ function listCancellations(chart: BirthChart, placements: MarsPlacement[]): Mang
 export function checkManglik(chart: BirthChart): ManglikCheck {
   const marsSignIndex = getPlanet(chart.planets, 'mars').signIndex;
   const houseFromAscendant = chart.ascendant && getHouse(marsSignIndex, chart.ascendant.signIndex);
-  const houseFromMoon = getHouse(marsSignIndex, getPlanet(chart.planets, 'moon').signIndex);
+  const moonSignIndex = getPlanet(chart.planets, 'moon').signIndex;
+  const houseFromMoon = getHouse(marsSignIndex, moonSignIndex);
   const houseFromVenus = getHouse(marsSignIndex, getPlanet(chart.planets, 'venus').signIndex);
 
   const placements: MarsPlacement[] = [
@@ -96,6 +98,7 @@ export function checkManglik(chart: BirthChart): ManglikCheck {
   return {
     status: getItem(STATUS_BY_REFERENCE_COUNT, countedPlacements.length),
     marsSignIndex,
+    moonSignIndex,
     houseFromAscendant,
     houseFromMoon,
     notes,

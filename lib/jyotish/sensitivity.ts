@@ -9,6 +9,7 @@ import type { BirthChart, Interval } from './chart-types';
 import { computeMahadashas, createDashaSeed, DASHA_YEAR_DAYS, type DashaSystem } from './dasha';
 import { computePlanetPositions } from './positions';
 import { getVargaSignIndex, type Varga } from './vargas';
+import { getPlanet } from './zodiac';
 
 const MINUTES_PER_DAY = 1440;
 const MILLISECONDS_PER_MINUTE = 60_000;
@@ -119,6 +120,18 @@ export function listPossibleCharts(chart: BirthChart): BirthChart[] {
     const instant = new Date(chart.instant.getTime() + minutes * MILLISECONDS_PER_MINUTE);
     return { ...chart, instant, planets: computePlanetPositions(instant) };
   });
+}
+
+export function getMoonSignIndex({ planets }: BirthChart): number {
+  return getPlanet(planets, 'moon').signIndex;
+}
+
+/** Returns one chart for each possible Moon sign, in order of time; `chart` stands for its own. */
+export function listMoonSignCharts(chart: BirthChart): BirthChart[] {
+  const candidates = [...listPossibleCharts(chart), chart];
+  return [
+    ...new Map(candidates.map((candidate) => [getMoonSignIndex(candidate), candidate])).values(),
+  ];
 }
 
 /** Returns how far an unknown birth time can move the dasha dates from those of noon, in years. */

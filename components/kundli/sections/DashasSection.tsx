@@ -47,7 +47,7 @@ function DashaHero({ mahadashas, runningPeriods, dates, now, isTimeKnown }: Dash
     start: getItem(mahadashas, 0).start,
     end: getItem(mahadashas, mahadashas.length - 1).end,
   };
-  const next = mahadashas.find(({ start }) => start > now);
+  const next = mahadashas.find(({ start }) => start > getItem(runningPeriods, 0).start);
   const detail =
     next &&
     t(`kundliSections.dashas.${isTimeKnown ? 'nextMahadasha' : 'nextMahadashaAround'}`, {

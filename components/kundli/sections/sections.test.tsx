@@ -24,6 +24,12 @@ describe('Dashas', () => {
     expect(screen.getByText('Feb 2011 – Mar 2013')).toBeOnTheScreen();
   });
 
+  it('names the second mahadasha as the next for a birth that is taken at noon today', async () => {
+    await openSection('dashas', { ...UNTIMED, birthDate: '2027-01-10' });
+    // The Moon is in Shravana, whose lord is the Moon, and Mars follows it.
+    expect(screen.getByText(/^Mars mahadasha begins/)).toBeOnTheScreen();
+  });
+
   it('expands another mahadasha', async () => {
     await openSection('dashas');
     await pressButton('2027 – 2046');
@@ -130,5 +136,14 @@ describe('the Western wheel', () => {
     await openSection('charts', { ...ASHA, lat: 69.65 });
     await pressButton('Western', 'radio');
     expect(screen.getByText(/Placidus houses are undefined/)).toBeOnTheScreen();
+  });
+});
+
+describe('Numerology', () => {
+  it('takes an English spelling for a name in Devanagari', async () => {
+    await openSection('numerology', { ...ASHA, name: 'आशा' });
+    fireEvent.changeText(screen.getByLabelText('Name in English letters'), 'Asha');
+    // Chaldean values: 1 + 3 + 5 + 1 = 10.
+    expect(screen.getByText('Name number 1')).toBeOnTheScreen();
   });
 });

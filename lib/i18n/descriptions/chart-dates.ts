@@ -6,7 +6,12 @@ export type ChartDateStyle = DateStyle | 'year';
 
 /** Formats the dates of a chart's periods in the zone of the birth place. */
 export function createChartDates({ t, formatDate }: Formatter, chart: BirthChart) {
-  const toDate = (instant: Date) => toLocalDateTime(instant, chart.details.tzName).date;
+  function toDate(instant: Date): string {
+    const { birthDate, tzName } = chart.details;
+    const { date } = toLocalDateTime(instant, tzName);
+    // With a manual offset, the zone's date at birth can precede birthDate.
+    return instant >= chart.instant && date < birthDate ? birthDate : date;
+  }
 
   function formatInstant(instant: Date, style: ChartDateStyle = 'short'): string {
     const date = toDate(instant);

@@ -115,3 +115,10 @@ it.each([
   const range = { start: new Date('2026-10-05T20:00Z'), end: new Date(endDate) };
   expect(createChartDates(en, buildTestChart({})).formatRange(range, style)).toBe(expected);
 });
+
+test('a birth with a manual offset is not dated before the birth date', () => {
+  // At 00:10 in UTC+6:30, the zone's clock showed 23:10 of the day before.
+  const details = { ...DELHI, birthDate: '1950-01-01', birthTime: '00:10', utcOffsetMinutes: 390 };
+  const chart = computeBirthChart(details);
+  expect(createChartDates(en, chart).toDate(chart.instant)).toBe('1950-01-01');
+});

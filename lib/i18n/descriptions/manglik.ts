@@ -35,7 +35,7 @@ export function describeManglik(formatter: Formatter, check: ManglikCheck): Mang
     status: t(`match.manglik.${hasAscendant ? 'statuses' : 'moonOnlyStatuses'}.${check.status}`),
     reasons:
       check.houseFromAscendant === null
-        ? [moonReason, t('match.manglik.unknownTime')]
+        ? [moonReason, t('match.manglik.unknownTime', { sign: formatSign(check.moonSignIndex) })]
         : [describePlacement('ascendant', check.houseFromAscendant), moonReason],
     notes: check.notes.map(({ reference, house }) =>
       t('match.manglik.note', {

@@ -12,7 +12,7 @@ export const matchManglik = {
   counted: 'Mars is in the %{house} from %{reference}, which counts as Manglik.',
   notCounted: 'Mars is in the %{house} from %{reference}, which does not count.',
   unknownTime:
-    'Without a birth time, Mars cannot be checked from the ascendant, and the Moon is taken at 12 noon.',
+    'Without a birth time, Mars cannot be checked from the ascendant. This result is for the Moon in %{sign}.',
   note: 'Some traditions also count Mars in the %{house} from %{reference}, as it is here.',
   notesTitle: 'In other traditions',
   cancellationsTitle: 'What softens it',

@@ -14,8 +14,11 @@ import {
 } from '../../jyotish/dasha';
 import { containsInstant } from '../../jyotish/intervals';
 import { computeSadeSatiTimeline } from '../../jyotish/sade-sati';
-import { computeDashaUncertaintyYears, computeMoonDayRange } from '../../jyotish/sensitivity';
-import { getPlanet } from '../../jyotish/zodiac';
+import {
+  computeDashaUncertaintyYears,
+  getMoonSignIndex,
+  listMoonSignCharts,
+} from '../../jyotish/sensitivity';
 import {
   createColumns,
   createEntry,
@@ -129,8 +132,7 @@ function createSaturnBlocks(
 
 /** Without a birth time, there is one timeline for each sign that the Moon held that day. */
 export function createSadeSatiBlocks(formatter: Formatter, chart: BirthChart, now: Date): Block[] {
-  const signIndexes = chart.ascendant
-    ? [getPlanet(chart.planets, 'moon').signIndex]
-    : computeMoonDayRange(chart).signs.map(({ index }) => index);
-  return signIndexes.flatMap((signIndex) => createSaturnBlocks(formatter, chart, signIndex, now));
+  return listMoonSignCharts(chart)
+    .map(getMoonSignIndex)
+    .flatMap((signIndex) => createSaturnBlocks(formatter, chart, signIndex, now));
 }

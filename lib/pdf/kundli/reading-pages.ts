@@ -9,6 +9,7 @@ import { buildChartDiagram } from '../../jyotish/diagram';
 import { getHouseFacts } from '../../jyotish/house-facts';
 import { checkKaalSarp } from '../../jyotish/kaal-sarp';
 import { checkManglik } from '../../jyotish/manglik';
+import { getMoonSignIndex, listMoonSignCharts } from '../../jyotish/sensitivity';
 import { findYogas } from '../../jyotish/yogas';
 import { HOUSES } from '../../jyotish/zodiac';
 import { createEntry, createHeading, createParagraph, type Block } from '../blocks';
@@ -33,10 +34,11 @@ export function createHouseBlocks(formatter: Formatter, chart: BirthChart): Bloc
   return [createHeading(formatter.t('pdf.kundli.houses'), { startsPage: true }), ...entries];
 }
 
-export function createYogaBlocks(
+function createYogaBlocks(
   formatter: Formatter,
   chart: BirthChart,
   gender: Person['gender'],
+  headingSuffix: string,
 ): Block[] {
   const { t } = formatter;
   const entries = findYogas(chart, gender).map((yoga) => {
@@ -44,7 +46,7 @@ export function createYogaBlocks(
     return createEntry({ title: name, paragraphs: [meaning], footnote: formation });
   });
   return [
-    createHeading(t('kundliSections.yogas.yogasTitle')),
+    createHeading(t('kundliSections.yogas.yogasTitle') + headingSuffix),
     ...(entries.length > 0 ? entries : [createParagraph(t('kundliSections.yogas.noneFound'))]),
     ...(chart.ascendant
       ? []
@@ -52,12 +54,16 @@ export function createYogaBlocks(
   ];
 }
 
-export function createDoshaBlocks(formatter: Formatter, chart: BirthChart): Block[] {
+function createDoshaBlocks(
+  formatter: Formatter,
+  chart: BirthChart,
+  headingSuffix: string,
+): Block[] {
   const { t } = formatter;
   const manglik = describeManglik(formatter, checkManglik(chart));
   const kaalSarp = describeKaalSarp(formatter, checkKaalSarp(chart));
   return [
-    createHeading(t('kundliSections.yogas.doshasTitle')),
+    createHeading(t('kundliSections.yogas.doshasTitle') + headingSuffix),
     createEntry({
       title: `${t('match.manglik.title')} · ${manglik.status}`,
       paragraphs: [...manglik.reasons, ...manglik.cancellations],
@@ -68,4 +74,23 @@ export function createDoshaBlocks(formatter: Formatter, chart: BirthChart): Bloc
       paragraphs: kaalSarp.paragraphs,
     }),
   ];
+}
+
+/** Without a birth time, both are given for each sign that the Moon held that day. */
+export function createYogaAndDoshaBlocks(
+  formatter: Formatter,
+  birthChart: BirthChart,
+  gender: Person['gender'],
+): Block[] {
+  const { t, formatSign } = formatter;
+  const charts = listMoonSignCharts(birthChart);
+  return charts.flatMap((chart) => {
+    const sign = formatSign(getMoonSignIndex(chart));
+    const headingSuffix =
+      charts.length > 1 ? ` · ${t('kundliSections.shared.moonIn', { sign })}` : '';
+    return [
+      ...createYogaBlocks(formatter, chart, gender, headingSuffix),
+      ...createDoshaBlocks(formatter, chart, headingSuffix),
+    ];
+  });
 }

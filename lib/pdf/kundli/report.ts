@@ -34,7 +34,7 @@ import {
   createPlanetBlocks,
 } from './chart-pages';
 import { createDashaBlocks, createSadeSatiBlocks } from './period-pages';
-import { createDoshaBlocks, createHouseBlocks, createYogaBlocks } from './reading-pages';
+import { createHouseBlocks, createYogaAndDoshaBlocks } from './reading-pages';
 
 const COVER_CHART_SIZE = 470;
 
@@ -113,8 +113,7 @@ export function createKundliReport(formatter: Formatter, input: KundliReportInpu
     ...(chart.ascendant
       ? [...createHouseBlocks(formatter, chart), ...createChalitBlocks(formatter, chart)]
       : []),
-    ...createYogaBlocks(formatter, chart, person.gender),
-    ...createDoshaBlocks(formatter, chart),
+    ...createYogaAndDoshaBlocks(formatter, chart, person.gender),
     ...createSadeSatiBlocks(formatter, chart, now),
     createGroup(createMethodBlocks(formatter, input)),
   ];
