@@ -23,7 +23,7 @@ export function UnknownTimeBanner({ person, chart, isBrief }: UnknownTimeBannerP
           ? undefined
           : {
               label: t('kundli.unknownTime.action'),
-              onPress: () => router.push(`/people/${person.id}`),
+              onPress: () => router.navigate(`/people/${person.id}`),
             }
       }
     />

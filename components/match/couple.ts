@@ -25,5 +25,5 @@ export function computeCoupleCharts(couple: Couple<Person>): Couple<BirthChart> 
 }
 
 export function openMatchResult(couple: Couple<Person>) {
-  router.push({ pathname: '/match/result', params: mapCouple(couple, ({ id }) => id) });
+  router.navigate({ pathname: '/match/result', params: mapCouple(couple, ({ id }) => id) });
 }

@@ -13,7 +13,7 @@ export function MenuButton() {
 
   function openRoute(href: Href) {
     setIsOpen(false);
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

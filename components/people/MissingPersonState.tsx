@@ -14,7 +14,10 @@ export function MissingPersonState() {
         picture={<Emblem size={200} />}
         title={t('people.empty.title')}
         message={t('people.empty.message')}
-        action={{ label: t('people.empty.action'), onPress: () => router.push('/profile-setup') }}
+        action={{
+          label: t('people.empty.action'),
+          onPress: () => router.navigate('/profile-setup'),
+        }}
       />
     );
   }

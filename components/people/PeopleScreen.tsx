@@ -64,7 +64,7 @@ function PersonCard({ person }: { person: Person }) {
           icon="create-outline"
           color="mutedForeground"
           label={t('people.list.edit', { name })}
-          onPress={() => router.push(`/people/${person.id}`)}
+          onPress={() => router.navigate(`/people/${person.id}`)}
         />
         {!person.isSelf && (
           <IconButton

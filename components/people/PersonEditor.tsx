@@ -21,6 +21,9 @@ import { PersonFields } from './PersonFields';
 import { usePersonForm } from './use-person-form';
 import { useAccountHolder } from './use-selected-person';
 
+/** These are in view at the top of the form, and the other fields at its end. */
+const TOP_FIELDS = ['name', 'gender', 'birthDate', 'birthTime'];
+
 interface PersonEditorProps {
   title: string;
   subtitle?: string;
@@ -64,9 +67,10 @@ export function PersonEditor({
     void form.handleSubmit(
       (input) =>
         savePerson.mutate({ id, input }, { onError: (error) => openPlansIfBlocked(error) }),
-      (errors) =>
-        (errors.name || errors.gender || errors.birthDate) &&
-        scrollViewRef.current?.scrollTo({ y: 0 }),
+      (errors) => {
+        if (TOP_FIELDS.some((field) => field in errors)) scrollViewRef.current?.scrollTo({ y: 0 });
+        else scrollViewRef.current?.scrollToEnd();
+      },
     )();
   }
 

@@ -27,7 +27,7 @@ export function PersonSwitcher({
 
   function editPerson() {
     setIsOpen(false);
-    router.push(`/people/${person.id}`);
+    router.navigate(`/people/${person.id}`);
   }
 
   return (

@@ -9,6 +9,6 @@ export function useAddPerson({ returnsToCaller = false } = {}) {
   const personLimit = useEntitlement().data?.limits.people ?? Infinity;
   return () => {
     if (personCount >= personLimit) openPlans('people');
-    else router.push(returnsToCaller ? '/people/new?afterSave=back' : '/people/new');
+    else router.navigate(returnsToCaller ? '/people/new?afterSave=back' : '/people/new');
   };
 }

@@ -41,13 +41,13 @@ export function SettingsScreen() {
           <ListRow
             title={t(user.hasPassword ? 'account.password.change' : 'account.password.set')}
             leading={<IconTile name="key-outline" color="jupiter" />}
-            onPress={() => router.push('/settings/password')}
+            onPress={() => router.navigate('/settings/password')}
           />
         )}
         <ListRow
           title={t('palm.keptPhotos.title')}
           leading={<IconTile name="images-outline" color="venus" />}
-          onPress={() => router.push('/palm/photos')}
+          onPress={() => router.navigate('/palm/photos')}
         />
         <ExportRow />
       </ListCard>
@@ -69,7 +69,7 @@ export function SettingsScreen() {
         variant="danger"
         icon="trash-outline"
         label={t('settings.deletion.title')}
-        onPress={() => router.push('/settings/delete-account')}
+        onPress={() => router.navigate('/settings/delete-account')}
       />
       <Caption className="text-center">{`${t('common.appName')} ${Constants.expoConfig?.version ?? ''}`}</Caption>
       {notice && <NoticeSheet name={notice} onClose={() => setNotice(undefined)} />}

@@ -34,7 +34,7 @@ export function ToolsScreen() {
   const { t } = useI18n();
   return (
     <Screen header={<StackHeader title={t('navigation.menu.tools.title')} />}>
-      <Touchable onPress={() => router.push('/tools/vastu')}>
+      <Touchable onPress={() => router.navigate('/tools/vastu')}>
         <HeroCard className="items-center gap-3">
           <CompassFace size={232}>
             <Icon name="home-outline" size={40} color="primary" />
@@ -45,7 +45,7 @@ export function ToolsScreen() {
         </HeroCard>
       </Touchable>
       {CARD_TOOLS.map(({ key, icon, color }) => (
-        <Touchable key={key} onPress={() => router.push(`/tools/${key}`)}>
+        <Touchable key={key} onPress={() => router.navigate(`/tools/${key}`)}>
           <Card className="flex-row items-center gap-3">
             <IconTile name={icon} color={color} size={52} />
             <ToolLabel tool={key} />

@@ -5,6 +5,7 @@ import {
   callApi,
   createEmail,
   expect,
+  pickDateTime,
   readEmailCode,
   signIn,
   test,
@@ -125,4 +126,17 @@ test('Google with an address outside Gmail must also confirm an emailed code', a
   await expect(page.getByRole('heading', { name: 'Enter the code' })).toBeVisible();
   await page.getByRole('textbox', { name: '6-digit code' }).fill(await readEmailCode(page, email));
   await expect(page.getByRole('heading', { name: 'Your birth details' })).toBeVisible();
+});
+
+test('a save that needs the clock question scrolls to it', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const { people } = await signIn(page);
+  await page.goto(`/people/${people[0]?.id}`);
+  await page.getByRole('button', { name: /Date of birth/ }).click();
+  // India's clocks went back from war time at midnight that night.
+  await pickDateTime(page, '1945-10-14');
+  await page.getByRole('button', { name: /Time of birth/ }).click();
+  await pickDateTime(page, '23:30');
+  await page.getByRole('button', { name: 'Save and see the Kundli' }).click();
+  await expect(page.getByText('Choose which clock was meant.')).toBeInViewport();
 });
