@@ -7,7 +7,7 @@ import type { components } from './generated/schema';
 
 export type User = components['schemas']['User'];
 
-export const USER_QUERY_KEY = ['user'];
+const USER_QUERY_KEY = ['user'];
 
 export function useUser() {
   const api = useApi();

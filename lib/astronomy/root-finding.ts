@@ -1,5 +1,5 @@
 /** About 0.01 s. */
-export const TOLERANCE_DAYS = 1e-7;
+const TOLERANCE_DAYS = 1e-7;
 export const MAX_ITERATIONS = 100;
 
 /**

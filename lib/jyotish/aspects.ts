@@ -1,7 +1,7 @@
 import { getHouse, type House, type Planet } from './zodiac';
 
 /** The houses that each planet aspects, counted from its own. The nodes cast no aspect. */
-export const ASPECT_DISTANCES: Record<Planet, readonly House[]> = {
+const ASPECT_DISTANCES: Record<Planet, readonly House[]> = {
   sun: [7],
   moon: [7],
   mars: [4, 7, 8],

@@ -36,7 +36,7 @@ const RUNS_FROM_REVATI = NAKSHATRA_RUNS.flatMap((run) =>
   Array.from({ length: run.count }, () => run),
 );
 
-export function getTatva(signIndex: number): Tatva {
+function getTatva(signIndex: number): Tatva {
   return getItem(TATVAS, signIndex % TATVAS.length);
 }
 

@@ -1,6 +1,6 @@
 import { getCompoundRelation, getDignity, isCombust } from './dignity';
 import { createZodiacPosition } from './positions';
-import { getSign, isKendra } from './zodiac';
+import { getSign, KENDRA_HOUSES } from './zodiac';
 
 it.each([
   ['sun', 29, 'exalted'],
@@ -56,5 +56,5 @@ it('reads 23° Sagittarius as Sagittarius', () => {
 });
 
 it('counts house 1 as a kendra', () => {
-  expect(isKendra(1)).toBe(true);
+  expect(KENDRA_HOUSES).toContain(1);
 });

@@ -4,7 +4,7 @@ import type { BirthChart } from './chart-types';
 import { getPlanet, isNode, type House, type Planet } from './zodiac';
 
 /** In the order of Rahu's house. */
-export const KAAL_SARP_TYPES = [
+const KAAL_SARP_TYPES = [
   'anant',
   'kulik',
   'vasuki',

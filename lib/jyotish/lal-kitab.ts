@@ -16,7 +16,6 @@ const DEBT_RULES = [
 ] as const;
 
 export type DebtKey = (typeof DEBT_RULES)[number]['key'];
-export const DEBT_KEYS: readonly DebtKey[] = DEBT_RULES.map(({ key }) => key);
 
 export interface Debt {
   key: DebtKey;

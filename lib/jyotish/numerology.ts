@@ -1,7 +1,7 @@
 import { getItem } from '../collections';
 import type { Planet } from './zodiac';
 
-export const ROOT_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
+const ROOT_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 export type RootNumber = (typeof ROOT_NUMBERS)[number];
 
 const ROOT_PLANETS: readonly Planet[] = [
@@ -31,12 +31,6 @@ export interface DigitReduction {
 export interface NameNumber extends DigitReduction {
   /** The upper-case letters of each word with their Chaldean values. */
   words: { letter: string; value: number }[][];
-}
-
-export interface Numerology {
-  mulank: DigitReduction;
-  bhagyank: DigitReduction;
-  nameNumber: NameNumber | null;
 }
 
 function listDigits(text: string): number[] {
@@ -84,12 +78,4 @@ export function computeNameNumber(name: string): NameNumber | null {
     letters.map((letter) => ({ letter, value: getChaldeanValue(letter) })),
   );
   return { ...reduceTerms(words.flat().map(({ value }) => value)), words };
-}
-
-export function computeNumerology(person: { name: string; birthDate: string }): Numerology {
-  return {
-    mulank: computeMulank(person.birthDate),
-    bhagyank: computeBhagyank(person.birthDate),
-    nameNumber: computeNameNumber(person.name),
-  };
 }

@@ -25,7 +25,7 @@ export interface SadeSatiTimeline extends Interval {
   nextSadeSati: SaturnCycle | null;
 }
 
-export const TIMELINE_YEARS = 100;
+const TIMELINE_YEARS = 100;
 
 const PHASES_BY_HOUSE: Partial<Record<House, SadeSatiPhase>> = {
   12: 'rising',

@@ -8,7 +8,7 @@ export function getNavamsaLongitude(longitude: number): number {
 }
 
 /** The ten parts start from the sign itself in an odd sign, and from its 9th in an even sign. */
-export function getDashamsaLongitude(longitude: number): number {
+function getDashamsaLongitude(longitude: number): number {
   const signIndex = getSignIndex(longitude);
   const firstSignIndex = isOddSign(signIndex) ? signIndex : signIndex + 8;
   return (firstSignIndex * 30 + (longitude % 30) * 10) % 360;

@@ -131,10 +131,6 @@ export function isNode(planet: Planet): planet is LunarNode {
   return planet === 'rahu' || planet === 'ketu';
 }
 
-export function isKendra(house: House): boolean {
-  return KENDRA_HOUSES.includes(house);
-}
-
 /** Aries, Gemini and every second sign after them. */
 export function isOddSign(signIndex: number): boolean {
   return signIndex % 2 === 0;

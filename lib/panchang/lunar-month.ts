@@ -65,7 +65,7 @@ export function findTithiSpan(lunation: Lunation, tithiIndex: number): Span {
 }
 
 /** A Krishna paksha takes the next month's name, except in an adhika month. */
-export function getPurnimantaMonth(lunation: Lunation, tithiIndex: number): LunarMonth {
+function getPurnimantaMonth(lunation: Lunation, tithiIndex: number): LunarMonth {
   const { index, isAdhika, isKshaya } = lunation;
   if (isAdhika || getPaksha(tithiIndex) === 'shukla') return { index, isAdhika };
   return { index: (index + (isKshaya ? 2 : 1)) % 12, isAdhika };

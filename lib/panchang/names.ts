@@ -1,6 +1,6 @@
 import { getItem } from '../collections';
 
-export const TITHIS = [
+const TITHIS = [
   'pratipada',
   'dwitiya',
   'tritiya',
@@ -22,7 +22,7 @@ export type Tithi = (typeof TITHIS)[number];
 
 export type Paksha = 'shukla' | 'krishna';
 
-export const NITYA_YOGAS = [
+const NITYA_YOGAS = [
   'vishkambha',
   'priti',
   'ayushman',
@@ -83,7 +83,7 @@ export const LUNAR_MONTHS = [
 ] as const;
 export type LunarMonthName = (typeof LUNAR_MONTHS)[number];
 
-export const WEEKDAYS = [
+const WEEKDAYS = [
   'sunday',
   'monday',
   'tuesday',
@@ -94,8 +94,8 @@ export const WEEKDAYS = [
 ] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
 
-export const PURNIMA_INDEX = 14;
-export const AMAVASYA_INDEX = 29;
+const PURNIMA_INDEX = 14;
+const AMAVASYA_INDEX = 29;
 
 /** `tithiIndex` is 0 (Shukla Pratipada) to 29 (Amavasya). */
 export function getTithi(tithiIndex: number): Tithi {

@@ -124,7 +124,7 @@ function describeLordRelations({ t }: Formatter, { bride, groom }: MoonPair): st
 }
 
 /** `partial` is at least half of the maximum. */
-export function getKootaLevel({ score, max }: Pick<KootaScore, 'score' | 'max'>) {
+function getKootaLevel({ score, max }: Pick<KootaScore, 'score' | 'max'>) {
   if (score === max) return 'full';
   return score >= max / 2 ? 'partial' : 'low';
 }

@@ -6,7 +6,7 @@ export function formatPlanets({ t, formatList }: Formatter, planets: readonly Pl
   return formatList(planets.map((planet) => t(`zodiac.bodies.${planet}`)));
 }
 
-export function formatPlanetsInHouse(
+function formatPlanetsInHouse(
   formatter: Formatter,
   planets: readonly Planet[],
   house: House,

@@ -12,8 +12,6 @@ export const common = {
   loading: 'Loading',
   today: 'Today',
   now: 'Now',
-  yes: 'Yes',
-  no: 'No',
   search: 'Search',
   clear: 'Clear',
   openSettings: 'Open phone settings',

@@ -14,8 +14,6 @@ export const common: typeof english = {
   loading: 'लोड हो रहा है',
   today: 'आज',
   now: 'अभी',
-  yes: 'हाँ',
-  no: 'नहीं',
   search: 'खोजें',
   clear: 'मिटाएँ',
   openSettings: 'फ़ोन की सेटिंग खोलें',

@@ -12,7 +12,7 @@ import { getItem } from '../../collections';
 import type { BirthChart } from '../chart-types';
 import { getSignIndex, HOUSES, type House } from '../zodiac';
 
-export const WESTERN_BODIES = [
+const WESTERN_BODIES = [
   'sun',
   'moon',
   'mercury',
