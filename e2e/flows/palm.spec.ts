@@ -96,12 +96,16 @@ test('acceptance 7: with Keep off the lines are shown and no photo remains', asy
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(JPEG_BASE64_PREFIX);
 });
 
-test('a kept photo is stored until it is deleted', async ({ page }) => {
+test('a kept photo is stored and shown until it is deleted', async ({ page }) => {
   const { token } = await openCamera(page, 'palm');
   await page.getByRole('switch', { name: 'Keep photo' }).click();
   await getShutter(page).click();
   await expect(page.getByText('Scanned today · photo kept')).toBeVisible();
   expect(await hasStoredPhoto(page, token)).toBe(true);
+
+  await page.reload();
+  await expect(page.getByTestId('palm-line-heart')).toBeVisible();
+  await expect(page.getByTestId('hand-silhouette')).toBeHidden();
 
   await page.goto('/palm/photos');
   await page.getByRole('button', { name: /^Delete the photo/ }).click();
@@ -136,6 +140,19 @@ test('a palm with too few lines names the cause and costs nothing', async ({ pag
 
   await expect(page.getByText('Too few lines were visible')).toBeVisible();
   expect((await callApi(page, 'GET', '/entitlement', { token })).usage.palmScans).toBe(0);
+});
+
+test('a deleted scan leaves the list of past scans', async ({ page }) => {
+  const { token, people } = await signIn(page);
+  await createFinishedScan(page, token, { person: people[0] });
+  await page.goto('/palm');
+  await page.getByRole('button', { name: /Left palm/ }).click();
+
+  await page.getByRole('button', { name: 'Delete this scan' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('For a good photo')).toBeVisible();
+  await expect(page.getByText('Past scans')).toBeHidden();
 });
 
 test('Hand and Stars compares seven mounts and prints without overflow', async ({ page }) => {

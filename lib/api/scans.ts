@@ -18,10 +18,11 @@ export type PalmLineType = PalmLine['type'];
 export type HandSide = Scan['hand'];
 export type FinishedScan = Scan & { result: NonNullable<Scan['result']> };
 
-const SCAN_LIST_QUERY_KEY = ['scans', 'list'];
+const SCAN_LIST_QUERY_KEY = ['scanList'];
+const SCAN_KEY_PREFIX = 'scan';
 
 export function getScanQueryKey(scanId: string) {
-  return ['scans', scanId];
+  return [SCAN_KEY_PREFIX, scanId];
 }
 
 export function toScanParams(id: string) {
@@ -33,7 +34,16 @@ export function useScans() {
   const api = useApi();
   return useQuery({
     queryKey: SCAN_LIST_QUERY_KEY,
-    queryFn: async () => (await readResponse(api.GET('/scans'))).scans,
+    queryFn: async ({ client }) => {
+      const { scans } = await readResponse(api.GET('/scans'));
+      // Drops the saved copies of scans that were deleted with their person or on another phone.
+      client.removeQueries({
+        queryKey: [SCAN_KEY_PREFIX],
+        type: 'inactive',
+        predicate: ({ queryKey: [, scanId] }) => !scans.some(({ id }) => id === scanId),
+      });
+      return scans;
+    },
   });
 }
 

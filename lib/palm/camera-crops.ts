@@ -8,7 +8,7 @@ import type { Size } from './palm-layout';
 
 const SAMPLE_SIDE_IN_PALM_WIDTHS = 0.55;
 /** From the palm's centre to beyond the fingertips, and as far again towards the wrist. */
-const PHOTO_LENGTH_IN_PALM_WIDTHS = 3.7;
+const PHOTO_LENGTH_IN_PALM_WIDTHS = 4.3;
 /** The server analyses at most 1,280 pixels a side, and keeps at most 1,600. */
 const MAX_PHOTO_SIDE = 1600;
 

@@ -56,6 +56,16 @@ test('the whole hand is inside the frame', () => {
   });
 });
 
+test('a narrow photo covers the frame and keeps the wrist in view', () => {
+  const landmarks = Array.from({ length: 21 }, (_, index) => [0.3 + index / 50, 0.7 - index / 32]);
+  const analysis = { photoSize: { width: 740, height: 1600 }, landmarks };
+
+  const { photoBox, projectPoint } = computePalmLayout(analysis, FRAME, { isPhotoShown: true });
+
+  expect(photoBox).toMatchObject({ left: expect.closeTo(0), width: expect.closeTo(FRAME.width) });
+  expect(projectPoint([0.3, 0.7]).y).toBeLessThan(FRAME.height);
+});
+
 describe('camera crops', () => {
   // A 1080 x 1920 picture covers this preview at 2 pixels a point, so the palm is 400 pixels wide.
   const layout = { previewSize: { width: 390, height: 960 }, guidePalmWidth: 200 };
@@ -69,14 +79,14 @@ describe('camera crops', () => {
   test('a sideways picture gets the same crop, turned', () => {
     expect(getPhotoCrop({ width: 1080, height: 1920 }, layout).region).toEqual({
       originX: 0,
-      originY: 220,
+      originY: 100,
       width: 1080,
-      height: 1480,
+      height: 1720,
     });
     expect(getPhotoCrop({ width: 1920, height: 1080 }, layout).region).toEqual({
-      originX: 220,
+      originX: 100,
       originY: 0,
-      width: 1480,
+      width: 1720,
       height: 1080,
     });
   });

@@ -50,13 +50,22 @@ function findUprightRotation(landmarks: readonly Point[]): number {
 
 function measureRange(values: readonly number[]) {
   const [min, max] = [Math.min(...values), Math.max(...values)];
-  return { center: (min + max) / 2, length: max - min };
+  return { max, center: (min + max) / 2, length: max - min };
 }
 
-/** Turns, scales and moves a photo so that its hand stands upright and fills `frame`. */
+/** Moves the photo's `center` on one axis just enough to leave no gap at the frame's edges. */
+function closeGap(center: number, photoLength: number, frameLength: number): number {
+  return Math.min(photoLength / 2, Math.max(frameLength - photoLength / 2, center));
+}
+
+/**
+ * Turns, scales and moves a photo so that its hand stands upright and fits `frame`. A photo that
+ * is shown also covers the frame, which may crop the fingers but not the palm.
+ */
 export function computePalmLayout(
   { photoSize, landmarks }: { photoSize: Size; landmarks: readonly PhotoPoint[] },
   frame: Size,
+  { isPhotoShown = false } = {},
 ): PalmLayout {
   const toPixelsFromCenter = ([x = 0, y = 0]: PhotoPoint) => ({
     x: (x - 0.5) * photoSize.width,
@@ -68,10 +77,24 @@ export function computePalmLayout(
   const uprightLandmarks = landmarks.map(toUpright);
   const xRange = measureRange(uprightLandmarks.map(({ x }) => x));
   const yRange = measureRange(uprightLandmarks.map(({ y }) => y));
-  const scale =
+  const isSideways = rotationDegrees % 180 !== 0;
+  const uprightWidth = isSideways ? photoSize.height : photoSize.width;
+  const uprightHeight = isSideways ? photoSize.width : photoSize.height;
+  const fitScale =
     HAND_FRAME_SHARE * Math.min(frame.width / xRange.length, frame.height / yRange.length);
-  const centerX = frame.width / 2 - xRange.center * scale;
-  const centerY = frame.height / 2 - yRange.center * scale;
+  const coverScale = Math.max(frame.width / uprightWidth, frame.height / uprightHeight);
+  const scale = isPhotoShown ? Math.max(fitScale, coverScale) : fitScale;
+
+  const lowestWristY = (frame.height * (1 + HAND_FRAME_SHARE)) / 2;
+  let centerX = frame.width / 2 - xRange.center * scale;
+  let centerY = Math.min(
+    frame.height / 2 - yRange.center * scale,
+    lowestWristY - yRange.max * scale,
+  );
+  if (isPhotoShown) {
+    centerX = closeGap(centerX, uprightWidth * scale, frame.width);
+    centerY = closeGap(centerY, uprightHeight * scale, frame.height);
+  }
   const [width, height] = [photoSize.width * scale, photoSize.height * scale];
 
   return {

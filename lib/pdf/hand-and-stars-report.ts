@@ -47,7 +47,13 @@ function renderHandSvg({ t }: Formatter, analysis: PalmAnalysis, rows: CombinedR
 
 function createSummaryTable({ t }: Formatter, rows: CombinedRow[]): Block {
   return createTable(
-    [t('palm.result.mounts'), t('palm.handAndStars.hand'), t('palm.handAndStars.chart'), '', ''],
+    [
+      t('palm.result.mounts'),
+      t('palm.handAndStars.hand'),
+      t('palm.handAndStars.chart'),
+      t('palm.handAndStars.verdict'),
+      '',
+    ],
     rows.map(({ planet, hand, chart, verdict, confidence }) => [
       t(`zodiac.bodies.${planet}`),
       t(`palm.result.mountLevels.${hand.level}`),

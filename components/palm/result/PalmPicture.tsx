@@ -23,9 +23,10 @@ export function PalmPicture({ analysis, photo, selectedType }: PalmPictureProps)
   const { t, formatList } = useI18n();
   const window = useWindowDimensions();
   const [isPhotoLoaded, setIsPhotoLoaded] = useState(false);
+  const isPhotoShown = photo !== null && isPhotoLoaded;
   const width = window.width - 2 * SCREEN_PADDING;
   const frame = { width, height: Math.min(width, window.height * MAX_SHARE_OF_WINDOW_HEIGHT) };
-  const layout = computePalmLayout(analysis, frame);
+  const layout = computePalmLayout(analysis, frame, { isPhotoShown });
   const lineNames = analysis.lines
     .filter(({ found }) => found)
     .map(({ type }) => t(`palm.lines.${type}.name`));
@@ -54,9 +55,7 @@ export function PalmPicture({ analysis, photo, selectedType }: PalmPictureProps)
       )}
       <View>
         <Svg {...frame}>
-          {!(photo && isPhotoLoaded) && (
-            <HandSilhouette landmarks={analysis.landmarks} layout={layout} />
-          )}
+          {!isPhotoShown && <HandSilhouette landmarks={analysis.landmarks} layout={layout} />}
           <PalmLines lines={analysis.lines} layout={layout} selectedType={selectedType} />
         </Svg>
       </View>

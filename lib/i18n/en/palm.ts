@@ -161,6 +161,7 @@ export const palm = {
     confidence: '%{percentage}% confidence',
     hand: 'Hand',
     chart: 'Chart',
+    verdict: 'Verdict',
     planetLevels: { low: 'Under strain', average: 'Steady', high: 'Strong' },
     methodTitle: 'How this is worked out',
     method:

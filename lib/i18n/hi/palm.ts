@@ -168,6 +168,7 @@ export const palm: typeof english = {
     confidence: '%{percentage}% भरोसा',
     hand: 'हाथ',
     chart: 'कुंडली',
+    verdict: 'नतीजा',
     planetLevels: { low: 'दबाव में', average: 'सामान्य', high: 'बलवान' },
     methodTitle: 'यह कैसे निकाला गया',
     method:
