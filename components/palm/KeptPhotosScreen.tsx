@@ -30,7 +30,12 @@ function KeptPhotoRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => v
       leading={
         <View className="h-20 w-16 items-center justify-center overflow-hidden rounded-xl bg-muted">
           <Icon name="image-outline" color="mutedForeground" />
-          <Image source={source} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+          <Image
+            source={source}
+            accessibilityLabel={ownerLabel}
+            cachePolicy="none"
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       }
       title={ownerLabel}

@@ -103,7 +103,6 @@ export function SubmissionStatus({
       <View aria-hidden className="min-h-44 flex-1 overflow-hidden rounded-card bg-muted">
         <Image
           source={{ uri: photoUri }}
-          alt=""
           cachePolicy="none"
           contentPosition="top"
           style={StyleSheet.absoluteFill}

@@ -42,7 +42,7 @@ export function PalmPicture({ analysis, photo, selectedType }: PalmPictureProps)
         <Image
           testID="palm-photo"
           source={photo}
-          alt=""
+          accessibilityLabel={t('palm.result.photoLabel')}
           cachePolicy="none"
           contentFit="fill"
           onLoad={() => setIsPhotoLoaded(true)}

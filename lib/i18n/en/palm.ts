@@ -114,6 +114,7 @@ export const palm = {
     photoDeleted: 'photo deleted',
     photoKept: 'photo kept',
     pictureLabel: 'The palm with these lines drawn on it: %{lines}',
+    photoLabel: 'Photo of the palm',
     lineChoice: 'Palm lines',
     notVisible: 'Not visible',
     length: 'Length',

@@ -116,6 +116,7 @@ export const palm: typeof english = {
     photoDeleted: 'फ़ोटो मिटा दी गई',
     photoKept: 'फ़ोटो रखी गई',
     pictureLabel: 'हथेली, जिस पर ये रेखाएँ बनी हैं: %{lines}',
+    photoLabel: 'हथेली की फ़ोटो',
     lineChoice: 'हथेली की रेखाएँ',
     notVisible: 'नहीं दिखी',
     length: 'लंबाई',
