@@ -140,7 +140,7 @@ describe('capture', () => {
 
   test('a scan is created for the chosen hand with Keep off', async () => {
     const { requests, getPathname } = await openCamera();
-    await pressButton('Right hand', 'radio');
+    await pressButton('Right', 'radio');
 
     await pressButton('Take the photo');
 

@@ -101,12 +101,7 @@ export function SubmissionStatus({
   return (
     <CaptureFrame footer={footer}>
       <View aria-hidden className="min-h-44 flex-1 overflow-hidden rounded-card bg-muted">
-        <Image
-          source={{ uri: photoUri }}
-          cachePolicy="none"
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
+        <Image source={{ uri: photoUri }} cachePolicy="none" style={StyleSheet.absoluteFill} />
       </View>
       {!hasStopped && <ProgressCard step={step} />}
       {failureCause ? <FailureCard cause={failureCause} /> : <ErrorBanner error={error} />}

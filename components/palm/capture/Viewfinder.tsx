@@ -77,7 +77,7 @@ export function Viewfinder({ input, onInputChange, onPhoto, onCameraError }: Vie
             options={HAND_SIDES.map((value) => ({ value, label: t(`palm.hands.${value}`) }))}
             value={input.hand}
             onChange={(hand) => onInputChange({ ...input, hand })}
-            className="shrink"
+            className="max-w-52 flex-1"
           />
           <IconButton
             icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}

@@ -1,5 +1,5 @@
 export const palm = {
-  hands: { left: 'Left hand', right: 'Right hand' },
+  hands: { left: 'Left', right: 'Right' },
   palms: { left: 'Left palm', right: 'Right palm' },
   ownPalms: { left: 'Your left palm', right: 'Your right palm' },
   otherPalms: { left: "%{name}'s left palm", right: "%{name}'s right palm" },
