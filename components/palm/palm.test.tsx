@@ -275,6 +275,7 @@ test('a kept photo whose delete fails is marked for the next launch', async () =
 
   await pressButton(/^Delete the photo/);
   await pressButton('Delete');
+  fireEvent.press(screen.getByText('Close'));
 
   expect(screen.getByText('Will be deleted when the app next opens online')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { normalizeDegrees } from '@/lib/astronomy/angles';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { getVastuZone } from '@/lib/jyotish/vastu';
 import { SCREEN_PADDING } from '@/lib/theme/tokens';
@@ -25,6 +26,7 @@ export function CompassDial({ angle }: { angle: number }) {
   const size = Math.min(MAX_DIAL_SIZE, useWindowDimensions().width - 4 * SCREEN_PADDING);
   const zone = getVastuZone(angle);
   const zoneName = t(`tools.vastu.zones.${zone}.name`);
+  useAnnouncement(zoneName);
   const animatedAngle = useSharedValue(angle);
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${-animatedAngle.get()}deg` }],
@@ -52,9 +54,7 @@ export function CompassDial({ angle }: { angle: number }) {
           </Text>
         </View>
       </View>
-      <Heading aria-live="polite" className="pt-3 text-center">
-        {zoneName}
-      </Heading>
+      <Heading className="pt-3 text-center">{zoneName}</Heading>
       <Caption className="text-center">{t('tools.vastu.instruction')}</Caption>
     </HeroCard>
   );
