@@ -31,10 +31,14 @@ function HeaderTitle({ title, subtitle, size }: HeaderProps & { size: 'title' | 
 }
 
 /** The header of a tab: a large title and the menu. */
-export function TabHeader({ actions, ...titleProps }: HeaderProps) {
+export function TabHeader({
+  actions,
+  size = 'display',
+  ...titleProps
+}: HeaderProps & { size?: 'title' | 'display' }) {
   return (
     <View className="flex-row items-center gap-2">
-      <HeaderTitle {...titleProps} size="display" />
+      <HeaderTitle {...titleProps} size={size} />
       {actions}
       <MenuButton />
     </View>

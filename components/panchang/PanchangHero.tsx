@@ -47,7 +47,7 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
 
   return (
     <HeroCard>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center">
         <View className="flex-1">
           <Caption>{`${formatLunarMonth(t, month)} · ${formatPaksha(t, tithiIndex)}`}</Caption>
           <Heading size="display" maxFontSizeMultiplier={1.15}>
@@ -59,7 +59,7 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
             })}
           </Text>
         </View>
-        <View className="-my-2 -mr-2">
+        <View className="-my-2 -ml-1 -mr-3">
           <MoonPhase instant={containsInstant(day, now) ? now : middleOfDay} size={92} />
         </View>
       </View>

@@ -24,6 +24,9 @@ import { UpcomingSection } from './UpcomingSection';
 import { useSkyEvents } from './use-sky-events';
 import { useToday } from './use-today';
 
+/** The longest greeting that fits one line of the display size at 320 points. */
+const MAX_DISPLAY_GREETING_LENGTH = 14;
+
 function LowerSections({ person, today }: { person?: Person; today: string }) {
   const { t } = useI18n();
   const skyEvents = useSkyEvents(today);
@@ -46,6 +49,9 @@ export function TodayScreen() {
   const day = usePanchangDay(today);
   const festivals = useFestivals(today, today);
   const person = useAccountHolder();
+  const greeting = person
+    ? t('today.namedGreeting', { name: getFirstName(person) })
+    : t('today.greeting');
   // False in the first render only, which keeps the lower sections' calculations out of it.
   const hasRenderedOnce = useDeferredValue(true, false);
 
@@ -53,9 +59,8 @@ export function TodayScreen() {
     <Screen
       header={
         <TabHeader
-          title={
-            person ? t('today.namedGreeting', { name: getFirstName(person) }) : t('today.greeting')
-          }
+          title={greeting}
+          size={greeting.length > MAX_DISPLAY_GREETING_LENGTH ? 'title' : 'display'}
           subtitle={
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Caption>{formatDate(today, 'weekdayDayMonth')}</Caption>

@@ -12,6 +12,7 @@ async function openScreen(page: Page, path: string, now = '2027-01-10T04:11:00Z'
 defineScene('today', async ({ page, t, capture }) => {
   await signIn(page);
   await openScreen(page, '/');
+  await expect(page.getByText(t('today.rashifal.title'))).toBeVisible();
   await capture('1-first-screen');
   await capture('2-whole', 2700);
   await openScreen(page, '/', '2027-02-20T04:11:00Z');
@@ -19,10 +20,11 @@ defineScene('today', async ({ page, t, capture }) => {
   await capture('3-alerts-and-full-rashifal', 3400);
 });
 
-defineScene('today-unknown-time', async ({ page, capture }) => {
+defineScene('today-unknown-time', async ({ page, t, capture }) => {
   const person = { ...ASHA, ...UNKNOWN_TIME, name: 'Lakshminarayanan', birthDate: '1992-08-13' };
   await signIn(page, { people: [person] });
   await openScreen(page, '/', '2026-11-08T04:11:00Z');
+  await expect(page.getByText(t('today.rashifal.title'))).toBeVisible();
   await capture('1-whole', 2700);
 });
 
