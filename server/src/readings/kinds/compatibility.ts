@@ -1,4 +1,4 @@
-import { countDays, intersect, overlaps } from '../chart-lookup.js';
+import { addDays, countDays, intersect, overlaps } from '../chart-lookup.js';
 import { citeManglik } from '../composer/doshas.js';
 import { getMonthValues } from '../composer/phrases.js';
 import type { MatchSnapshot } from '../snapshot-schemas.js';
@@ -25,6 +25,8 @@ const HIGH_SCORE_FRACTION = 0.75;
 const LOW_SCORE_FRACTION = 0.25;
 const MAX_HIGHLIGHT_COUNT = 2;
 const MIN_SHARED_DAY_COUNT = 45;
+/** A window further off would read as advice to wait. */
+const MAX_WAIT_DAY_COUNT = 4 * 365;
 
 function getLevel({ score, max }: KootaScore) {
   if (score >= max * HIGH_SCORE_FRACTION) return 'high';
@@ -115,6 +117,7 @@ function describeSharedWindow([bride, groom]: Couple): CitedParagraph[] {
         })),
     )
     .filter((shared) => countDays(shared) >= MIN_SHARED_DAY_COUNT)
+    .filter(({ startDate }) => startDate <= addDays(bride.snapshot.date, MAX_WAIT_DAY_COUNT))
     .sort((first, second) => first.startDate.localeCompare(second.startDate))
     .slice(0, 1)
     .map((shared) =>

@@ -319,8 +319,8 @@ export const TARA_TEXTS: Record<Tara, LocalizedText> = {
     'यह मित्र तारा है, और माँगने पर मदद मिलेगी',
   ),
   atiMitra: text(
-    'it is the friendliest star of all, so reach out to someone',
-    'यह परम मित्र तारा है, इसलिए किसी की ओर हाथ बढ़ाएँ',
+    'it is the friendliest star of all, so small favours come easily',
+    'यह परम मित्र तारा है, इसलिए छोटे काम सहज बनेंगे',
   ),
 };
 

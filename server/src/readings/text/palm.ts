@@ -103,6 +103,6 @@ export const HAND_NOTES = {
   ),
   noScan: text(
     'There is no palm scan to read yet; you can take one on the Palm tab. From the chart alone, this is what the hand would be compared with.',
-    'पढ़ने के लिए अभी हथेली का कोई स्कैन नहीं है; हथेली वाले टैब में स्कैन किया जा सकता है। तब तक कुंडली की वह बात देखें जिससे हाथ की तुलना होगी।',
+    'पढ़ने के लिए अभी हथेली का कोई स्कैन नहीं है; हस्तरेखा टैब में स्कैन किया जा सकता है। तब तक कुंडली की वह बात देखें जिससे हाथ की तुलना होगी।',
   ),
 };
