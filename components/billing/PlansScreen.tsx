@@ -64,7 +64,7 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
 
   // "Add person" in a report's sheet can reach a limit while this screen is scrolled down.
   useEffect(() => {
-    if (feature) scrollViewRef.current?.scrollTo({ y: 0 });
+    if (feature) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [feature]);
 
   if (!entitlement) {
