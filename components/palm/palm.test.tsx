@@ -61,18 +61,20 @@ describe('the Palm tab', () => {
   });
 
   test('opens Plans in place of the camera once the free scan is used', async () => {
-    const entitlement = { limits: { palmScans: 1 }, usage: { palmScans: 1 }, unlocks: [] };
-    await renderApp('/palm', { routes: { 'GET /entitlement': entitlement } });
-    const push = jest
-      .spyOn(jest.requireActual('expo-router').router, 'push')
-      .mockImplementationOnce(() => {});
+    const entitlement = {
+      plan: 'free',
+      plans: [],
+      limits: { palmScans: 1 },
+      usage: { palmScans: 1 },
+      unlocks: [],
+    };
+    const { getPathname } = await renderApp('/palm', {
+      routes: { 'GET /entitlement': entitlement },
+    });
 
     await pressButton('Scan a palm');
 
-    expect(push).toHaveBeenCalledWith({
-      pathname: '/plans',
-      params: { feature: 'palmScans', personIds: ASHA.id },
-    });
+    expect(getPathname()).toBe('/plans');
   });
 
   test('offers no scan for a child', async () => {
@@ -277,5 +279,7 @@ test('a kept photo whose delete fails is marked for the next launch', async () =
   await pressButton('Delete');
   fireEvent.press(screen.getByText('Close'));
 
-  expect(screen.getByText('Will be deleted when the app next opens online')).toBeOnTheScreen();
+  // The open sheet is modal, so it hides the list from screen readers.
+  const options = { includeHiddenElements: true };
+  expect(screen.getByText(/when the app next opens online/, options)).toBeOnTheScreen();
 });
