@@ -69,7 +69,7 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
 
   if (!entitlement) {
     return (
-      <Screen header={header}>
+      <Screen header={header} scrollViewRef={scrollViewRef}>
         {entitlementQuery.isError ? (
           <ErrorState
             error={entitlementQuery.error}
