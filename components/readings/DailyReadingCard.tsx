@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Divider, ListRow } from '@/components/ui/List';
 import { ErrorBanner, Skeleton } from '@/components/ui/States';
 import { Caption, Heading, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Person } from '@/lib/api/people';
 import { useDailyReading, type Reading } from '@/lib/api/readings';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -15,7 +17,9 @@ import { useReadingDay } from './use-reading-day';
 
 function DailyReading({ reading }: { reading: Reading }) {
   const { t, language } = useI18n();
-  const paragraphs = reading.body.sections.flatMap((section) => section.paragraphs);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allParagraphs = reading.body.sections.flatMap((section) => section.paragraphs);
+  const paragraphs = isExpanded ? allParagraphs : allParagraphs.slice(0, 1);
   return (
     <>
       <View>
@@ -27,6 +31,13 @@ function DailyReading({ reading }: { reading: Reading }) {
         sources={paragraphs.flatMap(({ sources }) => sources)}
         personId={reading.personId}
       />
+      {paragraphs.length < allParagraphs.length && (
+        <Touchable hitSlop={12} onPress={() => setIsExpanded(true)} className="self-start">
+          <Text size="caption" weight="bold" color="primary" className="underline">
+            {t('readings.readMore')}
+          </Text>
+        </Touchable>
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import { sources } from './readings/sources';
 export const readings = {
   sources,
   yourDay: 'Your day',
+  readMore: 'Read more',
   moreReadings: 'Your week, year and full reading',
   ready: 'Ready',
   write: 'Write the reading',

@@ -4,6 +4,7 @@ import { sources } from './readings/sources';
 export const readings: typeof english = {
   sources,
   yourDay: 'आपका दिन',
+  readMore: 'और पढ़ें',
   moreReadings: 'हफ़्ता, साल और पूरा फलादेश',
   ready: 'तैयार',
   write: 'फलादेश तैयार करें',
