@@ -7,11 +7,21 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import type { PdfDocument } from '@/lib/pdf/document';
 import { useServices } from '@/lib/services/services';
 
+/** Resolves after the next frame, so that the busy state is drawn before the report is built. */
+function waitForRender(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 /** A header button that builds a report when tapped and opens it in the share sheet. */
 export function SharePdfButton({ createDocument }: { createDocument: () => PdfDocument }) {
   const { t } = useI18n();
   const { pdfSharer } = useServices();
-  const sharePdf = useMutation({ mutationFn: async () => pdfSharer.share(createDocument()) });
+  const sharePdf = useMutation({
+    mutationFn: async () => {
+      await waitForRender();
+      await pdfSharer.share(createDocument());
+    },
+  });
   return (
     <>
       <IconButton

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { View, type ScrollView, type ViewProps } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
 import { SharePdfButton } from '@/components/pdf/SharePdfButton';
@@ -56,6 +56,8 @@ function LoadedReading({ reading }: { reading: Reading }) {
   const renewal = findRenewal(reading, people);
   const scrollViewRef = useRef<ScrollView>(null);
   const sectionOffsetsRef = useRef(new Map<ReadingSection['key'], number>());
+  // The opening card appears at once; the long text follows from a background render.
+  const shownSections = useDeferredValue(reading.body.sections, []);
 
   return (
     <Screen
@@ -95,7 +97,8 @@ function LoadedReading({ reading }: { reading: Reading }) {
           scrollViewRef.current?.scrollTo({ y: sectionOffsetsRef.current.get(key) })
         }
       />
-      {reading.body.sections.map((section) => (
+      {shownSections.length === 0 && <Skeleton heights={[280, 280]} />}
+      {shownSections.map((section) => (
         <SectionCard
           key={section.key}
           reading={reading}

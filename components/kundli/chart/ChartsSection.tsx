@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { ListCard } from '@/components/ui/List';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -30,7 +30,7 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
       label={t('kundli.zodiacs.label')}
       options={ZODIACS.map((value) => ({ value, label: t(`kundli.zodiacs.${value}`) }))}
       value={zodiac}
-      onChange={setZodiac}
+      onChange={(value) => startTransition(() => setZodiac(value))}
       className="ml-auto"
     />
   );
