@@ -14,7 +14,7 @@ export function AlertInvitation() {
         title={t('alerts.invitation.title')}
         subtitle={t('alerts.invitation.description')}
         leading={<IconTile name="notifications-outline" />}
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </ListCard>
   );

@@ -27,7 +27,7 @@ function ScanRow({ scan }: { scan: ScanSummary }) {
           <Icon name="chevron-forward" size={18} color="mutedForeground" />
         </View>
       }
-      onPress={() => router.push(`/palm/${scan.id}`)}
+      onPress={() => router.navigate(`/palm/${scan.id}`)}
     />
   );
 }

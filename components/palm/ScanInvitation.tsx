@@ -45,7 +45,7 @@ export function ScanInvitation({ person }: { person: Person }) {
           label={t('palm.home.scan')}
           disabled={isChild || !isOnline}
           onPress={() =>
-            isLocked ? openPlans('palmScans', [person.id]) : router.push('/palm/capture')
+            isLocked ? openPlans('palmScans', [person.id]) : router.navigate('/palm/capture')
           }
         />
         {freeScanStatus && !isChild && (

@@ -55,7 +55,7 @@ export function DailyReadingCard({ person }: { person: Person }) {
 
   function openReadings() {
     selectPerson(person.id);
-    router.push('/readings');
+    router.navigate('/readings');
   }
 
   return (

@@ -35,7 +35,7 @@ function ReadingOffers({ person }: { person: Person }) {
         leading={<IconTile {...KIND_ICONS.compatibility} />}
         title={t('readings.kinds.compatibility.title')}
         subtitle={t('readings.list.startMatch')}
-        onPress={() => router.push('/match')}
+        onPress={() => router.navigate('/match')}
       />
       <ListRow
         leading={<IconTile name="hand-left-outline" color="sun" />}

@@ -39,7 +39,7 @@ export function SavedReadingRow({
             )}
           </View>
         }
-        onPress={() => router.push(`/readings/${reading.id}`)}
+        onPress={() => router.navigate(`/readings/${reading.id}`)}
       />
     </Card>
   );

@@ -5,9 +5,9 @@ import type { ReadingRequest } from '@/lib/readings/reading-input';
 export function openReadingRequest(request: ReadingRequest) {
   if (request.kind === 'compatibility') {
     const params = { brideId: request.person.id, groomId: request.partner.id };
-    router.push({ pathname: '/readings/compatibility', params });
+    router.navigate({ pathname: '/readings/compatibility', params });
   } else {
-    router.push({
+    router.navigate({
       pathname: '/readings/new',
       params: { kind: request.kind, personId: request.person.id },
     });

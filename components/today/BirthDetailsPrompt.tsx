@@ -17,7 +17,7 @@ export function BirthDetailsPrompt() {
         <Text>{t('today.prompt.message')}</Text>
         <Button
           label={t('people.empty.action')}
-          onPress={() => router.push('/profile-setup')}
+          onPress={() => router.navigate('/profile-setup')}
           className="mt-1"
         />
       </Card>

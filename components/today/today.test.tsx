@@ -78,6 +78,12 @@ describe('alerts', () => {
     return renderSettings({ permission: 'granted', preferences: { fullMoon: true }, routes });
   }
 
+  // The native switch takes `value` on iOS and `on` on Android.
+  function isSwitchOn(label) {
+    const { value, on } = screen.getByLabelText(label).props;
+    return value ?? on;
+  }
+
   async function setSwitch(name, value) {
     fireEvent(screen.getByLabelText(name), 'valueChange', value);
     await advanceTime();
@@ -104,7 +110,7 @@ describe('alerts', () => {
     const { notifier, requests } = await renderSettings();
     notifier.promptResult = 'blocked';
     await setSwitch('Morning tip', true);
-    expect(screen.getByLabelText('Morning tip').props.value).toBe(false);
+    expect(isSwitchOn('Morning tip')).toBe(false);
     expect(screen.getByText('Notifications are off for Tararekha')).toBeOnTheScreen();
     expect(listBodies(requests, 'PUT /me/notification-preferences')).toEqual([]);
   });
@@ -120,7 +126,7 @@ describe('alerts', () => {
       'PUT /me/notification-preferences': failWithNetworkError,
     });
     await setSwitch('Full Moon', false);
-    expect(screen.getByLabelText('Full Moon').props.value).toBe(true);
+    expect(isSwitchOn('Full Moon')).toBe(true);
     expect(notifier.pendingAlerts[0].date).toBe('2027-01-21');
   });
 

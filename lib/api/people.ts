@@ -53,7 +53,11 @@ export function useDeletePerson() {
       );
       setLatinName(deletedId, undefined);
       // Their cached scans, questions and readings go with them.
-      queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(deletedId) });
+      queryClient.removeQueries({
+        type: 'inactive',
+        predicate: ({ queryKey, state }) =>
+          JSON.stringify([queryKey, state.data]).includes(deletedId),
+      });
       void removeStoredReadings(deletedId);
       void queryClient.invalidateQueries();
     },

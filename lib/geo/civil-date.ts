@@ -1,6 +1,7 @@
 /** Calendar arithmetic on `YYYY-MM-DD` strings. No function depends on a time zone. */
 
 export const DAY_MS = 86_400_000;
+export const ADULT_AGE = 18;
 
 const DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 const EPOCH_WEEKDAY_INDEX = 4;

@@ -1,3 +1,4 @@
+import { ADULT_AGE } from '../geo/civil-date';
 import { MILLISECONDS_PER_DAY } from '../astronomy/julian-day';
 import type { BirthChart, Interval, ZodiacPosition } from './chart-types';
 import { createDashaSeed, listAntardashas } from './dasha';
@@ -41,7 +42,6 @@ export interface TimingQuery {
 
 type DashaSpan = Interval & Pick<TimingWindow, 'dasha' | 'reasons'>;
 
-const ADULT_AGE = 18;
 export const EARLIEST_AGES: Record<TimingTopic, number> = {
   marriage: 21,
   career: 18,

@@ -1,10 +1,8 @@
 import type { Person } from '@/lib/api/people';
-import { getAgeInYears } from '@/lib/geo/civil-date';
+import { ADULT_AGE, getAgeInYears } from '@/lib/geo/civil-date';
 import { toLocalDateTime } from '@/lib/geo/time-zone';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { BirthDetails } from '@/lib/jyotish/chart-types';
-
-export const ADULT_AGE = 18;
 
 export function toBirthDetails(person: Person): BirthDetails {
   return {

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Caption, Text } from '@/components/ui/Text';
 import { ToggleSwitch } from '@/components/ui/Toggles';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { mergeClasses } from '@/lib/theme/class-names';
 import { useTheme } from '@/lib/theme/theme';
@@ -28,6 +29,7 @@ export function ShutterPanel({
   const { t } = useI18n();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useAnnouncement(advice);
   return (
     <View
       className="gap-3 rounded-t-3xl bg-background px-4 pt-4"
@@ -35,13 +37,7 @@ export function ShutterPanel({
     >
       <View>
         {/* One line, because a change of height would move the guide while the user aims. */}
-        <Text
-          aria-live="polite"
-          weight="semibold"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          className="text-center"
-        >
+        <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit className="text-center">
           {advice}
         </Text>
         <Caption className="text-center">

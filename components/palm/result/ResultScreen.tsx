@@ -75,7 +75,7 @@ function ScanResult({ scan, initialLine }: { scan: FinishedScan; initialLine?: s
         <Button
           icon="git-compare-outline"
           label={t('palm.result.compare')}
-          onPress={() => router.push(`/palm/${scan.id}/hand-and-stars`)}
+          onPress={() => router.navigate(`/palm/${scan.id}/hand-and-stars`)}
         />
       }
     >
