@@ -9,6 +9,12 @@ async function writeReading(page: Page, name: string) {
   await expect(page.getByRole('heading', { name: 'In brief' })).toBeVisible();
 }
 
+async function readPersistedReportList(page: Page): Promise<string> {
+  const cache = await page.evaluate(() => localStorage.getItem('account.queries.v1'));
+  const queries: { queryKey: string[] }[] = JSON.parse(cache ?? '{}').clientState?.queries ?? [];
+  return JSON.stringify(queries.filter(({ queryKey }) => queryKey.includes('reports')));
+}
+
 test('a locked reading says what is inside and leads to Plans', async ({ page }) => {
   await signIn(page);
   await page.goto('/readings');
@@ -35,9 +41,7 @@ test('a saved reading opens offline after a restart', async ({ page }) => {
   await page.goto('/readings');
   await writeReading(page, 'Year ahead');
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('account.queries.v1')))
-    .toContain('A year about');
+  await expect.poll(() => readPersistedReportList(page)).toContain('A year about');
 
   await disconnectServer(page);
   await page.reload();

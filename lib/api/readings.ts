@@ -125,7 +125,13 @@ export function useSaveReading(buildInput: () => ReadingInput) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => saveReading(api, queryClient, buildInput()),
-    onSuccess: (reading) => queryClient.setQueryData(getReadingQueryKey(reading.id), reading),
+    // setQueryData would create the query without its options, and so persist the body.
+    onSuccess: (reading) =>
+      queryClient.prefetchQuery({
+        ...BODY_QUERY_OPTIONS,
+        queryKey: getReadingQueryKey(reading.id),
+        queryFn: () => reading,
+      }),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY }),
   });
 }
