@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { navigateBack, StackHeader } from '@/components/navigation/Headers';
 import { Screen } from '@/components/ui/Screen';
 import { EmptyState } from '@/components/ui/States';

@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../geo/civil-date';
 import { isAlertActive, type SkyEvent } from '../alerts/sky-events';
 import { isAnnualFestival, type Festival } from '../panchang/festivals';
 
@@ -29,5 +30,5 @@ export function selectUpcoming(
   return [
     ...selectedFestivals.map((festival) => ({ date: festival.date, festival })),
     ...selectedEvents.map(({ kind, startDate }) => ({ date: startDate, skyEventKind: kind })),
-  ].sort((first, second) => first.date.localeCompare(second.date));
+  ].sort((first, second) => countDaysBetween(second.date, first.date));
 }
