@@ -1,10 +1,10 @@
 /** The filters work on single-channel square images of this size. */
-export const MAP_SIZE = 320;
+export const MAP_SIZE = 240;
 export const MAP_PIXEL_COUNT = MAP_SIZE * MAP_SIZE;
 
-/** In pixels: the scale across a crease, and the smoothing along it. */
-const CREASE_SIGMA = 1.4;
-const SMOOTHING_SIGMA = 6;
+/** In map pixels: the scale across a crease, and the smoothing along it. */
+const CREASE_SIGMA = 1.05;
+const SMOOTHING_SIGMA = 4.5;
 const EDGE_PENALTY = 0.4;
 
 interface Derivatives {

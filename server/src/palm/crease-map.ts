@@ -17,17 +17,20 @@ import type { DecodedPhoto } from './photo.js';
 import { warpGreen } from './photo-warp.js';
 import { clampValue, computeQuantile } from './statistics.js';
 
-const ORIENTATION_COUNT = 16;
+export const ORIENTATION_COUNT = 16;
 /** The palm frame's x and y at the map's top left corner. */
 const MAP_ORIGIN = 48;
+/** Map pixels per frame pixel. A finer map costs more time and finds no more creases. */
+const MAP_SCALE = 0.75;
 /** Keeps the logarithm from amplifying sensor noise in black areas. */
 const BLACK_LEVEL = 0.015;
 /** The centre of the palm in map pixels, clear of the outline and the thumb's wrinkles. */
-const TEXTURE_BOUNDS = { left: 92, right: 242, top: 62, bottom: 252 };
+const TEXTURE_BOUNDS = { left: 69, right: 182, top: 46, bottom: 189 };
 const TEXTURE_QUANTILE = 0.75;
 /** Keeps the rounding noise of a featureless palm from being scaled up into creases. */
 const MIN_TEXTURE = 0.001;
-const SUPPRESSION_RADIUS = 5;
+/** In map pixels. */
+const SUPPRESSION_RADIUS = 4;
 const NEIGHBOR_OFFSETS = [0, -1, 1, -MAP_SIZE, MAP_SIZE];
 
 /**
@@ -43,7 +46,8 @@ export function getCreaseMapIndex(start: Point, end: Point, fraction: number): n
   const [x, y] = interpolatePoints(start, end, fraction);
   const halfTurns = Math.atan2(end[1] - start[1], end[0] - start[0]) / Math.PI;
   const orientation = Math.round((halfTurns + 1) * ORIENTATION_COUNT) % ORIENTATION_COUNT;
-  const toPixel = (value: number) => clampValue(Math.floor(value) - MAP_ORIGIN, 0, MAP_SIZE - 1);
+  const toPixel = (value: number) =>
+    clampValue(Math.floor((value - MAP_ORIGIN) * MAP_SCALE), 0, MAP_SIZE - 1);
   return orientation * MAP_PIXEL_COUNT + toPixel(y) * MAP_SIZE + toPixel(x);
 }
 
@@ -71,8 +75,13 @@ function quantizeResponses(responses: Float32Array, texture: number): CreaseMap 
 }
 
 export function computeCreaseMap(photo: DecodedPhoto, frameToPhoto: AffineTransform): CreaseMap {
-  const origin = transformPoint(frameToPhoto, [MAP_ORIGIN, MAP_ORIGIN]);
-  const green = warpGreen(photo, { ...frameToPhoto, origin }, MAP_SIZE);
+  const scaleAxis = ([x, y]: Point): Point => [x / MAP_SCALE, y / MAP_SCALE];
+  const mapToPhoto = {
+    origin: transformPoint(frameToPhoto, [MAP_ORIGIN, MAP_ORIGIN]),
+    xAxis: scaleAxis(frameToPhoto.xAxis),
+    yAxis: scaleAxis(frameToPhoto.yAxis),
+  };
+  const green = warpGreen(photo, mapToPhoto, MAP_SIZE);
   // The logarithm makes a crease's contrast independent of the illumination.
   const derivatives = computeDerivatives(green.map((value) => Math.log(value + BLACK_LEVEL)));
   const responses = new Float32Array(ORIENTATION_COUNT * MAP_PIXEL_COUNT);
@@ -86,7 +95,7 @@ export function computeCreaseMap(photo: DecodedPhoto, frameToPhoto: AffineTransf
   return quantizeResponses(responses, measureTexture(responses));
 }
 
-/** The strongest response within one pixel of the middle of each segment of `polyline`. */
+/** The strongest response within one map pixel of the middle of each segment of `polyline`. */
 export function sampleCreaseMap(creaseMap: CreaseMap, polyline: readonly Point[]): number[] {
   return listSegments(polyline).map(([start, end]) => {
     const index = getCreaseMapIndex(start, end, 0.5);

@@ -3,13 +3,16 @@ import { computeCreaseMap, type CreaseMap, sampleCreaseMap, suppressCrease } fro
 import {
   type AffineTransform,
   computePolylineLength,
+  getPoint,
   type Point,
   resamplePolyline,
 } from './geometry.js';
 import { CORRIDORS } from './line-corridors.js';
-import { refineLineEnds } from './line-ends.js';
-import { type CreasePath, createSearchGraph, findBestPath } from './path-search.js';
+import { trimPath } from './line-ends.js';
+import { computeMeanPath } from './mean-path.js';
+import { type CreasePath, findBestPath } from './path-search.js';
 import type { DecodedPhoto } from './photo.js';
+import { createSearchGraph } from './search-graph.js';
 import { computeMean } from './statistics.js';
 
 /**
@@ -43,9 +46,14 @@ export interface TracedLine {
 
 export type TracedLines = Partial<Record<PalmLineType, TracedLine>>;
 
+interface AssignedPath extends CreasePath {
+  /** The creases that the lines assigned earlier left for this one. */
+  availableMap: CreaseMap;
+}
+
 /** The lines found so far, and the creases that they leave for the others. */
 interface Assignment {
-  paths: Map<PalmLineType, CreasePath>;
+  paths: Map<PalmLineType, AssignedPath>;
   remainingMap: CreaseMap;
   /** The sum of each path's score above its minimum. */
   totalMargin: number;
@@ -64,7 +72,7 @@ function assignLine(assignment: Assignment, type: PalmLineType): Assignment {
     return assignment;
   }
   return {
-    paths: new Map(paths).set(type, path),
+    paths: new Map(paths).set(type, { ...path, availableMap: remainingMap }),
     remainingMap: suppressCrease(remainingMap, path.points, ([x]) =>
       isHeadOrLife && x < SHARED_ORIGIN_MAX_X ? SHARED_ORIGIN_RESPONSE : 0,
     ),
@@ -91,9 +99,11 @@ export function traceLines(photo: DecodedPhoto, frameToPhoto: AffineTransform): 
   const { paths } = assignLine(assignOverlappingLines(heart), 'sun');
 
   const lines: TracedLines = {};
-  for (const [type, { points, corePoints }] of paths) {
+  for (const [type, { points, corePoints, availableMap }] of paths) {
+    const meanPath = computeMeanPath(SEARCH_GRAPHS[type], availableMap);
+    const midpoint = getPoint(points, Math.floor(points.length / 2));
     lines[type] = {
-      points: refineLineEnds(creaseMap, points),
+      points: trimPath(creaseMap, meanPath, midpoint, CORRIDORS[type]),
       contrast: computeMean(sampleCreaseMap(creaseMap, resamplePolyline(corePoints, 1))),
     };
   }

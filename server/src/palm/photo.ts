@@ -45,7 +45,11 @@ export async function validatePhotoHeader(jpegBuffer: Uint8Array): Promise<Photo
 export async function decodePhoto(jpegBuffer: Uint8Array): Promise<DecodedPhoto> {
   const originalSize = await validatePhotoHeader(jpegBuffer);
   const { data, info } = await sharp(jpegBuffer, { autoOrient: true })
-    .resize(MAX_DECODED_SIDE, MAX_DECODED_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(MAX_DECODED_SIDE, MAX_DECODED_SIDE, {
+      fit: 'inside',
+      withoutEnlargement: true,
+      kernel: 'linear',
+    })
     .toColorspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
