@@ -81,11 +81,12 @@ export function writeValleyResponse(
   const { x, y, xx, xy, yy } = derivatives;
   const normalX = -Math.sin(angle);
   const normalY = Math.cos(angle);
-  for (let index = 0; index < MAP_PIXEL_COUNT; index++) {
+  const xxWeight = normalX * normalX;
+  const xyWeight = 2 * normalX * normalY;
+  const yyWeight = normalY * normalY;
+  for (let index = 0; index < response.length; index++) {
     const curvature =
-      normalX * normalX * (xx[index] ?? 0) +
-      2 * normalX * normalY * (xy[index] ?? 0) +
-      normalY * normalY * (yy[index] ?? 0);
+      xxWeight * (xx[index] ?? 0) + xyWeight * (xy[index] ?? 0) + yyWeight * (yy[index] ?? 0);
     const gradient = normalX * (x[index] ?? 0) + normalY * (y[index] ?? 0);
     const strength = curvature - EDGE_PENALTY * Math.abs(gradient);
     // Equals Math.max(0, strength) without a branch, which noise would make unpredictable.

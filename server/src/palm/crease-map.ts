@@ -74,6 +74,13 @@ function quantizeResponses(responses: Float32Array, texture: number): CreaseMap 
   return creaseMap;
 }
 
+/** Makes a crease's contrast independent of the illumination, in place. */
+function applyLogarithm(image: Float32Array): void {
+  for (let index = 0; index < image.length; index++) {
+    image[index] = Math.log((image[index] ?? 0) + BLACK_LEVEL);
+  }
+}
+
 export function computeCreaseMap(photo: DecodedPhoto, frameToPhoto: AffineTransform): CreaseMap {
   const scaleAxis = ([x, y]: Point): Point => [x / MAP_SCALE, y / MAP_SCALE];
   const mapToPhoto = {
@@ -82,8 +89,8 @@ export function computeCreaseMap(photo: DecodedPhoto, frameToPhoto: AffineTransf
     yAxis: scaleAxis(frameToPhoto.yAxis),
   };
   const green = warpGreen(photo, mapToPhoto, MAP_SIZE);
-  // The logarithm makes a crease's contrast independent of the illumination.
-  const derivatives = computeDerivatives(green.map((value) => Math.log(value + BLACK_LEVEL)));
+  applyLogarithm(green);
+  const derivatives = computeDerivatives(green);
   const responses = new Float32Array(ORIENTATION_COUNT * MAP_PIXEL_COUNT);
   for (let orientation = 0; orientation < ORIENTATION_COUNT; orientation++) {
     const angle = (orientation * Math.PI) / ORIENTATION_COUNT;

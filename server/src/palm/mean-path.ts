@@ -3,10 +3,7 @@ import { getPoint, interpolatePoints, type Point, smoothPolyline } from './geome
 import {
   BEND_COST,
   decodeState,
-  getMaxSlopeChange,
-  getMinSlopeChange,
   getStepResponse,
-  getUnbentPredecessor,
   MAX_SLOPE_CHANGE,
   REWARDS,
   type SearchGraph,
@@ -20,45 +17,47 @@ const BEND_WEIGHTS = Float64Array.from({ length: MAX_SLOPE_CHANGE + 1 }, (_, cha
   Math.exp(-BEND_COST * change * change),
 );
 
-/** The total weight of the paths from the corridor's start that end with each state. */
-function computeForwardWeights(graph: SearchGraph, creaseMap: CreaseMap): Float64Array {
-  const { priorWeights } = graph;
-  const weights = new Float64Array(priorWeights.length);
+/** `exp(reward - cost)` of each state; 0 outside the corridor. */
+function computeStepWeights(graph: SearchGraph, creaseMap: CreaseMap): Float32Array {
+  const weights = graph.priorWeights.slice();
   for (let state = 0; state < weights.length; state++) {
-    const priorWeight = priorWeights[state] ?? 0;
-    if (priorWeight === 0) continue;
-    const incomingWeight = state < STATES_PER_STEP ? 1 : sumPredecessorWeights(weights, state);
     const rewardWeight = REWARD_WEIGHTS[getStepResponse(graph, creaseMap, state)] ?? 0;
-    weights[state] = incomingWeight * priorWeight * rewardWeight;
+    weights[state] = (weights[state] ?? 0) * rewardWeight;
   }
   return weights;
 }
 
-function sumPredecessorWeights(forwardWeights: Float64Array, state: number): number {
-  const unbentState = getUnbentPredecessor(state);
-  let sum = 0;
-  const maxChange = getMaxSlopeChange(state);
-  for (let change = getMinSlopeChange(state); change <= maxChange; change++) {
-    sum += (forwardWeights[unbentState + change] ?? 0) * (BEND_WEIGHTS[Math.abs(change)] ?? 0);
+/** The total weight of the paths from the corridor's start that end with each state. */
+function computeForwardWeights(graph: SearchGraph, stepWeights: Float32Array): Float64Array {
+  const { unbent, first, last } = graph.predecessorTable;
+  const weights = new Float64Array(stepWeights);
+  for (let state = STATES_PER_STEP; state < weights.length; state++) {
+    const stepWeight = stepWeights[state] ?? 0;
+    if (stepWeight === 0) continue;
+    const unbentState = unbent[state] ?? 0;
+    const lastState = last[state] ?? 0;
+    let incomingWeight = 0;
+    for (let previous = first[state] ?? 0; previous <= lastState; previous++) {
+      const bendWeight = BEND_WEIGHTS[Math.abs(previous - unbentState)] ?? 0;
+      incomingWeight += (weights[previous] ?? 0) * bendWeight;
+    }
+    weights[state] = incomingWeight * stepWeight;
   }
-  return sum;
+  return weights;
 }
 
 /** The total weight of the paths that continue from each state to the corridor's end. */
-function computeBackwardWeights(graph: SearchGraph, creaseMap: CreaseMap): Float64Array {
-  const { priorWeights } = graph;
-  const weights = new Float64Array(priorWeights.length).fill(1, -STATES_PER_STEP);
+function computeBackwardWeights(graph: SearchGraph, stepWeights: Float32Array): Float64Array {
+  const { unbent, first, last } = graph.predecessorTable;
+  const weights = new Float64Array(stepWeights.length).fill(1, -STATES_PER_STEP);
   for (let state = weights.length - 1; state >= STATES_PER_STEP; state--) {
-    const priorWeight = priorWeights[state] ?? 0;
-    if (priorWeight === 0) continue;
-    const rewardWeight = REWARD_WEIGHTS[getStepResponse(graph, creaseMap, state)] ?? 0;
-    const outgoingWeight = (weights[state] ?? 0) * priorWeight * rewardWeight;
-    const unbentState = getUnbentPredecessor(state);
-    const maxChange = getMaxSlopeChange(state);
-    for (let change = getMinSlopeChange(state); change <= maxChange; change++) {
-      weights[unbentState + change] =
-        (weights[unbentState + change] ?? 0) +
-        outgoingWeight * (BEND_WEIGHTS[Math.abs(change)] ?? 0);
+    const outgoingWeight = (weights[state] ?? 0) * (stepWeights[state] ?? 0);
+    if (outgoingWeight === 0) continue;
+    const unbentState = unbent[state] ?? 0;
+    const lastState = last[state] ?? 0;
+    for (let previous = first[state] ?? 0; previous <= lastState; previous++) {
+      const bendWeight = BEND_WEIGHTS[Math.abs(previous - unbentState)] ?? 0;
+      weights[previous] = (weights[previous] ?? 0) + outgoingWeight * bendWeight;
     }
   }
   return weights;
@@ -70,8 +69,9 @@ function computeBackwardWeights(graph: SearchGraph, creaseMap: CreaseMap): Float
  * does not jump between minor creases. Returns one point per step boundary.
  */
 export function computeMeanPath(graph: SearchGraph, creaseMap: CreaseMap): Point[] {
-  const forwardWeights = computeForwardWeights(graph, creaseMap);
-  const backwardWeights = computeBackwardWeights(graph, creaseMap);
+  const stepWeights = computeStepWeights(graph, creaseMap);
+  const forwardWeights = computeForwardWeights(graph, stepWeights);
+  const backwardWeights = computeBackwardWeights(graph, stepWeights);
   const points = graph.nodes.map((nodes, boundary) => {
     // A boundary is where the step before it ends; the first one is where step 0 starts.
     const firstState = Math.max(0, boundary - 1) * STATES_PER_STEP;
@@ -79,6 +79,7 @@ export function computeMeanPath(graph: SearchGraph, creaseMap: CreaseMap): Point
     let weightedOffsetIndex = 0;
     for (let state = firstState; state < firstState + STATES_PER_STEP; state++) {
       const weight = (forwardWeights[state] ?? 0) * (backwardWeights[state] ?? 0);
+      if (weight === 0) continue;
       const { offsetIndex, slope } = decodeState(state);
       totalWeight += weight;
       weightedOffsetIndex += weight * (boundary === 0 ? offsetIndex - slope : offsetIndex);

@@ -3,10 +3,7 @@ import { getPoint, type Point, smoothPolyline } from './geometry.js';
 import {
   BEND_COST,
   decodeState,
-  getMaxSlopeChange,
-  getMinSlopeChange,
   getStepResponse,
-  getUnbentPredecessor,
   REWARDS,
   type SearchGraph,
   SMOOTHING_PASS_COUNT,
@@ -25,6 +22,7 @@ export interface CreasePath {
 /** The Viterbi algorithm: the best score of a path that ends in each state, and its last link. */
 function scoreStates(graph: SearchGraph, creaseMap: CreaseMap) {
   const { costs, lastStartStep } = graph;
+  const { unbent, first, last } = graph.predecessorTable;
   const scores = new Float32Array(costs.length).fill(-Infinity);
   const predecessors = new Int32Array(costs.length).fill(NO_STATE);
   for (let state = 0; state < costs.length; state++) {
@@ -32,13 +30,14 @@ function scoreStates(graph: SearchGraph, creaseMap: CreaseMap) {
     if (cost === Infinity) continue;
     let score = state < (lastStartStep + 1) * STATES_PER_STEP ? 0 : -Infinity;
     if (state >= STATES_PER_STEP) {
-      const unbentState = getUnbentPredecessor(state);
-      const maxChange = getMaxSlopeChange(state);
-      for (let change = getMinSlopeChange(state); change <= maxChange; change++) {
-        const candidate = (scores[unbentState + change] ?? 0) - BEND_COST * change * change;
+      const unbentState = unbent[state] ?? 0;
+      const lastState = last[state] ?? 0;
+      for (let previous = first[state] ?? 0; previous <= lastState; previous++) {
+        const change = previous - unbentState;
+        const candidate = (scores[previous] ?? 0) - BEND_COST * change * change;
         if (candidate > score) {
           score = candidate;
-          predecessors[state] = unbentState + change;
+          predecessors[state] = previous;
         }
       }
     }

@@ -30,6 +30,16 @@ export const REWARDS = Float32Array.from({ length: 2 * 255 + 1 }, (_, byteSum) =
 });
 
 /**
+ * The states one step earlier that lead to each state: those from `first` to `last`, whose
+ * difference from `unbent` is the change of slope. The entries of step 0 are not used.
+ */
+interface PredecessorTable {
+  unbent: Int32Array;
+  first: Int32Array;
+  last: Int32Array;
+}
+
+/**
  * A corridor's states. A state is one step of a path: its index along the axis, the offset from
  * the axis at which it ends, and its slope.
  */
@@ -42,6 +52,7 @@ export interface SearchGraph {
   costs: Float32Array;
   /** `exp(-cost)` of each state. */
   priorWeights: Float32Array;
+  predecessorTable: PredecessorTable;
   lastStartStep: number;
   firstEndStep: number;
 }
@@ -74,18 +85,21 @@ export function decodeState(state: number) {
   };
 }
 
-/** The state one step earlier that leads to `state` with the same slope. */
-export function getUnbentPredecessor(state: number): number {
-  return state - STATES_PER_STEP - ((state % SLOPE_COUNT) - MAX_SLOPE) * SLOPE_COUNT;
-}
-
-/** Adding a change in this range to the unbent predecessor gives every predecessor of `state`. */
-export function getMinSlopeChange(state: number): number {
-  return Math.max(-MAX_SLOPE_CHANGE, 0 - (state % SLOPE_COUNT));
-}
-
-export function getMaxSlopeChange(state: number): number {
-  return Math.min(MAX_SLOPE_CHANGE, SLOPE_COUNT - 1 - (state % SLOPE_COUNT));
+function createPredecessorTable(stateCount: number): PredecessorTable {
+  const unbent = Int32Array.from(
+    { length: stateCount },
+    (_, state) => state - STATES_PER_STEP - decodeState(state).slope * SLOPE_COUNT,
+  );
+  const getSlope = (state: number) => decodeState(state).slope;
+  return {
+    unbent,
+    first: unbent.map(
+      (index, state) => index - Math.min(MAX_SLOPE_CHANGE, MAX_SLOPE + getSlope(state)),
+    ),
+    last: unbent.map(
+      (index, state) => index + Math.min(MAX_SLOPE_CHANGE, MAX_SLOPE - getSlope(state)),
+    ),
+  };
 }
 
 /** The sum of the two crease map bytes along the step of `state`. */
@@ -123,5 +137,14 @@ export function createSearchGraph(corridor: Corridor): SearchGraph {
   const lastStartStep = Math.floor(coreStart * stepCount);
   const firstEndStep = Math.floor(coreEnd * stepCount);
   const priorWeights = costs.map((cost) => Math.exp(-cost));
-  return { nodes, sampleIndexes, costs, priorWeights, lastStartStep, firstEndStep };
+  const predecessorTable = createPredecessorTable(costs.length);
+  return {
+    nodes,
+    sampleIndexes,
+    costs,
+    priorWeights,
+    predecessorTable,
+    lastStartStep,
+    firstEndStep,
+  };
 }
