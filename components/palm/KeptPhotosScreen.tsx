@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,6 +17,7 @@ import {
   useScans,
   type ScanSummary,
 } from '@/lib/api/scans';
+import { useVisibleCount } from '@/lib/hooks/use-visible-count';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { usePendingPhotoDeletes } from '@/lib/stores/palm-photos';
 import { useScanLabels } from './use-scan-labels';
@@ -56,6 +58,7 @@ function KeptPhotoList() {
   const { t } = useI18n();
   const { data: scans, error, isFetching, refetch } = useScans();
   const deletePhoto = useDeleteScanPhoto();
+  const { visibleCount, showMore } = useVisibleCount(10);
   const [confirmingScanId, setConfirmingScanId] = useState<string | null>(null);
 
   function closeSheet() {
@@ -81,9 +84,12 @@ function KeptPhotoList() {
   return (
     <>
       <ListCard>
-        {keptScans.map((scan) => (
+        {keptScans.slice(0, visibleCount).map((scan) => (
           <KeptPhotoRow key={scan.id} scan={scan} onDelete={() => setConfirmingScanId(scan.id)} />
         ))}
+        {keptScans.length > visibleCount && (
+          <Button variant="plain" label={t('common.showMore')} onPress={showMore} />
+        )}
       </ListCard>
       <Caption>{t('palm.keptPhotos.note')}</Caption>
       {confirmingScanId !== null && (

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -7,6 +8,7 @@ import { ErrorBanner, Skeleton } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { usePeople } from '@/lib/api/people';
 import { useScans, type ScanSummary } from '@/lib/api/scans';
+import { useVisibleCount } from '@/lib/hooks/use-visible-count';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { LineDot } from './LineDot';
 import { useScanLabels } from './use-scan-labels';
@@ -29,6 +31,21 @@ function ScanRow({ scan }: { scan: ScanSummary }) {
       }
       onPress={() => router.navigate(`/palm/${scan.id}`)}
     />
+  );
+}
+
+function ScanList({ scans }: { scans: ScanSummary[] }) {
+  const { t } = useI18n();
+  const { visibleCount, showMore } = useVisibleCount(5);
+  return (
+    <ListCard>
+      {scans.slice(0, visibleCount).map((scan) => (
+        <ScanRow key={scan.id} scan={scan} />
+      ))}
+      {scans.length > visibleCount && (
+        <Button variant="plain" label={t('common.showMore')} onPress={showMore} />
+      )}
+    </ListCard>
   );
 }
 
@@ -56,11 +73,7 @@ export function PastScans({ firstPersonId }: { firstPersonId: string }) {
           <Text size="caption" weight="semibold" color="mutedForeground" numberOfLines={1}>
             {group.person.name}
           </Text>
-          <ListCard>
-            {group.scans.map((scan) => (
-              <ScanRow key={scan.id} scan={scan} />
-            ))}
-          </ListCard>
+          <ScanList scans={group.scans} />
         </View>
       ))}
     </>

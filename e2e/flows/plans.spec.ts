@@ -9,20 +9,20 @@ async function openPlans(page: Page) {
   return () => callApi(page, 'GET', '/entitlement', { token });
 }
 
-async function buy(page: Page, buttonName: string, storeAnswer: string | null = 'paid') {
+async function buyProduct(page: Page, buttonName: string, storeAnswer: string | null = 'paid') {
   answerDialog(page, storeAnswer);
   await page.getByRole('button', { name: buttonName, exact: true }).click();
 }
 
 test('a paid subscription raises the limits, and the plan can be changed', async ({ page }) => {
   const readEntitlement = await openPlans(page);
-  await buy(page, 'Get Premium');
+  await buyProduct(page, 'Get Premium');
   await expect(page.getByText('Premium is now yours.')).toBeVisible();
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByRole('tab', { name: 'Kundli' })).toBeVisible();
 
   await page.goto('/plans');
-  await buy(page, 'Change to Family');
+  await buyProduct(page, 'Change to Family');
   await expect(page.getByText('Family is now yours.')).toBeVisible();
   expect(await readEntitlement()).toMatchObject({ plan: 'family', limits: { people: 10 } });
 });
@@ -34,7 +34,7 @@ for (const [storeAnswer, expectedTitle] of [
 ] as const) {
   test(`"${expectedTitle}" leaves the plan free`, async ({ page }) => {
     const readEntitlement = await openPlans(page);
-    await buy(page, 'Get Premium', storeAnswer);
+    await buyProduct(page, 'Get Premium', storeAnswer);
     await expect(page.getByRole('heading', { name: expectedTitle })).toBeVisible();
     expect((await readEntitlement()).plan).toBe('free');
   });
@@ -45,7 +45,7 @@ test('a one-off report unlocks one couple and leaves the plan alone', async ({ p
   await page.getByRole('button', { name: 'Buy for one couple' }).click();
   await page.getByRole('checkbox', { name: ASHA.name }).click();
   await page.getByRole('checkbox', { name: ROHAN.name }).click();
-  await buy(page, 'Buy for ₹199');
+  await buyProduct(page, 'Buy for ₹199');
   await expect(page.getByRole('heading', { name: 'Thank you' })).toBeVisible();
   expect(await readEntitlement()).toMatchObject({
     plan: 'free',
@@ -56,7 +56,7 @@ test('a one-off report unlocks one couple and leaves the plan alone', async ({ p
 test('a purchase interrupted before the grant completes at the next launch', async ({ page }) => {
   const readEntitlement = await openPlans(page);
   await page.route(`${API_URL}/billing/receipts`, (route) => route.abort(), { times: 1 });
-  await buy(page, 'Get Premium');
+  await buyProduct(page, 'Get Premium');
   await expect(page.getByRole('heading', { name: 'Almost there' })).toBeVisible();
   expect((await readEntitlement()).plan).toBe('free');
 
@@ -66,7 +66,7 @@ test('a purchase interrupted before the grant completes at the next launch', asy
 
 test('Restore finds an earlier subscription', async ({ page }) => {
   await openPlans(page);
-  await buy(page, 'Get Premium');
+  await buyProduct(page, 'Get Premium');
   await expect(page.getByRole('heading', { name: 'Thank you' })).toBeVisible();
   await page.goto('/plans');
   await page.getByRole('button', { name: 'Restore purchases' }).click();

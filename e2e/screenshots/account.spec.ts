@@ -2,58 +2,58 @@ import { ASHA, ROHAN } from '@/test/people';
 import { answerDialog, createEmail, expect, signIn } from '../support/app';
 import { defineScene } from '../support/scenes';
 
-defineScene('plans', async ({ page, t, capture }) => {
+defineScene('plans', async ({ page, t, captureScreen }) => {
   const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   const buyPremium = () =>
     pressButton(t('billing.subscribe', { name: t('billing.names.premium') }));
   await signIn(page, { people: [ASHA, ROHAN] });
   await page.goto('/people');
   await expect(page.getByText(t('people.list.count', { used: 2, limit: 2 }))).toBeVisible();
-  await capture('1-people');
+  await captureScreen('1-people');
   await pressButton(t('people.add'));
-  await capture('2-blocked');
-  await capture('3-all', 2500);
+  await captureScreen('2-blocked');
+  await captureScreen('3-all', 2500);
   await pressButton(t('billing.oneOffs.kundliMatch.action'));
-  await capture('4-couple');
+  await captureScreen('4-couple');
   await pressButton(t('common.close'));
   answerDialog(page, 'failed');
   await buyPremium();
-  await capture('5-failed');
+  await captureScreen('5-failed');
   await pressButton(t('billing.backToPlans'));
   answerDialog(page, 'paid');
   await buyPremium();
   await expect(page.getByText(t('billing.results.paid.title'))).toBeVisible();
-  await capture('6-paid');
+  await captureScreen('6-paid');
   await pressButton(t('common.continue'));
   await pressButton(t('people.list.delete', { name: ROHAN.name }));
-  await capture('7-delete-person');
+  await captureScreen('7-delete-person');
 });
 
-defineScene('settings', async ({ page, t, capture }) => {
+defineScene('settings', async ({ page, t, captureScreen }) => {
   const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await signIn(page);
   await page.goto('/settings');
   await expect(page.getByText(t('account.password.set'))).toBeVisible();
-  await capture('1-all', 1500);
+  await captureScreen('1-all', 1500);
   await pressButton(t('settings.notices.privacy.title'));
-  await capture('2-privacy');
+  await captureScreen('2-privacy');
   await pressButton(t('common.close'));
   await pressButton(t('account.password.set'));
-  await capture('3-password');
+  await captureScreen('3-password');
   await pressButton(t('common.back'));
   await pressButton(t('settings.deletion.title'));
-  await capture('4-delete');
+  await captureScreen('4-delete');
 });
 
-defineScene('password', async ({ page, t, capture }) => {
+defineScene('password', async ({ page, t, captureScreen }) => {
   const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
   await page.goto('/');
   await pressButton(t('auth.continueWithEmail'));
   await pressButton(t('auth.terms.accept'));
   await page.getByLabel(t('auth.email.label')).fill(createEmail());
   await pressButton(t('account.password.useInstead'));
-  await capture('1-sign-in');
+  await captureScreen('1-sign-in');
   await pressButton(t('account.password.reset'));
   await expect(page.getByLabel(t('auth.code.label'))).toBeVisible();
-  await capture('2-reset');
+  await captureScreen('2-reset');
 });

@@ -2,25 +2,25 @@ import { callApi, disconnectServer, expect, reconnectServer, signIn } from '../s
 import { askQuestion } from '../support/ask';
 import { defineScene } from '../support/scenes';
 
-defineScene('ask', async ({ page, t, capture }) => {
+defineScene('ask', async ({ page, t, captureScreen }) => {
   await signIn(page);
   await page.goto('/ask');
   const suggestion = page.getByRole('button', { name: t('ask.suggestions.jobChange') });
   await expect(suggestion).toBeVisible();
-  await capture('1-empty');
+  await captureScreen('1-empty');
   await suggestion.click();
   await expect(page.getByText(t('ask.followUpsTitle'))).toBeAttached();
-  await capture('2-answer');
-  await capture('3-whole-answer', 1500);
+  await captureScreen('2-answer');
+  await captureScreen('3-whole-answer', 1500);
   await page.getByRole('radio', { name: t('ask.modes.prashna') }).click();
-  await capture('4-prashna-empty');
+  await captureScreen('4-prashna-empty');
   await page.getByRole('button', { name: t('ask.suggestions.offer') }).click();
   await expect(page.getByTestId('chart-label-ascendant')).toBeAttached();
-  await capture('5-prashna');
-  await capture('6-whole-prashna', 1500);
+  await captureScreen('5-prashna');
+  await captureScreen('6-whole-prashna', 1500);
 });
 
-defineScene('ask-uncharged', async ({ page, t, capture }) => {
+defineScene('ask-uncharged', async ({ page, t, captureScreen }) => {
   await signIn(page);
   await page.goto('/ask');
   for (const [name, text] of [
@@ -31,11 +31,11 @@ defineScene('ask-uncharged', async ({ page, t, capture }) => {
   ] as const) {
     await askQuestion(page, text, t);
     await expect(page.getByText(t(`ask.${name}.title`))).toBeVisible();
-    await capture(name);
+    await captureScreen(name);
   }
 });
 
-defineScene('ask-blocked', async ({ page, t, capture }) => {
+defineScene('ask-blocked', async ({ page, t, captureScreen }) => {
   const { token } = await signIn(page);
   await callApi(page, 'PUT', '/dev/entitlement', { token, data: { usage: { questions: 4 } } });
   await page.goto('/ask');
@@ -43,21 +43,21 @@ defineScene('ask-blocked', async ({ page, t, capture }) => {
   await disconnectServer(page);
   await askQuestion(page, 'Mangal kis ghar me hai?', t);
   await expect(page.getByText(t('ask.failed'))).toBeVisible();
-  await capture('1-failed');
+  await captureScreen('1-failed');
 
   await reconnectServer(page);
   await page.route('**/questions/*', async (route) => {
-    await capture('2-pending');
+    await captureScreen('2-pending');
     await route.continue();
   });
   await page.getByRole('button', { name: t('common.retry') }).click();
   await expect(page.getByText(t('ask.quotaUsed.message'))).toBeAttached();
-  await capture('3-no-quota');
+  await captureScreen('3-no-quota');
 
   await page.getByRole('textbox').fill('Is this a good year for me? '.repeat(19));
-  await capture('4-too-long');
+  await captureScreen('4-too-long');
   await page.getByRole('textbox').clear();
   await page.context().setOffline(true);
   await expect(page.getByText(t('ask.offline'))).toBeVisible();
-  await capture('5-offline');
+  await captureScreen('5-offline');
 });

@@ -24,15 +24,15 @@ async function openKundli(page: Page, person: Person) {
 }
 
 function defineSectionScene(sceneName: string, person: Person) {
-  defineScene(sceneName, async ({ page, t, capture }) => {
+  defineScene(sceneName, async ({ page, t, captureScreen }) => {
     await openKundli(page, person);
     await page.getByRole('radio', { name: t('kundli.zodiacs.western') }).click();
-    await capture('0-western', 2 * TALL_HEIGHT);
+    await captureScreen('0-western', 2 * TALL_HEIGHT);
     for (const [index, key] of SECTION_KEYS.entries()) {
       await page
         .getByRole('tab', { name: t(`kundliSections.shared.tabs.${key}`), exact: true })
         .click();
-      await capture(`${index + 1}-${key}`, TALL_HEIGHT);
+      await captureScreen(`${index + 1}-${key}`, TALL_HEIGHT);
     }
   });
 }
@@ -42,17 +42,17 @@ defineSectionScene('sections-timed', ASHA);
 defineSectionScene('sections-untimed', { ...ASHA, ...UNKNOWN_TIME, birthDate: '1992-08-13' });
 
 // Seven planets stood in one sign on this day.
-defineScene('sections-crowded', async ({ page, t, capture }) => {
+defineScene('sections-crowded', async ({ page, t, captureScreen }) => {
   await openKundli(page, { ...ASHA, birthDate: '1962-02-05', birthTime: '05:30', lat: 69.65 });
   await page.getByRole('radio', { name: t('kundli.zodiacs.western') }).click();
-  await capture('western-polar', 1000);
+  await captureScreen('western-polar', 1000);
   await page
     .getByRole('tab', { name: t('kundliSections.shared.tabs.houses'), exact: true })
     .click();
-  await capture('houses', 1000);
+  await captureScreen('houses', 1000);
   await page.getByRole('tab', { name: t('kundliSections.shared.tabs.yogas') }).click();
   await page
     .getByRole('img', { name: t('kundliSections.kaalSarp.picture') })
     .scrollIntoViewIfNeeded();
-  await capture('doshas', 1000);
+  await captureScreen('doshas', 1000);
 });

@@ -3,28 +3,28 @@ import { callApi, disconnectServer, expect, signIn } from '../support/app';
 import { openSharedReport, printReport } from '../support/pdf';
 import { defineScene } from '../support/scenes';
 
-defineScene('readings-free', async ({ page, t, capture }) => {
+defineScene('readings-free', async ({ page, t, captureScreen }) => {
   const press = (name: string) => page.getByRole('button', { name }).click();
   const { people } = await signIn(page, { people: [ASHA, ROHAN] });
   await page.goto('/readings');
   await expect(page.getByText(t('readings.list.emptyTitle'))).toBeVisible();
-  await capture('1-list');
+  await captureScreen('1-list');
   await press(t('readings.kinds.natal.title'));
   await expect(page.getByText(t('readings.inside'))).toBeVisible();
-  await capture('2-locked');
+  await captureScreen('2-locked');
   await page.goto(`/readings/compatibility?brideId=${people[0]?.id}&groomId=${people[1]?.id}`);
   await expect(page.getByText(t('readings.inside'))).toBeVisible();
-  await capture('3-locked-couple');
+  await captureScreen('3-locked-couple');
   await page.goto(`/readings/${people[0]?.id}`);
   await expect(page.getByText(t('readings.missing.title'))).toBeVisible();
-  await capture('4-missing');
+  await captureScreen('4-missing');
   await disconnectServer(page);
   await page.goto('/readings');
   await page.getByRole('radio', { name: t('readings.list.groups.daily') }).click();
-  await capture('5-offline');
+  await captureScreen('5-offline');
 });
 
-defineScene('readings', async ({ page, t, language, capture }) => {
+defineScene('readings', async ({ page, t, language, captureScreen }) => {
   const press = (name: string) => page.getByRole('button', { name }).first().click();
   const { people, token } = await signIn(page, {
     plan: 'family',
@@ -40,19 +40,19 @@ defineScene('readings', async ({ page, t, language, capture }) => {
   for (const kind of ['weekly', 'yearAhead', 'natal'] as const) {
     await press(t(`readings.kinds.${kind}.summary`));
     await writeReading();
-    await capture(`1-${kind}`, 1500);
+    await captureScreen(`1-${kind}`, 1500);
     if (kind !== 'natal') await press(t('common.back'));
   }
   await press(t('readings.sections.work'));
-  await capture('2-section');
+  await captureScreen('2-section');
   await press(t('glossary.mahadasha.name'));
-  await capture('3-source');
+  await captureScreen('3-source');
 
   await page.goto(`/match/result?bride=${people[0]?.id}&groom=${people[1]?.id}`);
   await press(t('readings.kinds.compatibility.title'));
-  await capture('4-offer');
+  await captureScreen('4-offer');
   await writeReading();
-  await capture('5-compatibility', 1500);
+  await captureScreen('5-compatibility', 1500);
   const { reportPage } = await openSharedReport(page, t('pdf.download'));
   await printReport(reportPage, `screenshots/compatibility-${language}.pdf`);
   await reportPage.close();
@@ -61,7 +61,7 @@ defineScene('readings', async ({ page, t, language, capture }) => {
   await page.evaluate(() => localStorage.removeItem('account.queries.v1'));
   await page.goto('/readings');
   await expect(page.getByText(t('readings.outdated.badge'))).toBeVisible();
-  await capture('6-list', 1100);
+  await captureScreen('6-list', 1100);
   await press(t('readings.outdated.badge'));
-  await capture('7-outdated');
+  await captureScreen('7-outdated');
 });

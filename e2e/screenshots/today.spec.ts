@@ -9,54 +9,54 @@ async function openScreen(page: Page, path: string, now = '2027-01-10T04:11:00Z'
   await expect(page.getByRole('heading').first()).toBeVisible();
 }
 
-defineScene('today', async ({ page, t, capture }) => {
+defineScene('today', async ({ page, t, captureScreen }) => {
   await signIn(page);
   await openScreen(page, '/');
   await expect(page.getByText(t('today.rashifal.title'))).toBeVisible();
-  await capture('1-first-screen');
-  await capture('2-whole', 2700);
+  await captureScreen('1-first-screen');
+  await captureScreen('2-whole', 2700);
   await openScreen(page, '/', '2027-02-20T04:11:00Z');
   await page.getByRole('button', { name: t('today.rashifal.expand') }).click();
-  await capture('3-alerts-and-full-rashifal', 3400);
+  await captureScreen('3-alerts-and-full-rashifal', 3400);
 });
 
-defineScene('today-unknown-time', async ({ page, t, capture }) => {
+defineScene('today-unknown-time', async ({ page, t, captureScreen }) => {
   const person = { ...ASHA, ...UNKNOWN_TIME, name: 'Lakshminarayanan', birthDate: '1992-08-13' };
   await signIn(page, { people: [person] });
   await openScreen(page, '/', '2026-11-08T04:11:00Z');
   await expect(page.getByText(t('today.rashifal.title'))).toBeVisible();
-  await capture('1-whole', 2700);
+  await captureScreen('1-whole', 2700);
 });
 
-defineScene('today-no-person', async ({ page, t, capture }) => {
+defineScene('today-no-person', async ({ page, t, captureScreen }) => {
   await signIn(page, { people: [] });
   await openScreen(page, '/');
   await page.getByRole('button', { name: t('common.back') }).click();
-  await capture('1-prompt');
+  await captureScreen('1-prompt');
 });
 
-defineScene('today-offline', async ({ page, t, capture }) => {
+defineScene('today-offline', async ({ page, t, captureScreen }) => {
   await signIn(page);
   await disconnectServer(page);
   await openScreen(page, '/');
   await expect(page.getByText(t('today.rashifal.title'))).toBeVisible();
-  await capture('1-first-launch');
+  await captureScreen('1-first-launch');
 });
 
-defineScene('today-alert-settings', async ({ page, t, capture }) => {
+defineScene('today-alert-settings', async ({ page, t, captureScreen }) => {
   const tipSwitch = page.getByRole('switch', { name: t('alerts.dailyTip.name') });
   await signIn(page);
   await openScreen(page, '/settings');
   await page.evaluate(() => (window.fakeNotifier.promptResult = 'blocked'));
   await tipSwitch.click();
-  await capture('1-refused', 1000);
+  await captureScreen('1-refused', 1000);
   await page.reload();
   await tipSwitch.click();
   await expect(tipSwitch).toBeChecked();
-  await capture('2-enabled', 1000);
+  await captureScreen('2-enabled', 1000);
   await page.getByRole('button', { name: t('alerts.time.label') }).click();
-  await capture('3-hour');
+  await captureScreen('3-hour');
   await page.getByRole('button', { name: t('common.close') }).click();
   await page.context().setOffline(true);
-  await capture('4-offline', 1000);
+  await captureScreen('4-offline', 1000);
 });

@@ -12,7 +12,7 @@ const SETTLE_MS = 500;
 interface Scene extends Formatter {
   page: Page;
   /** Saves a picture, and scans the screen if SCAN_ACCESSIBILITY is set. `height` lengthens the screen for it. */
-  capture: (name: string, height?: number) => Promise<void>;
+  captureScreen: (name: string, height?: number) => Promise<void>;
 }
 
 async function listViolations(page: Page): Promise<string[]> {
@@ -37,7 +37,7 @@ export function defineScene(sceneName: string, playScene: (scene: Scene) => Prom
           await page.emulateMedia({ colorScheme });
           await seedLanguage(page, formatter.language);
 
-          async function capture(name: string, height = viewport.height) {
+          async function captureScreen(name: string, height = viewport.height) {
             await page.setViewportSize({ ...viewport, height });
             await page.waitForTimeout(SETTLE_MS);
             await page.screenshot({ path: `screenshots/${variant}/${sceneName}-${name}.png` });
@@ -46,7 +46,7 @@ export function defineScene(sceneName: string, playScene: (scene: Scene) => Prom
             await page.setViewportSize(viewport);
           }
 
-          await playScene({ ...formatter, page, capture });
+          await playScene({ ...formatter, page, captureScreen });
         });
       }
     }

@@ -5,7 +5,7 @@ import { computeHeading, smoothHeading } from './heading';
 const FIELD = [0, 34, -34];
 const GRAVITY_READINGS = { android: [0, 0, 1], ios: [0, 0, -1] };
 
-function rotate(vector, firstAxis, secondAxis, degrees) {
+function rotateVector(vector, firstAxis, secondAxis, degrees) {
   const cosine = Math.cos((degrees * Math.PI) / 180);
   const sine = Math.sin((degrees * Math.PI) / 180);
   const rotated = [...vector];
@@ -16,7 +16,12 @@ function rotate(vector, firstAxis, secondAxis, degrees) {
 
 /** The phone is turned clockwise by `heading`, raised by `pitch`, then rolled about its long axis. */
 function toPhoneAxes(worldVector, { heading, pitch, roll }) {
-  const [x, y, z] = rotate(rotate(rotate(worldVector, 0, 1, heading), 1, 2, -pitch), 2, 0, -roll);
+  const [x, y, z] = rotateVector(
+    rotateVector(rotateVector(worldVector, 0, 1, heading), 1, 2, -pitch),
+    2,
+    0,
+    -roll,
+  );
   return { x, y, z };
 }
 

@@ -25,12 +25,12 @@ const DIRECTION_WORDS: [RegExp, string][] = [
   [/west|पश्चिमी?/, 'w'],
 ];
 
-function accept(value: number) {
+function acceptValue(value: number) {
   // Adding 0 turns -0 into 0.
   return { isValid: true, value: value + 0 } as const;
 }
 
-function reject<Cause extends string>(cause: Cause) {
+function rejectText<Cause extends string>(cause: Cause) {
   return { isValid: false, cause } as const;
 }
 
@@ -57,8 +57,8 @@ function parseCoordinate(
     (result, [word, letter]) => result.replace(word, letter),
     normalizeText(text),
   );
-  if (normalizedText === '') return reject('empty');
-  if (normalizedText.length > MAX_TEXT_LENGTH) return reject('unreadable');
+  if (normalizedText === '') return rejectText('empty');
+  if (normalizedText.length > MAX_TEXT_LENGTH) return rejectText('unreadable');
 
   const direction = /[nsew]/.exec(normalizedText)?.[0];
   const numberText = normalizedText
@@ -66,15 +66,17 @@ function parseCoordinate(
     .replace(/[°º˚'′’"″”:\s]+/g, ' ')
     .trim();
   const [, sign, digits] = /^([+-]?) ?((?:\d+ ){0,2}\d*\.?\d+)$/.exec(numberText) ?? [];
-  if (!digits) return reject('unreadable');
+  if (!digits) return rejectText('unreadable');
   if (direction && direction !== positiveDirection && direction !== negativeDirection) {
-    return reject('wrongAxis');
+    return rejectText('wrongAxis');
   }
   const isNegative = direction ? direction === negativeDirection : sign === '-';
-  if (sign && isNegative !== (sign === '-')) return reject('conflictingSign');
+  if (sign && isNegative !== (sign === '-')) return rejectText('conflictingSign');
 
   const degrees = sumSexagesimal(digits.split(' ').map(Number));
-  return degrees <= maxDegrees ? accept(isNegative ? -degrees : degrees) : reject('outOfRange');
+  return degrees <= maxDegrees
+    ? acceptValue(isNegative ? -degrees : degrees)
+    : rejectText('outOfRange');
 }
 
 /** Returns degrees, north positive, from "26.91", "26°55′N", "26 55 N" or "26N55". */
@@ -91,23 +93,23 @@ function parseHours(text: string): ParseResult<UtcOffsetErrorCause> {
   if (/^\d\d?\.\d+$/.test(text)) {
     // Two decimals below 60 could be minutes. Only a whole quarter hour is plainly decimal.
     const isAmbiguous = /\.[0-5]\d$|\.3$/.test(text) && !Number.isInteger(Number(text) * 4);
-    return isAmbiguous ? reject('ambiguous') : accept(Number(text));
+    return isAmbiguous ? rejectText('ambiguous') : acceptValue(Number(text));
   }
   const match = /^(\d\d?)(?:[: ]?(\d\d))?(?::(\d\d))?$/.exec(text);
-  if (!match) return reject('unreadable');
-  return accept(sumSexagesimal(match.slice(1).filter(Boolean).map(Number)));
+  if (!match) return rejectText('unreadable');
+  return acceptValue(sumSexagesimal(match.slice(1).filter(Boolean).map(Number)));
 }
 
 /** Returns whole minutes, east positive, from "+5:30", "5.5", "UTC+05:30", "+0530" or "-4". */
 export function parseUtcOffset(text: string): ParseResult<UtcOffsetErrorCause> {
   const normalizedText = normalizeText(text).replace(/\s+/g, ' ').replace(/ ?: ?/g, ':');
-  if (normalizedText === '') return reject('empty');
-  if (normalizedText === 'utc' || normalizedText === 'gmt') return accept(0);
+  if (normalizedText === '') return rejectText('empty');
+  if (normalizedText === 'utc' || normalizedText === 'gmt') return acceptValue(0);
 
   const [, sign, hoursText = ''] = /^(?:utc|gmt)? ?([+-]?) ?(.*)$/.exec(normalizedText) ?? [];
   const hours = parseHours(hoursText);
   if (!hours.isValid) return hours;
   const minutes = (sign === '-' ? -1 : 1) * Math.round(hours.value * 60);
   const isInRange = minutes >= MIN_UTC_OFFSET_MINUTES && minutes <= MAX_UTC_OFFSET_MINUTES;
-  return isInRange ? accept(minutes) : reject('outOfRange');
+  return isInRange ? acceptValue(minutes) : rejectText('outOfRange');
 }

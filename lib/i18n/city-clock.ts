@@ -19,7 +19,7 @@ export function createCityClock(
   tzName: string,
   displayedDate: string,
 ) {
-  function localize(instant: Date) {
+  function localizeInstant(instant: Date) {
     const roundedInstant = new Date(Math.round(instant.getTime() / MINUTE_MS) * MINUTE_MS);
     const { date, time } = toLocalDateTime(roundedInstant, tzName);
     return { date, text: replaceBreakingSpaces(formatTime(time)) };
@@ -37,19 +37,19 @@ export function createCityClock(
   }
 
   function formatInstant(instant: Date): string {
-    const { date, text } = localize(instant);
+    const { date, text } = localizeInstant(instant);
     return appendOtherDate(text, date);
   }
 
   function formatInstantWithDate(instant: Date): string {
-    const { date, text } = localize(instant);
+    const { date, text } = localizeInstant(instant);
     return appendDate(text, date);
   }
 
   /** States a shared "pm" or part of the day once: "12:13 – 12:55 pm". */
   function formatInterval(interval: Interval): string {
-    const start = localize(interval.start);
-    const end = localize(interval.end);
+    const start = localizeInstant(interval.start);
+    const end = localizeInstant(interval.end);
     if (start.date !== end.date)
       return `${formatInstant(interval.start)} – ${formatInstant(interval.end)}`;
     const hasSameDayPeriod =

@@ -1,7 +1,7 @@
 import { MILLISECONDS_PER_DAY } from '../astronomy/julian-day';
 import type { BirthChart, Interval } from './chart-types';
 import { DASHA_CYCLES, findLordAt, listLordsFrom, type DashaSystem } from './dasha-systems';
-import { containsInstant, overlaps } from './intervals';
+import { containsInstant, doIntervalsOverlap } from './intervals';
 import { getPlanet, type Planet } from './zodiac';
 
 export { DASHA_SYSTEMS, type DashaSystem } from './dasha-systems';
@@ -145,10 +145,10 @@ export function listAntardashas(
   range: Interval,
 ): (DashaPeriod & { mahadashaLord: Planet })[] {
   return computeMahadashas(seed, range.end)
-    .filter((mahadasha) => overlaps(mahadasha, range))
+    .filter((mahadasha) => doIntervalsOverlap(mahadasha, range))
     .flatMap((mahadasha) =>
       computeSubPeriods(mahadasha)
-        .filter((antardasha) => overlaps(antardasha, range))
+        .filter((antardasha) => doIntervalsOverlap(antardasha, range))
         .map((antardasha) => ({ ...antardasha, mahadashaLord: mahadasha.lord })),
     );
 }

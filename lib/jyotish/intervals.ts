@@ -2,14 +2,14 @@ import type { Interval } from './chart-types';
 
 export { containsInstant } from '../panchang/span';
 
-export function overlaps(first: Interval, second: Interval): boolean {
+export function doIntervalsOverlap(first: Interval, second: Interval): boolean {
   return (
     first.start.getTime() < second.end.getTime() && second.start.getTime() < first.end.getTime()
   );
 }
 
 /** Returns the part that two overlapping intervals share. */
-export function intersect(first: Interval, second: Interval): Interval {
+export function intersectIntervals(first: Interval, second: Interval): Interval {
   return {
     start: first.start.getTime() > second.start.getTime() ? first.start : second.start,
     end: first.end.getTime() < second.end.getTime() ? first.end : second.end,

@@ -4,7 +4,7 @@ import { toInstant, toLocalDateTime } from '../geo/time-zone';
 import type { BirthChart, Interval } from './chart-types';
 import { computeMahadashas, computeSubPeriods, createDashaSeed, type DashaPeriod } from './dasha';
 import { computeGochar, isFavourableTransit } from './gochar';
-import { addYears, overlaps } from './intervals';
+import { addYears, doIntervalsOverlap } from './intervals';
 import { getTara } from './match/kootas';
 import { createMoonProfile } from './match/moon-profile';
 import { computePlanetPositions, getReferencePosition } from './positions';
@@ -48,7 +48,7 @@ export function listDashas(chart: BirthChart, day: SnapshotDay) {
   if (!chart.ascendant) return [];
   const horizon = getHorizon(day);
   const selectWithin = (range: Interval, periods: DashaPeriod[]) =>
-    periods.filter((period) => overlaps(period, range));
+    periods.filter((period) => doIntervalsOverlap(period, range));
 
   const mahadashas = selectWithin(horizon, computeMahadashas(createDashaSeed(chart), horizon.end));
   const antardashas = selectWithin(horizon, mahadashas.flatMap(computeSubPeriods));
@@ -79,7 +79,7 @@ export function listSlowTransits(chart: BirthChart, day: SnapshotDay) {
   };
   return SLOW_PLANETS.flatMap((planet) =>
     listTransitSpans(planet, searchRange)
-      .filter((span) => overlaps(span, horizon))
+      .filter((span) => doIntervalsOverlap(span, horizon))
       .map((span) => {
         const location = locateSign(chart, span.signIndex);
         const isFavourable = isFavourableTransit(planet, location.houseFromMoon);

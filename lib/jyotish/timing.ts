@@ -2,7 +2,7 @@ import { ADULT_AGE } from '../geo/civil-date';
 import { MILLISECONDS_PER_DAY } from '../astronomy/julian-day';
 import type { BirthChart, Interval, ZodiacPosition } from './chart-types';
 import { createDashaSeed, listAntardashas } from './dasha';
-import { addYears, getDurationMs, intersect, overlaps } from './intervals';
+import { addYears, getDurationMs, intersectIntervals, doIntervalsOverlap } from './intervals';
 import { getReferencePosition } from './positions';
 import {
   listJupiterContacts,
@@ -126,11 +126,11 @@ export function findTimingWindows({
         ...contact,
       }));
       return dashaSpans
-        .filter((span) => overlaps(span, transit))
+        .filter((span) => doIntervalsOverlap(span, transit))
         .map((span) => {
           const reasons = [...span.reasons, ...transitReasons];
           return {
-            ...intersect(span, transit),
+            ...intersectIntervals(span, transit),
             ...rateReasons(reasons),
             topic,
             dasha: span.dasha,

@@ -8,7 +8,7 @@ import {
   type DashaLevel,
   type DashaPeriod,
 } from './dasha';
-import { containsInstant, overlaps } from './intervals';
+import { containsInstant, doIntervalsOverlap } from './intervals';
 import { getHouse, getPlanet, type House, type Planet } from './zodiac';
 
 const INGRESS_PLANETS: readonly Planet[] = ['sun', 'mars', 'jupiter', 'saturn', 'rahu', 'ketu'];
@@ -37,7 +37,7 @@ export function isMajorEvent(event: YearEvent): boolean {
 /** A sub-period that starts together with its parent is not a separate change. */
 function listDashaChanges(periods: DashaPeriod[], range: Interval, parentStart: Date): YearEvent[] {
   return periods
-    .filter((period) => overlaps(period, range))
+    .filter((period) => doIntervalsOverlap(period, range))
     .flatMap((period) => {
       const changes = listDashaChanges(computeSubPeriods(period), range, period.start);
       if (period.start > parentStart && containsInstant(range, period.start)) {

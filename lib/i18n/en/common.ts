@@ -1,4 +1,5 @@
 export const common = {
+  showMore: 'Show more',
   appName: 'Tararekha',
   cancel: 'Cancel',
   close: 'Close',

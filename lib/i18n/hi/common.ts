@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
+  showMore: 'और दिखाएँ',
   appName: 'तारारेखा',
   cancel: 'रद्द करें',
   close: 'बंद करें',

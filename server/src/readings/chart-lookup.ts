@@ -27,7 +27,7 @@ export function containsDate({ startDate, endDate }: DateRange, date: string): b
   return startDate <= date && date < endDate;
 }
 
-export function overlaps(first: DateRange, second: DateRange): boolean {
+export function doRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.startDate < second.endDate && second.startDate < first.endDate;
 }
 
@@ -64,7 +64,7 @@ export function addDays(date: string, dayCount: number): string {
 }
 
 /** Returns the part that two overlapping ranges share. */
-export function intersect(first: DateRange, second: DateRange): DateRange {
+export function intersectRanges(first: DateRange, second: DateRange): DateRange {
   return {
     startDate: first.startDate > second.startDate ? first.startDate : second.startDate,
     endDate: first.endDate < second.endDate ? first.endDate : second.endDate,
@@ -85,9 +85,9 @@ export function findLongest<Period extends DateRange>(
   periods: Period[],
   range: DateRange,
 ): Period | null {
-  const overlapping = periods.filter((period) => overlaps(period, range));
+  const overlapping = periods.filter((period) => doRangesOverlap(period, range));
   if (overlapping.length === 0) return null;
-  return findHighest(overlapping, (period) => countDays(intersect(period, range)));
+  return findHighest(overlapping, (period) => countDays(intersectRanges(period, range)));
 }
 
 export function getYearAhead({ date }: ChartSnapshot): DateRange {

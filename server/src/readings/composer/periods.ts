@@ -1,5 +1,5 @@
 /** Dashas and the slow transits, for today or for a range of dates. */
-import { findDasha, findTransit, overlaps, type DateRange } from '../chart-lookup.js';
+import { findDasha, findTransit, doRangesOverlap, type DateRange } from '../chart-lookup.js';
 import type { ChartSnapshot, Dasha, Transit } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText } from '../source-schemas.js';
 import {
@@ -35,7 +35,7 @@ const LORD_STRENGTH_TEXTS: Record<Tone, LocalizedText | null> = {
 };
 
 export function listDashas(snapshot: ChartSnapshot, level: DashaLevel, range: DateRange): Dasha[] {
-  return snapshot.dashas.filter((dasha) => dasha.level === level && overlaps(dasha, range));
+  return snapshot.dashas.filter((dasha) => dasha.level === level && doRangesOverlap(dasha, range));
 }
 
 /** Says what the period of `lord` brings forward in this chart. */
@@ -135,7 +135,9 @@ export function describeTransits(
   planet: SlowPlanet,
   range: DateRange,
 ): CitedParagraph[] {
-  const stays = snapshot.transits.filter((stay) => stay.planet === planet && overlaps(stay, range));
+  const stays = snapshot.transits.filter(
+    (stay) => stay.planet === planet && doRangesOverlap(stay, range),
+  );
   return stays.flatMap((stay) => {
     const [firstStay, ...returns] = stays.filter(({ signIndex }) => signIndex === stay.signIndex);
     if (stay !== firstStay) return [];

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../time.js';
-import { containsDate, findDasha, overlaps, type DateRange } from '../chart-lookup.js';
+import { containsDate, findDasha, doRangesOverlap, type DateRange } from '../chart-lookup.js';
 import type { ChartSnapshot, TimingWindow, Transit } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText, Source } from '../source-schemas.js';
 import {
@@ -160,8 +160,9 @@ function writeWindows(
 export function describeBestWindows(snapshot: ChartSnapshot, range: DateRange): CitedParagraph[] {
   const windows = TimingTopicSchema.options.flatMap(
     (topic) =>
-      snapshot.timingWindows.find((window) => window.topic === topic && overlaps(window, range)) ??
-      [],
+      snapshot.timingWindows.find(
+        (window) => window.topic === topic && doRangesOverlap(window, range),
+      ) ?? [],
   );
   windows.sort((first, second) => first.startDate.localeCompare(second.startDate));
   return windows.flatMap((window) => {
@@ -190,7 +191,7 @@ export function composeTiming(
   const [bestOfYear, ...othersOfYear] =
     year === undefined
       ? []
-      : windows.filter((window) => overlaps(window, getYearRange(snapshot, year)));
+      : windows.filter((window) => doRangesOverlap(window, getYearRange(snapshot, year)));
   if (bestOfYear) return writeWindows(bestOfYear, othersOfYear, TIMING_FRAMES.inYear, topic);
 
   const [best, ...others] = windows;

@@ -1,4 +1,4 @@
-import { addDays, countDays, intersect, overlaps } from '../chart-lookup.js';
+import { addDays, countDays, intersectRanges, doRangesOverlap } from '../chart-lookup.js';
 import { citeManglik } from '../composer/doshas.js';
 import { getMonthValues } from '../composer/phrases.js';
 import type { MatchSnapshot } from '../snapshot-schemas.js';
@@ -109,11 +109,11 @@ function describeSharedWindow([bride, groom]: Couple): CitedParagraph[] {
   return listWindows(bride)
     .flatMap((brideWindow) =>
       listWindows(groom)
-        .filter((groomWindow) => overlaps(brideWindow, groomWindow))
+        .filter((groomWindow) => doRangesOverlap(brideWindow, groomWindow))
         .map((groomWindow) => ({
           brideWindow,
           groomWindow,
-          ...intersect(brideWindow, groomWindow),
+          ...intersectRanges(brideWindow, groomWindow),
         })),
     )
     .filter((shared) => countDays(shared) >= MIN_SHARED_DAY_COUNT)

@@ -6,7 +6,7 @@ import {
   findMainJupiterStay,
   getYearAhead,
   findTransit,
-  intersect,
+  intersectRanges,
   type DateRange,
 } from '../chart-lookup.js';
 import { describeUnknownTime } from '../composer/chart-facts.js';
@@ -120,7 +120,7 @@ export function composeYearAheadReading(context: ComposerContext): Draft {
   const year = getYearAhead(snapshot);
   const theme = findTheme(snapshot, year);
   const seasons = listDashas(snapshot, 'pratyantardasha', year).filter(
-    (dasha) => countDays(intersect(dasha, year)) >= MIN_SEASON_DAY_COUNT,
+    (dasha) => countDays(intersectRanges(dasha, year)) >= MIN_SEASON_DAY_COUNT,
   );
   return {
     headline: fillText(YEAR_FRAMES.headline, { theme: HOUSE_THEMES[theme.house] }),
