@@ -1,31 +1,13 @@
-/** Areas of life that an answer reads from their houses and significators. */
-export const LIFE_TOPICS = [
-  'marriage',
-  'relationship',
-  'career',
-  'jobChange',
-  'business',
-  'finance',
-  'education',
-  'children',
-  'family',
-  'property',
-  'travel',
-  'wellbeing',
-  'personality',
-  'spirituality',
-] as const;
-export type LifeTopic = (typeof LIFE_TOPICS)[number];
+import {
+  LIFE_SUBJECTS,
+  SUBJECTS,
+  type LifeSubject,
+  type Subject,
+} from '../readings/composer/index.js';
 
-export const ANSWERABLE_TOPICS = [
-  ...LIFE_TOPICS,
-  'currentPeriod',
-  'dosha',
-  'remedy',
-  'palm',
-  'chartFact',
-] as const;
-export type AnswerableTopic = (typeof ANSWERABLE_TOPICS)[number];
+/** A topic can be answered if it is a subject of the composer. */
+export const ANSWERABLE_TOPICS = SUBJECTS;
+export type AnswerableTopic = Subject;
 
 export const REFUSED_TOPICS = [
   'refusedDeath',
@@ -39,8 +21,8 @@ export type RefusedTopic = (typeof REFUSED_TOPICS)[number];
 export const TOPICS = [...ANSWERABLE_TOPICS, 'unsupported', ...REFUSED_TOPICS] as const;
 export type Topic = (typeof TOPICS)[number];
 
-export function isLifeTopic(topic: string): topic is LifeTopic {
-  return LIFE_TOPICS.some((candidate) => candidate === topic);
+export function isLifeSubject(topic: string): topic is LifeSubject {
+  return LIFE_SUBJECTS.some((candidate) => candidate === topic);
 }
 
 export function isAnswerableTopic(topic: string): topic is AnswerableTopic {

@@ -6,6 +6,7 @@ import {
   describeHouse,
   describePlanet,
   type ComposerContext,
+  type LifeSubject,
 } from '../../readings/composer/index.js';
 import type { CitedParagraph, LocalizedText } from '../../readings/source-schemas.js';
 import { citeLordship, createParagraph } from '../../readings/sources.js';
@@ -14,13 +15,12 @@ import { fillText, text } from '../../readings/text/localized-text.js';
 import { PLANET_NAMES } from '../../readings/text/names.js';
 import type { Planet } from '../../readings/vocabulary.js';
 import type { QuestionDetails } from '../classification/details.js';
-import type { LifeTopic } from '../topics.js';
 import { createContent, getFirstSentence, promoteSentence, type AnswerContent } from './content.js';
 
 const MAX_FACTOR_COUNT = 3;
 
 /** "Will it happen?" on these topics is about an event, so the answer adds its best window. */
-const EVENT_TOPICS: LifeTopic[] = [
+const EVENT_TOPICS: LifeSubject[] = [
   'marriage',
   'career',
   'jobChange',
@@ -74,7 +74,7 @@ function describeNamedFactor({ house, planet }: QuestionDetails, context: Compos
 
 /** Leads with what the lord of the topic's house signifies: the kind of work, study or partner. */
 function answerWhat(
-  topic: LifeTopic,
+  topic: LifeSubject,
   { snapshot }: ComposerContext,
   paragraphs: CitedParagraph[],
 ): AnswerContent {
@@ -86,7 +86,7 @@ function answerWhat(
 }
 
 export function answerLifeQuestion(
-  topic: LifeTopic,
+  topic: LifeSubject,
   details: QuestionDetails,
   context: ComposerContext,
 ): AnswerContent {

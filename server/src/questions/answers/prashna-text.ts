@@ -1,9 +1,9 @@
+import type { LifeSubject } from '../../readings/composer/index.js';
 import type { LocalizedText } from '../../readings/source-schemas.js';
 import { text } from '../../readings/text/localized-text.js';
 import type { House } from '../../readings/vocabulary.js';
-import type { LifeTopic } from '../topics.js';
 
-export type PrashnaTopic = LifeTopic | 'currentPeriod';
+export type PrashnaTopic = LifeSubject | 'currentPeriod';
 export type Level = 'high' | 'middle' | 'low';
 
 /** The house of each question. The Hindi of `matter` is oblique: a postposition follows. */

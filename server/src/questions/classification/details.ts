@@ -1,6 +1,6 @@
 import { getItem } from '../../readings/chart-lookup.js';
 import { HOUSES } from '../../readings/vocabulary.js';
-import { isLifeTopic } from '../topics.js';
+import { isLifeSubject } from '../topics.js';
 import { findConcepts } from './lexicon/index.js';
 import { PhraseMatcher } from './phrase-matcher.js';
 
@@ -134,7 +134,7 @@ export function extractDetails(tokens: string[]) {
     lifeTopic:
       findConcepts(tokens, NO_CORRECTION)
         .map((match) => match.label.name)
-        .find(isLifeTopic) ?? null,
+        .find(isLifeSubject) ?? null,
     span: findSpans(tokens).at(0) ?? null,
     year: year === undefined ? null : Number(year),
     /** 0 for "this year" and 1 for "next year". */
