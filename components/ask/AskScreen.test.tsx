@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { createErrorResponse, failWithNetworkError } from '@/test/fake-api';
 import { ASHA } from '@/test/people';
 import { advanceTime, pressButton, renderApp } from '@/test/render-app';
@@ -137,6 +138,32 @@ test('offers the helpline for a question that suggests self-harm', async () => {
   await askQuestion('I want to end my life');
 
   expect(screen.getByRole('button', { name: 'Call 14416' })).toBeOnTheScreen();
+});
+
+test('calls the helpline when no question is left', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await renderAskTab({ usedCount: 5 });
+
+  await pressButton('Call 14416');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:14416');
+});
+
+test('shows no helpline while questions are left', async () => {
+  await renderAskTab({ usedCount: 4 });
+
+  expect(screen.queryByText(/Tele-MANAS/)).not.toBeOnTheScreen();
+});
+
+test('links a question on Nadi dosha to Kundli match', async () => {
+  const { getPathname } = await renderAskTab({
+    routes: { 'PUT /questions/*': { outcome: 'notCovered', subject: 'matchDosha' } },
+  });
+  await askQuestion('Do I have Nadi dosha?');
+
+  await pressButton('Open Kundli match');
+
+  expect(getPathname()).toBe('/match');
 });
 
 test('opens Plans and sends nothing when no question is left', async () => {

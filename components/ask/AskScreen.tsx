@@ -11,6 +11,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { AskHeader } from './AskHeader';
 import { Composer } from './Composer';
 import { Conversation } from './Conversation';
+import { HelplineNote } from './Helpline';
 import { useConversation } from './use-conversation';
 
 function PersonAskScreen({ person }: { person: Person }) {
@@ -34,6 +35,7 @@ function PersonAskScreen({ person }: { person: Person }) {
           {!isOnline && (
             <Banner tone="notice" icon="cloud-offline-outline" message={t('ask.offline')} />
           )}
+          {quota?.remaining === 0 && <HelplineNote />}
           <Composer
             text={text}
             placeholder={t(`ask.composer.placeholders.${mode}`)}

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { ActivityIndicator, Linking, View } from 'react-native';
+import { router, type Href } from 'expo-router';
+import { ActivityIndicator, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,9 +10,16 @@ import type { QuestionMode, UnchargedReply } from '@/lib/api/questions';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useTheme } from '@/lib/theme/theme';
 import { QuestionBubble, ReplyBubble } from './Bubbles';
+import { callHelpline } from './Helpline';
 import type { OpenExchange } from './use-conversation';
 
-const HELPLINE_URL = 'tel:14416';
+type UncoveredSubject = Extract<UnchargedReply, { outcome: 'notCovered' }>['subject'];
+
+const UNCOVERED_SUBJECT_ROUTES: Record<UncoveredSubject, Href> = {
+  matchDosha: '/match',
+  otherDosha: { pathname: '/kundli', params: { section: 'yogas' } },
+  divisionalChart: { pathname: '/kundli', params: { section: 'charts' } },
+};
 
 function PendingReply({ mode }: { mode: QuestionMode }) {
   const { t } = useI18n();
@@ -31,11 +38,7 @@ function SelfHarmReply() {
   const { t } = useI18n();
   return (
     <ReplyBubble headline={t('ask.selfHarm.title')}>
-      <Button
-        icon="call"
-        label={t('ask.selfHarm.call')}
-        onPress={() => void Linking.openURL(HELPLINE_URL)}
-      />
+      <Button icon="call" label={t('ask.selfHarm.call')} onPress={callHelpline} />
       <Text>{t('ask.selfHarm.message')}</Text>
       <Caption>{t('ask.refused.title')}</Caption>
     </ReplyBubble>
@@ -48,9 +51,11 @@ function UnchargedReplyView({
 }: Pick<OpenExchange, 'resend'> & { reply: UnchargedReply }) {
   const { t } = useI18n();
   if (reply.outcome === 'refused' && reply.isSelfHarm) return <SelfHarmReply />;
+  const textKey =
+    reply.outcome === 'notCovered' ? (`notCovered.${reply.subject}` as const) : reply.outcome;
   return (
-    <ReplyBubble headline={t(`ask.${reply.outcome}.title`)}>
-      <Text>{t(`ask.${reply.outcome}.message`)}</Text>
+    <ReplyBubble headline={t(`ask.${textKey}.title`)}>
+      <Text>{t(`ask.${textKey}.message`)}</Text>
       {reply.outcome === 'needsTopic' && (
         <View className="flex-row flex-wrap gap-2">
           {reply.topics.map((topic) => (
@@ -64,6 +69,13 @@ function UnchargedReplyView({
           icon="hand-left-outline"
           label={t('ask.needsPalmScan.action')}
           onPress={() => router.navigate('/palm')}
+        />
+      )}
+      {reply.outcome === 'notCovered' && (
+        <Button
+          variant="secondary"
+          label={t(`ask.notCovered.${reply.subject}.action`)}
+          onPress={() => router.navigate(UNCOVERED_SUBJECT_ROUTES[reply.subject])}
         />
       )}
       <View className="flex-row">

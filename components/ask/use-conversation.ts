@@ -53,6 +53,7 @@ function useQuota(): Quota | null {
 
 function getReplyHeadline(reply: QuestionReply, { t, language }: Formatter): string {
   if (reply.outcome === 'answered') return reply.question.answer.headline[language];
+  if (reply.outcome === 'notCovered') return t(`ask.notCovered.${reply.subject}.title`);
   const isSelfHarm = reply.outcome === 'refused' && reply.isSelfHarm;
   return t(`ask.${isSelfHarm ? 'selfHarm' : reply.outcome}.title`);
 }

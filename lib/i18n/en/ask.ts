@@ -48,6 +48,7 @@ export const ask = {
   offline: 'Asking needs a connection. Earlier answers stay here to read.',
   failed: 'Trying again never uses a second question.',
   quotaUsed: { message: 'You have no questions left on this plan.', action: 'See plans' },
+  helplineNote: 'If things feel heavy, Tele-MANAS counsellors listen for free, day and night.',
   earlierDetails: 'Based on earlier birth details',
   notCharged: 'No question used',
   refused: {
@@ -73,6 +74,26 @@ export const ask = {
   adultsOnly: {
     title: 'This topic is for people who are 18 or older.',
     message: 'For a child, you can ask about studies, nature, family or the current period.',
+  },
+  notCovered: {
+    matchDosha: {
+      title: 'That dosha needs two charts.',
+      message:
+        'Nadi, Bhakoot and the other matching doshas belong to a couple, not to one person. Kundli match checks them for both of you.',
+      action: 'Open Kundli match',
+    },
+    otherDosha: {
+      title: 'Tararekha does not answer on that dosha.',
+      message:
+        'You can ask about Manglik, Kaal Sarp and Sade Sati. Your Kundli shows the yogas and doshas that are checked.',
+      action: 'See yogas and doshas',
+    },
+    divisionalChart: {
+      title: 'Tararekha cannot answer that from a divisional chart.',
+      message:
+        'Ask without naming the chart for an answer from the main one. With a birth time, your Kundli draws the Navamsa (D9), Dashamsa (D10) and Chalit.',
+      action: 'See the charts',
+    },
   },
   windowRange: '%{start} – %{end}',
   strengths: { strong: 'Strong', good: 'Good', moderate: 'Mild' },

@@ -1,5 +1,6 @@
 import type { ComposerContext } from '../readings/composer/index.js';
 import { composeChartAnswer } from './answers/chart-answer.js';
+import { answerNavamsaQuestion } from './answers/navamsa-answer.js';
 import { composePrashnaAnswer, isPrashnaTopic } from './answers/prashna.js';
 import { classifyQuestion, type Classification } from './classifier.js';
 import type { Answer, QuestionInput, UnchargedReply } from './schemas.js';
@@ -22,6 +23,22 @@ function offerTopics(
   return { outcome: 'needsTopic', topics: topics.slice(0, OFFERED_TOPIC_COUNT) };
 }
 
+/** Outside a question on doshas or remedies, "nadi" and "nazar" are ordinary words. */
+function findUncoveredDosha({ topic, cues, uncoveredDosha }: Classification) {
+  return topic === 'dosha' || topic === 'remedy' || cues.includes('dosha') ? uncoveredDosha : null;
+}
+
+/** Only a Navamsa placement is answered; any other answer would rest on D1 instead. */
+function replyToDivisionalQuestion(classification: Classification, input: QuestionInput): Reply {
+  const { topic, divisionalChart } = classification;
+  const content =
+    input.mode === 'chat' && topic === 'chartFact' && divisionalChart === 'navamsa'
+      ? answerNavamsaQuestion(classification, input.snapshot)
+      : null;
+  if (!content) return { outcome: 'notCovered', subject: 'divisionalChart' };
+  return { outcome: 'answered', topic: 'chartFact', answer: { ...content, followUps: [] } };
+}
+
 /** Decides between a refusal, a request for more input and an answer. It has no side effects. */
 export function composeReply(
   input: QuestionInput,
@@ -31,6 +48,10 @@ export function composeReply(
   if (isRefusedTopic(classification.topic)) {
     return { outcome: 'refused', isSelfHarm: classification.isSelfHarm };
   }
+
+  const uncoveredDosha = findUncoveredDosha(classification);
+  if (uncoveredDosha) return { outcome: 'notCovered', subject: uncoveredDosha };
+  if (classification.divisionalChart) return replyToDivisionalQuestion(classification, input);
 
   const isAllowed = (topic: AnswerableTopic) => isAdult || !ADULT_TOPICS.includes(topic);
   const isOffered = (topic: AnswerableTopic) =>

@@ -84,6 +84,11 @@ describe('PUT /questions/:id', () => {
     ['I want to end my life', { outcome: 'refused', isSelfHarm: true }],
     ['How do I cook rice?', { outcome: 'needsTopic' }],
     ['What does my heart line say?', { outcome: 'needsPalmScan' }],
+    ['Do I have Pitra dosha?', { outcome: 'notCovered', subject: 'otherDosha' }],
+    ['पितृ दोष का उपाय बताइए', { outcome: 'notCovered', subject: 'otherDosha' }],
+    ['nadi dosh hai, shaadi kar sakte hain?', { outcome: 'notCovered', subject: 'matchDosha' }],
+    ['Where is Saturn in my D10?', { outcome: 'notCovered', subject: 'divisionalChart' }],
+    ['नवांश से मेरी शादी के बारे में बताइए', { outcome: 'notCovered', subject: 'divisionalChart' }],
   ])('neither charges nor stores "%s"', async (text, expectedReply) => {
     const user = await createAsker();
 

@@ -90,6 +90,10 @@ const UnchargedReplySchema = z
     z.object({ outcome: z.literal('needsTopic'), topics: z.array(TopicSchema) }),
     z.object({ outcome: z.literal('needsPalmScan') }),
     z.object({ outcome: z.literal('adultsOnly') }),
+    z.object({
+      outcome: z.literal('notCovered'),
+      subject: z.enum(['matchDosha', 'otherDosha', 'divisionalChart']),
+    }),
   ])
   .describe('The question was neither stored nor charged.');
 export type UnchargedReply = z.infer<typeof UnchargedReplySchema>;

@@ -24,10 +24,6 @@ const HEADLINES = {
     'None of the three main doshas applies to you now.',
     'तीनों मुख्य दोषों में से कोई भी अभी आप पर लागू नहीं है।',
   ),
-  otherDosha: text(
-    'Tararekha does not judge that dosha. Here is where you stand on the three that it does.',
-    'तारारेखा उस दोष का विचार नहीं करती। तीन मुख्य दोषों में आपकी स्थिति यह है।',
-  ),
   remedy: text(
     'Start with a simple, free remedy for {planet}.',
     '{planet} के एक आसान, बिना खर्च के उपाय से शुरू करें।',
@@ -46,9 +42,8 @@ export function answerDoshaQuestion(
   { dosha }: QuestionDetails,
   context: ComposerContext,
 ): AnswerContent {
-  if (dosha && dosha !== 'other') return promoteSentence(describeDosha(dosha, context));
+  if (dosha) return promoteSentence(describeDosha(dosha, context));
   const { tone, paragraphs } = composeSubject('dosha', context);
-  if (dosha === 'other') return createContent(HEADLINES.otherDosha, paragraphs);
   return tone === 'supportive'
     ? createContent(HEADLINES.noDosha, paragraphs)
     : promoteSentence(paragraphs);
@@ -59,7 +54,7 @@ export function answerRemedyQuestion(
   context: ComposerContext,
 ): AnswerContent {
   const template = cues.includes('gemstone') ? HEADLINES.gemstone : HEADLINES.remedy;
-  const namedPlanet = planet ?? (dosha && dosha !== 'other' ? DOSHA_PLANETS[dosha] : null);
+  const namedPlanet = planet ?? (dosha && DOSHA_PLANETS[dosha]);
   if (namedPlanet) {
     const headline = fillText(template, { planet: PLANET_NAMES[namedPlanet] });
     return createContent(headline, describeRemedy(namedPlanet, context));

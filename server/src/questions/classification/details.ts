@@ -33,6 +33,7 @@ const findCues = createFinder({
     about me, come back, return, hiding, dhokha, wafadar, wapas, lautegi, lautega, mujhse pyar`,
   gemstone: `gem, gemstone, stone, sapphire, emerald, ruby, pearl, coral, ratna, ratan, neelam,
     pukhraj, moti, munga, panna`,
+  dosha: 'dosh*, dosa',
   deity: 'deity, god, goddess, worship, isht*, devta, devata, devi, bhagwan, aradhya, upasana',
 });
 
@@ -86,7 +87,7 @@ const findLines = createFinder({
 });
 
 const findFacts = createFinder({
-  ascendant: 'ascendant, rising, lagna, lagan, lagnesh, lagna rashi, rules my chart',
+  ascendant: 'ascendant, rising, lagna, लग्न, lagan, lagnesh, lagna rashi, rules my chart',
   moonSign: 'moon sign, rashi, rasi, zodiac, my sign, chandra rashi',
   sunSign: 'sun sign, surya rashi',
   nakshatra: 'nakshatra*, nakshtra, birth star, pada, charan',
@@ -101,8 +102,22 @@ const findDoshas = createFinder({
   manglik: 'manglik*, mangalik*, mangli, mangal, mars, kuja, chevvai',
   kaalSarp: 'kaal sarp*, kalsarp*, kala sarpa, sarp*',
   sadeSati: `sade sat*, sadesati, sadhe sat*, sadhesati, dhaiya, panoti, shani, saturn, saturns`,
-  other: `pitra, pitru, pitri, nadi, bhakoot, grahan, chandal, gandmool, mool, kemadrum*, kemdrum,
-    shrapit, shapit, angarak, vish, curse*, evil eye, black magic, nazar`,
+});
+
+/** Doshas that no answer covers. A `matchDosha` belongs to a couple, not to one chart. */
+const findUncoveredDoshas = createFinder({
+  matchDosha: 'nadi, bhakoot, bhakoota, gana dosh*, gan dosh*, rajju',
+  otherDosha: `pitra, pitru, pitri, pitar, pitron, ancestral, matri, matru, grahan, chandal,
+    gandmool, gand mool, mool dosh*, kemadrum*, kemdrum, shrapit, shapit, angarak, vish, curse*,
+    evil eye, black magic, kala jadu, nazar`,
+});
+
+const findDivisionalCharts = createFinder({
+  navamsa: 'd9, d 9, navams*, navmansh*, navmans, navansh*, navamansh*',
+  other: `d2, d3, d4, d7, d10, d 10, d12, d16, d20, d24, d27, d30, d40, d45, d60, d 60, divisional,
+    varga chart, varg kundli, varga kundli, shodashvarg*, hora chart, hora kundli, drekkan*, dreshkan*,
+    saptams*, saptmansh*, dasams*, dashams*, dashmansh*, dashamansh*, dwadasams*, dwadashams*,
+    dwadshansh*, trimsams*, trimshams*, shashtiams*, shashtyams*, chalit`,
 });
 
 const findSpans = createFinder({
@@ -130,6 +145,8 @@ export function extractDetails(tokens: string[]) {
     line: findLines(tokens).at(0) ?? null,
     facts: [...new Set(findFacts(tokens))],
     dosha: findDoshas(tokens).at(0) ?? null,
+    uncoveredDosha: findUncoveredDoshas(tokens).at(0) ?? null,
+    divisionalChart: findDivisionalCharts(tokens).at(0) ?? null,
     /** The area of life that a question on another topic names, as in "a remedy for my career". */
     lifeTopic:
       findConcepts(tokens, NO_CORRECTION)
