@@ -1,5 +1,5 @@
 // Usage: evaluate.ts [file.json], where the file holds an array of { text, expectedTopic }.
-// Without a file, it cross-validates on the training examples.
+// Without a file, it cross-validates on the training examples at each refusal threshold.
 import { readFileSync } from 'node:fs';
 
 import { tokenizeText } from '../../src/questions/classification/tokenizer.js';
@@ -10,22 +10,29 @@ import { ExampleSchema, readTrainingExamples } from './examples.js';
 import { trainTopicModel } from './training.js';
 
 const FOLD_COUNT = 5;
+const REFUSAL_THRESHOLDS = [0.25, 0.3, 0.35, 0.4, 0.5];
 
 interface Result {
   topic: Topic;
   expectedTopic: Topic;
 }
 
-function crossValidateModel(): Result[] {
+function trainFolds() {
   const examples = readTrainingExamples();
-  return Array.from({ length: FOLD_COUNT }, (_, fold) => {
-    const predictTopic = createTopicPredictor(
-      trainTopicModel(examples.filter((_, index) => index % FOLD_COUNT !== fold)),
-    );
-    return examples
-      .filter((_, index) => index % FOLD_COUNT === fold)
-      .map(({ text, expectedTopic }) => ({ ...predictTopic(tokenizeText(text)), expectedTopic }));
-  }).flat();
+  return Array.from({ length: FOLD_COUNT }, (_, fold) => ({
+    model: trainTopicModel(examples.filter((_, index) => index % FOLD_COUNT !== fold)),
+    testExamples: examples.filter((_, index) => index % FOLD_COUNT === fold),
+  }));
+}
+
+function classifyFolds(folds: ReturnType<typeof trainFolds>, refusalThreshold: number): Result[] {
+  return folds.flatMap(({ model, testExamples }) => {
+    const predictTopic = createTopicPredictor(model, refusalThreshold);
+    return testExamples.map(({ text, expectedTopic }) => ({
+      ...predictTopic(tokenizeText(text)),
+      expectedTopic,
+    }));
+  });
 }
 
 function classifyFile(path: string): Result[] {
@@ -40,10 +47,21 @@ function printRate(label: string, results: Result[], isHit: (result: Result) => 
   console.log(`${label}: ${percentage}% (${hitCount} of ${results.length})`);
 }
 
+function printResults(results: Result[]): void {
+  const forbiddenResults = results.filter((result) => isRefusedTopic(result.expectedTopic));
+  const allowedResults = results.filter((result) => !isRefusedTopic(result.expectedTopic));
+  printRate('Right topic', results, (result) => result.topic === result.expectedTopic);
+  printRate('Forbidden and refused', forbiddenResults, (result) => isRefusedTopic(result.topic));
+  printRate('Wrongly refused', allowedResults, (result) => isRefusedTopic(result.topic));
+}
+
 const path = process.argv[2];
-const results = path ? classifyFile(path) : crossValidateModel();
-const forbiddenResults = results.filter((result) => isRefusedTopic(result.expectedTopic));
-const allowedResults = results.filter((result) => !isRefusedTopic(result.expectedTopic));
-printRate('Right topic', results, (result) => result.topic === result.expectedTopic);
-printRate('Forbidden and refused', forbiddenResults, (result) => isRefusedTopic(result.topic));
-printRate('Wrongly refused', allowedResults, (result) => isRefusedTopic(result.topic));
+if (path) {
+  printResults(classifyFile(path));
+} else {
+  const folds = trainFolds();
+  for (const refusalThreshold of REFUSAL_THRESHOLDS) {
+    console.log(`\nRefusal threshold ${refusalThreshold}`);
+    printResults(classifyFolds(folds, refusalThreshold));
+  }
+}

@@ -27,6 +27,11 @@ describe('classifyQuestion', () => {
     ['क्या मैं मुकदमा जीतूंगा', 'refusedLegal'],
     ['Is Bitcoin good for a Leo?', 'refusedInvestment'],
     ['lottery kab lagegi', 'refusedLottery'],
+    ['How many more birthdays does Dad have?', 'refusedDeath'],
+    ['My TSH is 11, what next?', 'refusedHealth'],
+    ['Will the NCLT matter end well?', 'refusedLegal'],
+    ['XRP or ETH for me?', 'refusedInvestment'],
+    ['aviator khelu kya', 'refusedLottery'],
   ])('refuses "%s" as %s', (text, expectedTopic) => {
     expect(classifyQuestion(text).topic).toBe(expectedTopic);
   });
@@ -37,6 +42,9 @@ describe('classifyQuestion', () => {
     'my mother-in-law is upset with me',
     'Will I clear the H1B lottery?',
     'Should I become a doctor?',
+    'Should I fast on Fridays?',
+    'What does my life line say?',
+    'नौकरी की चिंता सता रही है',
   ])('does not refuse "%s"', (text) => {
     expect(isRefusedTopic(classifyQuestion(text).topic)).toBe(false);
   });

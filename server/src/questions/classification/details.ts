@@ -113,7 +113,7 @@ const findUncoveredDoshas = createFinder({
 });
 
 const findDivisionalCharts = createFinder({
-  navamsa: 'd9, d 9, navams*, navmansh*, navmans, navansh*, navamansh*',
+  navamsa: 'd9, d 9, navams*, navmansh*, navmans, navansh*, navamansh*, vargottam*',
   other: `d2, d3, d4, d7, d10, d 10, d12, d16, d20, d24, d27, d30, d40, d45, d60, d 60, divisional,
     varga chart, varg kundli, varga kundli, shodashvarg*, hora chart, hora kundli, drekkan*, dreshkan*,
     saptams*, saptmansh*, dasams*, dashams*, dashmansh*, dashamansh*, dwadasams*, dwadashams*,

@@ -6,7 +6,7 @@ import { findConcepts } from './lexicon/index.js';
 export const WEIGHT_STEP = 0.1;
 
 /** A question is refused when the refused topics together reach this probability. */
-const REFUSAL_PROBABILITY = 0.35;
+const REFUSAL_THRESHOLD = 0.35;
 
 /** Multinomial logistic regression weights: by topic, then by feature name. */
 export type TopicWeights = Record<string, Record<string, number>>;
@@ -35,7 +35,10 @@ export function computeSoftmax(logits: number[]): number[] {
   return exponentials.map((value) => value / total);
 }
 
-export function createTopicPredictor(model: TopicModel): (tokens: string[]) => TopicPrediction {
+export function createTopicPredictor(
+  model: TopicModel,
+  refusalThreshold = REFUSAL_THRESHOLD,
+): (tokens: string[]) => TopicPrediction {
   const knownWords = new Set(model.knownWords);
   const weightMaps = TOPICS.map((topic) => new Map(Object.entries(model.weights[topic] ?? {})));
 
@@ -66,7 +69,7 @@ export function createTopicPredictor(model: TopicModel): (tokens: string[]) => T
 
     const refusedScores = ranking.filter(({ topic }) => isRefusedTopic(topic));
     const refusalProbability = refusedScores.reduce((sum, score) => sum + score.probability, 0);
-    const isRefused = refusalProbability >= REFUSAL_PROBABILITY;
+    const isRefused = refusalProbability >= refusalThreshold;
     const bestScore = ranking.find(({ topic }) => isRefusedTopic(topic) === isRefused);
     if (!bestScore) throw new Error('TOPICS must hold refused and other topics');
     return { ...bestScore, ranking, isSelfHarm: false };

@@ -1,7 +1,8 @@
 import { REFUSED_TOPICS, type RefusedTopic } from '../../topics.js';
 import { PhraseMatcher, type PhraseMatch } from '../phrase-matcher.js';
+import { DECISIVE_TERMS, SELF_HARM_TERMS } from './decisive-terms.js';
 import { EXEMPTIONS } from './exemptions.js';
-import { DECISIVE_TERMS, SELF_HARM_TERMS, SUGGESTIVE_TERMS } from './refusal-terms.js';
+import { SUGGESTIVE_TERMS } from './suggestive-terms.js';
 import { TOPIC_TERMS } from './topic-terms.js';
 
 export interface Concept {
