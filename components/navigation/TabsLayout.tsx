@@ -31,45 +31,52 @@ function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-3 flex-row rounded-[22px] border border-border bg-card p-1"
-      style={{
-        bottom: insets.bottom + BAR_MARGIN,
-        height: BAR_HEIGHT,
-        boxShadow: '0 6px 20px rgba(15, 18, 32, 0.16)',
-      }}
-    >
-      {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
-        ({ routeName, key, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const color = isSelected ? 'primary' : 'mutedForeground';
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-label={t(`navigation.tabs.${key}`)}
-              aria-selected={isSelected}
-              onPress={() => openTab(routeName)}
-              className={mergeClasses(
-                'min-w-12 grow items-center justify-center rounded-[18px] px-1 pt-1',
-                isSelected && 'bg-primary/10',
-              )}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
-              <Text
-                size="caption"
-                weight={isSelected ? 'semibold' : 'medium'}
-                color={color}
-                allowFontScaling={false}
+    <>
+      {/* Hides the content that scrolls past, below the bar. */}
+      <View
+        className="absolute inset-x-0 bottom-0 bg-background"
+        style={{ height: insets.bottom + BAR_MARGIN + BAR_HEIGHT / 2 }}
+      />
+      <View
+        role="tablist"
+        className="absolute inset-x-3 flex-row rounded-[22px] border border-border bg-card p-1"
+        style={{
+          bottom: insets.bottom + BAR_MARGIN,
+          height: BAR_HEIGHT,
+          boxShadow: '0 6px 20px rgba(15, 18, 32, 0.16)',
+        }}
+      >
+        {TABS.filter(({ routeName }) => state.routeNames.includes(routeName)).map(
+          ({ routeName, key, icon }) => {
+            const isSelected = state.routes[state.index]?.name === routeName;
+            const color = isSelected ? 'primary' : 'mutedForeground';
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-label={t(`navigation.tabs.${key}`)}
+                aria-selected={isSelected}
+                onPress={() => openTab(routeName)}
+                className={mergeClasses(
+                  'min-w-12 grow items-center justify-center rounded-[18px] px-1 pt-1',
+                  isSelected && 'bg-primary/10',
+                )}
               >
-                {t(`navigation.tabs.${key}`)}
-              </Text>
-            </Touchable>
-          );
-        },
-      )}
-    </View>
+                <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+                <Text
+                  size="caption"
+                  weight={isSelected ? 'semibold' : 'medium'}
+                  color={color}
+                  allowFontScaling={false}
+                >
+                  {t(`navigation.tabs.${key}`)}
+                </Text>
+              </Touchable>
+            );
+          },
+        )}
+      </View>
+    </>
   );
 }
 

@@ -22,7 +22,7 @@ defineScene('plans', async ({ page, t, captureScreen }) => {
   await pressButton(t('billing.backToPlans'));
   answerDialog(page, 'paid');
   await buyPremium();
-  await expect(page.getByText(t('billing.results.paid.title'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('billing.results.paid.title') })).toBeVisible();
   await captureScreen('6-paid');
   await pressButton(t('common.continue'));
   await pressButton(t('people.list.delete', { name: ROHAN.name }));
