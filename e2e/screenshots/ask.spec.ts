@@ -28,6 +28,7 @@ defineScene('ask-uncharged', async ({ page, t, captureScreen }) => {
     ['selfHarm', 'ab jeene ka mann nahi karta'],
     ['needsTopic', 'kuch batao'],
     ['needsPalmScan', 'मेरी हृदय रेखा क्या कहती है?'],
+    ['notCovered.matchDosha', 'do I have nadi dosha'],
   ] as const) {
     await askQuestion(page, text, t);
     await expect(page.getByText(t(`ask.${name}.title`))).toBeVisible();

@@ -14,6 +14,10 @@ test('formatDate uses Hindi month names with ASCII digits', () => {
   expect(FORMATTERS.hi.formatDate('1992-08-14', 'long')).toBe('14 अगस्त 1992');
 });
 
+test('formatDate marks a shortened Hindi month', () => {
+  expect(FORMATTERS.hi.formatDate('1992-08-14')).toBe('14 अग॰ 1992');
+});
+
 test('formatList joins the last item with a conjunction', () => {
   expect(FORMATTERS.en.formatList(['Sun', 'Mars', 'Venus'])).toBe('Sun, Mars and Venus');
 });

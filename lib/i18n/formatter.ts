@@ -3,10 +3,28 @@ import { format } from 'date-fns/format';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { parseISO } from 'date-fns/parseISO';
+import { getItem } from '../collections';
 import { getNakshatra, getSign, type House } from '../jyotish/zodiac';
 import { createTranslate, type Language } from './translator';
 
-const DATE_LOCALES: Record<Language, Locale> = { en: enIN, hi };
+// date-fns drops the abbreviation sign, and "जन" or "नव" then reads as another word.
+// prettier-ignore
+const HINDI_SHORT_MONTHS = [
+  'जन॰', 'फ़र॰', 'मार्च', 'अप्रैल', 'मई', 'जून', 'जुलाई', 'अग॰', 'सित॰', 'अक्टू॰', 'नव॰', 'दिस॰',
+];
+
+const hindiLocale: Locale = {
+  ...hi,
+  localize: {
+    ...hi.localize,
+    month: (monthIndex, options) =>
+      options?.width === 'abbreviated'
+        ? getItem(HINDI_SHORT_MONTHS, monthIndex)
+        : hi.localize.month(monthIndex, options),
+  },
+};
+
+const DATE_LOCALES: Record<Language, Locale> = { en: enIN, hi: hindiLocale };
 
 const DATE_PATTERNS = {
   short: 'd MMM yyyy',
