@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { registerOpenSheet } from '@/lib/stores/open-sheets';
@@ -71,11 +71,15 @@ export function Sheet({
     // An open keyboard would cover the sheet.
     Keyboard.dismiss();
     modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       isMountedRef.current = false;
-      subscription.remove();
     };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
   }, []);
 
   useEffect(() => registerOpenSheet(), []);
