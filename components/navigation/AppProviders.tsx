@@ -24,13 +24,22 @@ function ScreenLayer({ children }: { children: ReactNode }) {
   );
 }
 
+/** The app may have closed before its last change was saved, so even a recent copy is refetched. */
+function markRestoredQueriesStale() {
+  return queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
 export function AppProviders({ children }: { children: ReactNode }) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = useSettings((settings) => settings.theme);
   const scheme = theme === 'system' ? systemScheme : theme;
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <PersistQueryClientProvider
+        client={queryClient}
+        persistOptions={persistOptions}
+        onSuccess={markRestoredQueriesStale}
+      >
         <ThemeScope name={scheme} className="flex-1 overflow-hidden bg-background">
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <BottomSheetModalProvider>
