@@ -53,16 +53,16 @@ interface ContentsProps {
 function Contents({ sections, onSelect }: ContentsProps) {
   const { t } = useI18n();
   return (
-    <View className="flex-row flex-wrap gap-2 pt-1">
+    <View className="flex-row flex-wrap gap-1.5 pt-1">
       {sections.map(({ key, tone }) => (
         <Touchable
           key={key}
           onPress={() => onSelect(key)}
-          className="min-h-11 grow basis-[45%] flex-row items-center gap-2 rounded-xl bg-foreground/10 px-2.5 py-1.5"
+          className="min-h-11 grow basis-[45%] flex-row items-center gap-1 rounded-xl bg-foreground/10 py-1.5 pl-2 pr-1"
         >
           <Icon
             {...(tone ? TONE_ICONS[tone] : { name: SECTION_ICONS[key].name, color: 'primary' })}
-            size={18}
+            size={16}
           />
           <View className="flex-1">
             <Text size="caption" weight="semibold">

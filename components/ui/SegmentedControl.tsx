@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({
             hitSlop={{ top: 3, bottom: 3 }}
             onPress={() => selectValue(option.value)}
             className={mergeClasses(
-              'min-h-[38px] min-w-11 shrink grow items-center justify-center rounded-[11px] border px-2',
+              'min-h-[38px] min-w-11 shrink grow items-center justify-center rounded-[11px] border px-1.5',
               isSelected ? 'border-border bg-raised' : 'border-transparent',
             )}
           >

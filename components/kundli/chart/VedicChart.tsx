@@ -37,7 +37,7 @@ export function VedicChart({ person, chart, kind, chartStyle, transitInstant }: 
     return transitInstant ? addTransits(natalDiagram, transitInstant) : natalDiagram;
   }, [chart, kind, transitInstant]);
   const title = formatChartTitle(formatter, chart, kind);
-  const birthTime = person.birthTime === null ? '' : `, ${formatTime(person.birthTime)}`;
+  const birthTime = person.birthTime === null ? '' : `\n${formatTime(person.birthTime)}`;
 
   function openPlanet(planet: Planet) {
     setOpenHouse(undefined);
