@@ -7,7 +7,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { CODE_LENGTH, isCodeError, isValidPassword } from './auth-input';
 import { AuthScreen } from './AuthScreen';
 import { CodeInput } from './CodeInput';
-import { PasswordField } from './PasswordField';
+import { NewPasswordField } from './NewPasswordField';
 import { ResendPanel } from './ResendPanel';
 import { useSignInState } from './sign-in-state';
 
@@ -51,13 +51,9 @@ export function ResetPasswordScreen() {
         error={isCodeRejected ? describeError(signIn.error, t) : undefined}
         onChange={changeCode}
       />
-      <PasswordField
-        isNew
-        label={t('account.password.newLabel')}
+      <NewPasswordField
         value={password}
-        error={
-          hasSubmitted && !isValidPassword(password) ? t('account.password.length') : undefined
-        }
+        hasSubmitted={hasSubmitted}
         onChange={setPassword}
         onSubmit={submitReset}
       />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isValidPassword } from '@/components/auth/auth-input';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { PasswordField } from '@/components/auth/PasswordField';
 import { navigateBack, StackHeader } from '@/components/navigation/Headers';
 import { Button } from '@/components/ui/Button';
@@ -58,13 +59,9 @@ export function SetPasswordScreen() {
           onSubmit={submitPassword}
         />
       )}
-      <PasswordField
-        isNew
-        label={t('account.password.newLabel')}
+      <NewPasswordField
         value={password}
-        error={
-          hasSubmitted && !isValidPassword(password) ? t('account.password.length') : undefined
-        }
+        hasSubmitted={hasSubmitted}
         onChange={setPassword}
         onSubmit={submitPassword}
       />

@@ -56,7 +56,7 @@ export async function createSampleAccount({ createTestUser, dependencies, provid
   const requests = {};
 
   /** Records the request for the sweeps and also sends it. */
-  async function perform(operationId, request) {
+  async function sendSampleRequest(operationId, request) {
     requests[operationId] = request;
     const route = ROUTES.find((candidate) => candidate.operationId === operationId);
     const { ok, body, text } = await sendRequest(user.api, route, request);
@@ -83,11 +83,13 @@ export async function createSampleAccount({ createTestUser, dependencies, provid
   requests.signInWithPassword = { body: { email: user.email, password } };
   requests.setPassword = { body: { password, currentPassword: password } };
   requests.signInWithGoogle = { body: { ...signUp, idToken, nonce } };
-  await perform('signInWithApple', { body: { ...signUp, idToken, nonce, authorizationCode } });
+  await sendSampleRequest('signInWithApple', {
+    body: { ...signUp, idToken, nonce, authorizationCode },
+  });
 
-  await perform('updateUser', { body: { language: 'en', homeCityId: '1253405' } });
-  await perform('saveDeviceToken', { body: { token: randomUUID(), platform: 'ios' } });
-  await perform('saveNotificationPreferences', {
+  await sendSampleRequest('updateUser', { body: { language: 'en', homeCityId: '1253405' } });
+  await sendSampleRequest('saveDeviceToken', { body: { token: randomUUID(), platform: 'ios' } });
+  await sendSampleRequest('saveNotificationPreferences', {
     body: { dailyTip: true, retrograde: true, fullMoon: false, localHour: 8 },
   });
 
@@ -98,34 +100,38 @@ export async function createSampleAccount({ createTestUser, dependencies, provid
     accountToken: user.id,
   });
   const receipt = await providers.appStore.signTransaction(subscription);
-  await perform('submitReceipt', { body: { store: 'apple', productId, receipt } });
-  await perform('receiveAppleNotification', {
+  await sendSampleRequest('submitReceipt', { body: { store: 'apple', productId, receipt } });
+  await sendSampleRequest('receiveAppleNotification', {
     body: { signedPayload: await providers.appStore.signNotification(subscription) },
   });
 
   const self = await user.addPerson({ name: SAMPLE_PERSON_NAME });
-  const partner = await perform('savePerson', {
+  const partner = await sendSampleRequest('savePerson', {
     params: { id: randomUUID() },
     body: buildPersonInput({ gender: 'male' }),
   });
   requests.deletePerson = { params: { id: partner.id } };
 
-  const purchase = await perform('createPurchase', {
+  const purchase = await sendSampleRequest('createPurchase', {
     params: { id: randomUUID() },
     body: { type: 'kundliMatch', personIds: [self.id, partner.id] },
   });
   requests.cancelPurchase = { params: { id: purchase.id } };
 
   const scan = { params: { id: randomUUID() } };
-  await perform('createScan', {
+  await sendSampleRequest('createScan', {
     ...scan,
     body: { personId: self.id, hand: 'left', photoKept: true },
   });
-  await perform('uploadScanPhoto', { ...scan, body: SAMPLE_PHOTO, contentType: 'image/jpeg' });
+  await sendSampleRequest('uploadScanPhoto', {
+    ...scan,
+    body: SAMPLE_PHOTO,
+    contentType: 'image/jpeg',
+  });
   sampleAnalysis ??= await dependencies.palmPool.analyzePhoto(SAMPLE_PHOTO);
   vi.spyOn(dependencies.palmPool, 'analyzePhoto').mockResolvedValueOnce(sampleAnalysis);
-  await perform('analyzeScan', scan);
-  await perform('saveHandAndStars', {
+  await sendSampleRequest('analyzeScan', scan);
+  await sendSampleRequest('saveHandAndStars', {
     ...scan,
     body: { snapshot: SAMPLE_SNAPSHOT, birthDetailsVersion: 1 },
   });
@@ -135,14 +141,14 @@ export async function createSampleAccount({ createTestUser, dependencies, provid
   }
 
   const reading = { params: { id: randomUUID() } };
-  await perform('saveReading', {
+  await sendSampleRequest('saveReading', {
     ...reading,
     body: { kind: 'natal', person: chartPerson(self).input },
   });
   requests.getReading = reading;
   requests.listReadings = { query: { personId: self.id } };
 
-  await perform('askQuestion', {
+  await sendSampleRequest('askQuestion', {
     params: { id: randomUUID() },
     body: { mode: 'chat', personId: self.id, text: 'Am I Manglik?', snapshot: SAMPLE_SNAPSHOT },
   });
