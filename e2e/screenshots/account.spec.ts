@@ -1,5 +1,12 @@
 import { ASHA, ROHAN } from '@/test/people';
-import { answerDialog, createEmail, expect, signIn } from '../support/app';
+import {
+  answerDialog,
+  createEmail,
+  expect,
+  failRequests,
+  signIn,
+  stallRequests,
+} from '../support/app';
 import { defineScene } from '../support/scenes';
 
 defineScene('plans', async ({ page, t, captureScreen }) => {
@@ -27,6 +34,47 @@ defineScene('plans', async ({ page, t, captureScreen }) => {
   await pressButton(t('common.continue'));
   await pressButton(t('people.list.delete', { name: ROHAN.name }));
   await captureScreen('7-delete-person');
+});
+
+defineScene('plans-status', async ({ page, t, captureScreen }) => {
+  await signIn(page, { plan: 'family' });
+  await stallRequests(page, '/entitlement');
+  await page.goto('/plans');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('1-loading');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.reload();
+  await page.getByRole('button', { name: t('billing.restore') }).click();
+  await expect(page.getByText(t('billing.nothingToRestore'))).toBeVisible();
+  await captureScreen('2-subscribed', 2500);
+  for (const result of ['pending', 'unconfirmed'] as const) {
+    await page.goto(`/plans/result?result=${result}&offer=handStars`);
+    await expect(page.getByText(t(`billing.results.${result}.title`))).toBeVisible();
+    await captureScreen(`3-${result}`);
+  }
+});
+
+defineScene('settings-actions', async ({ page, t, captureScreen }) => {
+  const pressButton = (name: string) => page.getByRole('button', { name }).click();
+  await signIn(page);
+  await failRequests(page, '/me/notification-preferences');
+  await failRequests(page, '/export*');
+  await page.goto('/settings');
+  await pressButton(t('settings.export.title'));
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await captureScreen('1-errors', 1100);
+  await pressButton(t('auth.signOut.action'));
+  await captureScreen('2-sign-out');
+  await pressButton(t('common.close'));
+  await pressButton(t('account.password.set'));
+  await page.getByLabel(t('account.password.newLabel')).fill('marigold evening');
+  await pressButton(t('common.save'));
+  await expect(page.getByText(t('account.password.savedTitle'))).toBeVisible();
+  await captureScreen('3-password-saved');
+  await pressButton(t('common.done'));
+  await pressButton(t('account.password.change'));
+  await pressButton(t('common.save'));
+  await captureScreen('4-change-password');
 });
 
 defineScene('settings', async ({ page, t, captureScreen }) => {

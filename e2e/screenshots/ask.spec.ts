@@ -1,4 +1,14 @@
-import { callApi, disconnectServer, expect, reconnectServer, signIn } from '../support/app';
+import { ASHA, ROHAN } from '@/test/people';
+import {
+  callApi,
+  clearQueryCache,
+  disconnectServer,
+  expect,
+  failRequests,
+  reconnectServer,
+  signIn,
+  stallRequests,
+} from '../support/app';
 import { askQuestion } from '../support/ask';
 import { defineScene } from '../support/scenes';
 
@@ -61,4 +71,39 @@ defineScene('ask-blocked', async ({ page, t, captureScreen }) => {
   await page.context().setOffline(true);
   await expect(page.getByText(t('ask.offline'))).toBeVisible();
   await captureScreen('5-offline');
+});
+
+defineScene('ask-child', async ({ page, t, captureScreen }) => {
+  const child = { ...ROHAN, name: 'Kabir Verma', birthDate: '2020-03-14' };
+  await signIn(page, { people: [ASHA, child] });
+  await page.goto('/ask');
+  await page.getByText(t('ask.about', { name: 'Asha' })).click();
+  await page.getByRole('dialog').getByText(child.name).click();
+  await expect(page.getByText(t('ask.suggestions.studies'))).toBeVisible();
+  await captureScreen('1-empty');
+  await askQuestion(page, 'When will he get married?', t);
+  await expect(page.getByText(t('ask.adultsOnly.title'))).toBeVisible();
+  await captureScreen('2-adults-only');
+});
+
+defineScene('ask-history', async ({ page, t, captureScreen }) => {
+  const { token, people } = await signIn(page);
+  await clearQueryCache(page);
+  await page.goto('/ask');
+  await page.getByRole('button', { name: t('ask.suggestions.fields') }).click();
+  await expect(page.getByText(t('ask.followUpsTitle'))).toBeAttached();
+  const data = { ...ASHA, birthTime: '10:20' };
+  await callApi(page, 'PUT', `/people/${people[0]?.id}`, { token, data });
+  await page.reload();
+  await expect(page.getByText(t('ask.earlierDetails'))).toBeVisible();
+  await captureScreen('1-earlier-details');
+
+  await stallRequests(page, '/questions*');
+  await page.reload();
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await captureScreen('2-loading');
+  await failRequests(page, '/questions*');
+  await page.reload();
+  await expect(page.getByText(t('common.retry'), { exact: true })).toBeVisible();
+  await captureScreen('3-error');
 });

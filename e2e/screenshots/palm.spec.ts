@@ -1,5 +1,15 @@
-import { ASHA } from '@/test/people';
-import { disconnectServer, expect, reconnectServer, signIn, test } from '../support/app';
+import { ASHA, ROHAN } from '@/test/people';
+import {
+  callApi,
+  clearQueryCache,
+  disconnectServer,
+  expect,
+  failRequests,
+  reconnectServer,
+  signIn,
+  stallRequests,
+  test,
+} from '../support/app';
 import {
   createFinishedScan,
   emulateRearCamera,
@@ -96,4 +106,64 @@ defineScene('palm-reading', async ({ page, t, captureScreen }) => {
   await captureScreen('9-denied');
   await page.context().setOffline(true);
   await captureScreen('10-offline');
+});
+
+defineScene('palm-blocked', async ({ page, t, captureScreen }) => {
+  const getButton = (name: string) => page.getByRole('button', { name });
+  const child = { ...ROHAN, name: 'Kabir Verma', birthDate: '2020-03-14' };
+  await emulateRearCamera(page);
+  await signIn(page, { people: [ASHA, child] });
+  setCameraFrame('palm');
+  await failRequests(page, '/scans/*/analyze', 503, 'serviceUnavailable');
+  await page.goto('/palm/capture');
+  await getButton(t('palm.capture.shutter')).click();
+  await expect(page.getByText(t('palm.progress.queued'))).toBeVisible();
+  await captureScreen('1-queued');
+
+  await page.goto('/palm');
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('The camera is in use', 'NotReadableError'));
+  });
+  await getButton(t('palm.home.scan')).click();
+  await expect(page.getByText(t('palm.capture.unavailable.title'))).toBeVisible();
+  await captureScreen('2-camera-error');
+
+  await getButton(t('common.back')).click();
+  await page.getByText(t('palm.home.forPerson', { name: ASHA.name })).click();
+  await page.getByRole('dialog').getByText(child.name).click();
+  await expect(page.getByText(t('palm.home.child'))).toBeVisible();
+  await captureScreen('3-child');
+});
+
+defineScene('palm-saved', async ({ page, t, captureScreen }) => {
+  const { token, people } = await signIn(page, { plan: 'premium' });
+  const scanId = await createFinishedScan(page, token, { person: people[0] });
+  await clearQueryCache(page);
+  await page.goto(`/palm/${scanId}?line=sun`);
+  await expect(page.getByTestId('palm-line-heart')).toBeVisible();
+  await captureScreen('1-sun-line', 900);
+  await page.getByRole('button', { name: t('palm.result.delete') }).click();
+  await captureScreen('2-delete');
+
+  await page.goto(`/palm/${scanId}/hand-and-stars`);
+  await expect(page.getByText(t('palm.handAndStars.methodTitle'))).toBeVisible();
+  const data = { ...ASHA, birthTime: '10:20' };
+  await callApi(page, 'PUT', `/people/${people[0]?.id}`, { token, data });
+  await page.reload();
+  await expect(page.getByText(t('palm.handAndStars.outdated'))).toBeVisible();
+  await captureScreen('3-outdated-report');
+
+  await stallRequests(page, '/scans/*');
+  await page.goto(`/palm/${scanId}`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('4-loading');
+  await failRequests(page, '/scans/*');
+  await page.reload();
+  await expect(page.getByText(t('errors.title'), { exact: true })).toBeVisible();
+  await captureScreen('5-error');
+  await failRequests(page, '/scans*');
+  await page.goto('/palm');
+  await expect(page.getByText(t('common.retry'), { exact: true })).toBeVisible();
+  await captureScreen('6-list-error');
 });

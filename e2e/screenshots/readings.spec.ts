@@ -1,5 +1,12 @@
 import { ASHA, ROHAN, UNKNOWN_TIME } from '@/test/people';
-import { callApi, disconnectServer, expect, signIn } from '../support/app';
+import {
+  callApi,
+  disconnectServer,
+  expect,
+  failRequests,
+  signIn,
+  stallRequests,
+} from '../support/app';
 import { openSharedReport, printReport } from '../support/pdf';
 import { defineScene } from '../support/scenes';
 
@@ -64,4 +71,29 @@ defineScene('readings', async ({ page, t, language, captureScreen }) => {
   await captureScreen('6-list', 1100);
   await press(t('readings.outdated.badge'));
   await captureScreen('7-outdated');
+});
+
+defineScene('readings-daily', async ({ page, t, captureScreen }) => {
+  await signIn(page);
+  await page.goto('/');
+  await expect(page.getByText(t('readings.readMore'))).toBeVisible();
+  await page.getByRole('button', { name: t('readings.moreReadings') }).click();
+  await page.getByRole('radio', { name: t('readings.list.groups.daily') }).click();
+  await page.getByRole('button', { name: t('readings.kinds.daily.title') }).click();
+  await captureScreen('1-saved', 900);
+});
+
+defineScene('readings-requests', async ({ page, t, captureScreen }) => {
+  await signIn(page, { plan: 'premium' });
+  await stallRequests(page, '/readings*');
+  await page.goto('/readings');
+  await expect(page.getByText(t('readings.list.saved'), { exact: true })).toBeVisible();
+  await captureScreen('1-loading', 900);
+  await failRequests(page, '/readings*');
+  await failRequests(page, '/readings/*');
+  await page.reload();
+  await page.getByRole('button', { name: t('readings.kinds.weekly.summary') }).click();
+  await page.getByRole('button', { name: t('readings.write') }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('2-write-failed');
 });

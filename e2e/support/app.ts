@@ -93,6 +93,28 @@ export function disconnectServer(page: Page) {
   return page.route(`${API_URL}/**`, (route) => route.abort('internetdisconnected'));
 }
 
+/** Leaves requests to `pathPattern` unanswered, which keeps a screen in its loading state. */
+export function stallRequests(page: Page, pathPattern: string) {
+  return page.route(API_URL + pathPattern, () => undefined);
+}
+
+/** Answers requests to `pathPattern` with the server's error body. */
+export function failRequests(
+  page: Page,
+  pathPattern: string,
+  status = 500,
+  code = 'internalError',
+) {
+  return page.route(API_URL + pathPattern, (route) =>
+    route.fulfill({ status, json: { error: { code, message: code } } }),
+  );
+}
+
+/** Removes the persisted query cache, so that the next `page.goto` requests everything again. */
+export function clearQueryCache(page: Page) {
+  return page.addInitScript(() => localStorage.removeItem('account.queries.v1'));
+}
+
 export function reconnectServer(page: Page) {
   return page.unroute(`${API_URL}/**`);
 }
