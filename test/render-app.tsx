@@ -16,6 +16,8 @@ interface RenderOptions {
   language?: Language;
   routes?: FakeRoutes;
   services?: Partial<Services>;
+  /** The contents of AsyncStorage at launch. */
+  savedItems?: Record<string, string>;
   /** The instant that the fake clock starts at. */
   now?: string;
 }
@@ -30,13 +32,14 @@ export async function pressButton(name: string | RegExp, role = 'button') {
   await advanceTime();
 }
 
-/** Starts the whole app at `url` from empty storage, signed in unless `services` says otherwise. */
+/** Starts the whole app at `url`, signed in unless `services` says otherwise. */
 export async function renderApp(url: string, options: RenderOptions = {}) {
   const { people = [ASHA], language = 'en', now = '2027-01-10T04:00:00Z' } = options;
   jest.useFakeTimers({ now: new Date(now) });
   queryClient.clear();
   await clearAccountStores();
   await AsyncStorage.clear();
+  await AsyncStorage.multiSet(Object.entries(options.savedItems ?? {}));
   setLanguage(language);
 
   const services = { ...createFakeServices(), ...options.services };

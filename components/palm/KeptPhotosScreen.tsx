@@ -9,18 +9,14 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { EmptyState, ErrorState, Skeleton } from '@/components/ui/States';
+import { EmptyState, ErrorBanner, ErrorState, Skeleton } from '@/components/ui/States';
 import { Caption } from '@/components/ui/Text';
-import {
-  useDeleteScanPhoto,
-  useKeptPhotoSource,
-  useScans,
-  type ScanSummary,
-} from '@/lib/api/scans';
-import { useVisibleCount } from '@/lib/hooks/use-visible-count';
+import { KEPT_PHOTOS_FILTER } from '@/lib/api/scan-query-keys';
+import { useDeleteScanPhoto, useKeptPhotoSource, type ScanSummary } from '@/lib/api/scans';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { usePendingPhotoDeletes } from '@/lib/stores/palm-photos';
 import { useScanLabels } from './use-scan-labels';
+import { useScanList } from './use-scan-list';
 
 function KeptPhotoRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => void }) {
   const { t } = useI18n();
@@ -56,9 +52,9 @@ function KeptPhotoRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => v
 
 function KeptPhotoList() {
   const { t } = useI18n();
-  const { data: scans, error, isFetching, refetch } = useScans();
+  const { scans, pages, hasMore, showMore } = useScanList(KEPT_PHOTOS_FILTER, 10);
+  const { error, isFetching, refetch } = pages;
   const deletePhoto = useDeleteScanPhoto();
-  const { visibleCount, showMore } = useVisibleCount(10);
   const [confirmingScanId, setConfirmingScanId] = useState<string | null>(null);
 
   function closeSheet() {
@@ -70,8 +66,7 @@ function KeptPhotoList() {
     if (error && !isFetching) return <ErrorState error={error} onRetry={() => void refetch()} />;
     return <Skeleton heights={[100, 100]} />;
   }
-  const keptScans = scans.filter(({ photoKept }) => photoKept);
-  if (keptScans.length === 0) {
+  if (scans.length === 0 && !hasMore) {
     return (
       <EmptyState
         icon="images-outline"
@@ -84,13 +79,19 @@ function KeptPhotoList() {
   return (
     <>
       <ListCard>
-        {keptScans.slice(0, visibleCount).map((scan) => (
+        {scans.map((scan) => (
           <KeptPhotoRow key={scan.id} scan={scan} onDelete={() => setConfirmingScanId(scan.id)} />
         ))}
-        {keptScans.length > visibleCount && (
-          <Button variant="plain" label={t('common.showMore')} onPress={showMore} />
+        {hasMore && (
+          <Button
+            variant="plain"
+            label={t('common.showMore')}
+            isBusy={pages.isFetchingNextPage}
+            onPress={showMore}
+          />
         )}
       </ListCard>
+      {pages.isFetchNextPageError && <ErrorBanner error={error} />}
       <Caption>{t('palm.keptPhotos.note')}</Caption>
       {confirmingScanId !== null && (
         <ConfirmSheet

@@ -40,7 +40,7 @@ export function PalmScreen() {
   return (
     <Screen header={<TabHeader title={title} subtitle={personSwitcher} />}>
       <ScanInvitation person={person} />
-      <PastScans firstPersonId={person.id} />
+      <PastScans selectedPerson={person} />
       <SectionHeading title={t('palm.home.tipsTitle')} />
       <ListCard>
         {TIPS.map(({ key, icon, color }) => (

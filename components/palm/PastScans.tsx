@@ -5,13 +5,12 @@ import { Icon, IconTile } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ErrorBanner, Skeleton } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
-import { usePeople } from '@/lib/api/people';
-import { useScans, type ScanSummary } from '@/lib/api/scans';
-import { useVisibleCount } from '@/lib/hooks/use-visible-count';
+import { usePeople, type Person } from '@/lib/api/people';
+import type { ScanSummary } from '@/lib/api/scans';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { LineDot } from './LineDot';
 import { useScanLabels } from './use-scan-labels';
+import { useScanList } from './use-scan-list';
 
 function ScanRow({ scan }: { scan: ScanSummary }) {
   const { t } = useI18n();
@@ -34,48 +33,44 @@ function ScanRow({ scan }: { scan: ScanSummary }) {
   );
 }
 
-function ScanList({ scans }: { scans: ScanSummary[] }) {
+/** Renders nothing for a person without scans. Only the selected person has loading and error states. */
+function PersonScans({ person, isSelected }: { person: Person; isSelected: boolean }) {
   const { t } = useI18n();
-  const { visibleCount, showMore } = useVisibleCount(5);
-  return (
-    <ListCard>
-      {scans.slice(0, visibleCount).map((scan) => (
-        <ScanRow key={scan.id} scan={scan} />
-      ))}
-      {scans.length > visibleCount && (
-        <Button variant="plain" label={t('common.showMore')} onPress={showMore} />
-      )}
-    </ListCard>
-  );
-}
-
-/** Every person's scans, those of `firstPersonId` first. Renders nothing when there are none. */
-export function PastScans({ firstPersonId }: { firstPersonId: string }) {
-  const { t } = useI18n();
-  const { data: people = [] } = usePeople();
-  const { data: scans, error, refetch } = useScans();
+  const { scans, pages, hasMore, showMore } = useScanList({ personId: person.id }, 5);
   if (!scans) {
-    if (error) return <ErrorBanner error={error} onRetry={() => void refetch()} />;
+    if (!isSelected) return null;
+    if (pages.error)
+      return <ErrorBanner error={pages.error} onRetry={() => void pages.refetch()} />;
     return <Skeleton heights={[72]} />;
   }
-
-  const groups = people
-    .map((person) => ({ person, scans: scans.filter(({ personId }) => personId === person.id) }))
-    .filter((group) => group.scans.length > 0)
-    .sort((a, b) => Number(b.person.id === firstPersonId) - Number(a.person.id === firstPersonId));
-  if (groups.length === 0) return null;
+  if (scans.length === 0 && !hasMore) return null;
 
   return (
     <>
-      <SectionHeading title={t('palm.home.pastScans')} />
-      {groups.map((group) => (
-        <View key={group.person.id} className="gap-1.5">
-          <Text size="caption" weight="semibold" color="mutedForeground" numberOfLines={1}>
-            {group.person.name}
-          </Text>
-          <ScanList scans={group.scans} />
-        </View>
-      ))}
+      <SectionHeading title={t('palm.home.pastScans', { name: person.name })} />
+      <ListCard>
+        {scans.map((scan) => (
+          <ScanRow key={scan.id} scan={scan} />
+        ))}
+        {hasMore && (
+          <Button
+            variant="plain"
+            label={t('common.showMore')}
+            isBusy={pages.isFetchingNextPage}
+            onPress={showMore}
+          />
+        )}
+      </ListCard>
+      {pages.isFetchNextPageError && <ErrorBanner error={pages.error} />}
     </>
   );
+}
+
+/** Every person's scans, those of `selectedPerson` first. */
+export function PastScans({ selectedPerson }: { selectedPerson: Person }) {
+  const { data: people = [] } = usePeople();
+  const otherPeople = people.filter(({ id }) => id !== selectedPerson.id);
+  return [selectedPerson, ...otherPeople].map((person) => (
+    <PersonScans key={person.id} person={person} isSelected={person === selectedPerson} />
+  ));
 }

@@ -55,7 +55,9 @@ afterEach(() => act(() => onlineManager.setOnline(true)));
 
 describe('the Palm tab', () => {
   test('dates a past scan in the home city, not in UTC', async () => {
-    await renderApp('/palm', { routes: { 'GET /scans': { scans: [SCAN_SUMMARY] } } });
+    await renderApp('/palm', {
+      routes: { 'GET /scans': { scans: [SCAN_SUMMARY], nextCursor: null } },
+    });
 
     expect(screen.getByText('Scanned 9 Jan 2027 · 1 line')).toBeOnTheScreen();
   });
@@ -273,7 +275,7 @@ describe('Hand and Stars', () => {
 
 test('a kept photo whose delete fails is marked for the next launch', async () => {
   const scans = [{ ...SCAN_SUMMARY, photoKept: true }];
-  await renderApp('/palm/photos', { routes: { 'GET /scans': { scans } } });
+  await renderApp('/palm/photos', { routes: { 'GET /scans': { scans, nextCursor: null } } });
 
   await pressButton(/^Delete the photo/);
   await pressButton('Delete');

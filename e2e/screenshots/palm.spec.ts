@@ -75,7 +75,7 @@ defineScene('palm-reading', async ({ page, t, captureScreen }) => {
   const scanId = await createFinishedScan(page, token, { person: people[0] });
 
   await page.goto('/palm');
-  await expect(page.getByText(t('palm.home.pastScans'))).toBeVisible();
+  await expect(page.getByText(t('palm.home.pastScans', { name: ASHA.name }))).toBeVisible();
   await captureScreen('1-tab');
   await page.goto(`/palm/${scanId}?line=head`);
   await expect(page.getByTestId('palm-line-heart')).toBeVisible();

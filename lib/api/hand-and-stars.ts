@@ -2,7 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { readResponse, useApi } from './client';
 import { ENTITLEMENT_QUERY_KEY } from './entitlement';
 import type { components } from './generated/schema';
-import { getScanQueryKey, toScanParams } from './scans';
+import { getScanQueryKey } from './scan-query-keys';
+import { toScanParams } from './scans';
 
 export type CombinedReading = components['schemas']['CombinedReading'];
 export type CombinedRow = components['schemas']['CombinedRow'];

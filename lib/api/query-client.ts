@@ -5,6 +5,7 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { ACCOUNT_KEY_PREFIX } from '@/lib/stores/account-store';
+import { deserializeCache } from './cache-migration';
 import { serializeCache } from './cache-serializer';
 
 export const queryClient = new QueryClient({
@@ -26,6 +27,7 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     storage: AsyncStorage,
     key: `${ACCOUNT_KEY_PREFIX}queries.v1`,
     serialize: serializeCache,
+    deserialize: deserializeCache,
     throttleTime: 250,
   }),
   // Charts must open after any length of time offline.

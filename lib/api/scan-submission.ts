@@ -4,7 +4,8 @@ import { decodeBase64 } from '@/lib/palm/base64';
 import { setPhotoDeletePending } from '@/lib/stores/palm-photos';
 import { readResponse, useApi, type ApiClient } from './client';
 import { ApiError, hasErrorCode } from './errors';
-import { deleteScanPhoto, getScanQueryKey, toScanParams, type Scan, type ScanInput } from './scans';
+import { getScanQueryKey } from './scan-query-keys';
+import { deleteScanPhoto, toScanParams, type Scan, type ScanInput } from './scans';
 
 const MAX_ANALYSIS_ATTEMPTS = 6;
 const DEFAULT_RETRY_SECONDS = 2;

@@ -135,6 +135,7 @@ export async function createSampleAccount({ createTestUser, dependencies, provid
     ...scan,
     body: { snapshot: SAMPLE_SNAPSHOT, birthDetailsVersion: 1 },
   });
+  requests.listScans = { query: { personId: self.id, group: 'keptPhotos' } };
   const scanReads = ['getScan', 'getScanPhoto', 'getHandAndStars'];
   for (const operationId of [...scanReads, 'deleteScanPhoto', 'deleteScan']) {
     requests[operationId] = scan;

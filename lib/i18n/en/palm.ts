@@ -20,7 +20,7 @@ export const palm = {
     scanUsed: 'Your free scan is used. More scans come with a plan.',
     offline: 'Scanning needs a connection. Readings that you have opened still work.',
     child: 'Palm readings are for adults. Choose someone who is 18 or older.',
-    pastScans: 'Past scans',
+    pastScans: 'Past scans of %{name}',
     lineCount: { one: '%{count} line', other: '%{count} lines' },
     tipsTitle: 'For a good photo',
     tips: {

@@ -11,6 +11,13 @@ export type Language = z.infer<typeof LanguageSchema>;
 /** Takes a Date from a handler and sends it as ISO 8601 text. */
 export const InstantSchema = z.date();
 
+export const CursorSchema = z.coerce
+  .number()
+  .int()
+  .positive()
+  .optional()
+  .describe('`nextCursor` of the last page.');
+
 /** Single-line text as people type it: composed, trimmed and with single spaces. */
 export function defineText(maxLength: number) {
   return z

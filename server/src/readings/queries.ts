@@ -1,5 +1,6 @@
 import { Op, type WhereOptions } from 'sequelize';
 
+import { splitPage } from '../database/paging.js';
 import { ApiError } from '../http/errors.js';
 import { Reading } from './model.js';
 import type { ReadingListQuery } from './schemas.js';
@@ -40,7 +41,6 @@ export async function listReadings(
     order: [['sequenceNumber', 'DESC']],
     limit: PAGE_SIZE + 1,
   });
-  const readings = rows.slice(0, PAGE_SIZE);
-  const nextCursor = rows.length > PAGE_SIZE ? Number(readings.at(-1)?.sequenceNumber) : null;
-  return { readings, nextCursor };
+  const { pageRows, nextCursor } = splitPage(rows, PAGE_SIZE);
+  return { readings: pageRows, nextCursor };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { IdSchema, InstantSchema } from '../http/schemas.js';
+import { CursorSchema, IdSchema, InstantSchema } from '../http/schemas.js';
 import { ChartSnapshotSchema, MatchSnapshotSchema } from './snapshot-schemas.js';
 import { CitedParagraphSchema, LocalizedTextSchema } from './source-schemas.js';
 import { DateSchema, ToneSchema } from './vocabulary.js';
@@ -104,7 +104,7 @@ export const ReadingListQuerySchema = z.object({
   group: z.enum(['reports', 'daily']).default('reports').describe('`reports` is every other kind.'),
   personId: IdSchema.optional().describe('Matches the partner too.'),
   currentOn: DateSchema.optional(),
-  cursor: z.coerce.number().int().positive().optional().describe('`nextCursor` of the last page.'),
+  cursor: CursorSchema,
 });
 export type ReadingListQuery = z.infer<typeof ReadingListQuerySchema>;
 

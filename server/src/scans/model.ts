@@ -15,6 +15,8 @@ const ANALYSIS_VERSION = 1;
 
 export class PalmScan extends Model<InferAttributes<PalmScan>, InferCreationAttributes<PalmScan>> {
   declare id: string;
+  /** Rises with each row; it orders and pages the list. A bigint, which pg returns as text. */
+  declare sequenceNumber: CreationOptional<string>;
   declare userId: string;
   declare personId: string;
   /** The hand that the user chose, until the analysis replaces it with the hand in the photo. */
@@ -41,6 +43,7 @@ export function initializePalmScanModel(sequelize: Sequelize): void {
   PalmScan.init(
     {
       id: { type: DataTypes.UUID, primaryKey: true },
+      sequenceNumber: DataTypes.BIGINT,
       userId: DataTypes.UUID,
       personId: DataTypes.UUID,
       hand: DataTypes.TEXT,

@@ -1,7 +1,5 @@
 import { Readable } from 'node:stream';
 
-import { z } from 'zod';
-
 import { defineBinaryBody, defineStreamResponse } from '../http/bodies.js';
 import { defineRoute } from '../http/define-route.js';
 import { IdParamsSchema } from '../http/schemas.js';
@@ -10,7 +8,7 @@ import { analyzeScan } from './analysis.js';
 import type { FinishedScan, PalmScan } from './model.js';
 import { deleteScanPhoto, readKeptPhoto, saveScanPhoto } from './photos.js';
 import { composePalmReading } from './reading/palm-reading.js';
-import { ScanInputSchema, ScanSchema, ScanSummarySchema } from './schemas.js';
+import { ScanInputSchema, ScanListQuerySchema, ScanPageSchema, ScanSchema } from './schemas.js';
 import { createScan, deleteScan, getOwnedScan, listFinishedScans } from './service.js';
 
 function serializeScan(scan: PalmScan) {
@@ -28,9 +26,13 @@ export const scanRoutes = [
     method: 'get',
     path: '/scans',
     operationId: 'listScans',
-    summary: "List the account's finished scans, newest first",
-    response: z.object({ scans: z.array(ScanSummarySchema) }),
-    handler: async ({ user }) => ({ scans: (await listFinishedScans(user.id)).map(summarizeScan) }),
+    summary: 'List one page of finished scans, newest first',
+    query: ScanListQuerySchema,
+    response: ScanPageSchema,
+    async handler({ user, query }) {
+      const { pageRows, nextCursor } = await listFinishedScans(user.id, query);
+      return { scans: pageRows.map(summarizeScan), nextCursor };
+    },
   }),
 
   defineRoute({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { IdSchema, InstantSchema } from '../http/schemas.js';
+import { CursorSchema, IdSchema, InstantSchema } from '../http/schemas.js';
 import {
   completedPalmAnalysisSchema,
   handSideSchema,
@@ -40,6 +40,17 @@ export const ScanSchema = z
   })
   .meta({ id: 'Scan' });
 
-export const ScanSummarySchema = z
+const ScanSummarySchema = z
   .object({ ...scanShape, foundLines: z.array(palmLineTypeSchema) })
   .meta({ id: 'ScanSummary' });
+
+export const ScanListQuerySchema = z.object({
+  group: z.enum(['all', 'keptPhotos']).default('all'),
+  personId: IdSchema.optional(),
+  cursor: CursorSchema,
+});
+export type ScanListQuery = z.infer<typeof ScanListQuerySchema>;
+
+export const ScanPageSchema = z
+  .object({ scans: z.array(ScanSummarySchema), nextCursor: z.int().nullable() })
+  .meta({ id: 'ScanPage' });

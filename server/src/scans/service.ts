@@ -1,5 +1,6 @@
-import type { Transaction } from 'sequelize';
+import { Op, type Transaction, type WhereOptions } from 'sequelize';
 
+import { splitPage } from '../database/paging.js';
 import type { Dependencies } from '../dependencies.js';
 import { assertPalmScanAllowed } from '../entitlements/quotas.js';
 import { ApiError } from '../http/errors.js';
@@ -7,7 +8,9 @@ import { assertAdult } from '../people/age.js';
 import { getOwnedPerson } from '../people/service.js';
 import { getPhotoKey } from '../photos/photo-store.js';
 import { isFinishedScan, PalmScan, type FinishedScan } from './model.js';
-import type { ScanInput } from './schemas.js';
+import type { ScanInput, ScanListQuery } from './schemas.js';
+
+export const PAGE_SIZE = 50;
 
 export function getScanPhotoKey({ id, personId, userId }: PalmScan): string {
   return getPhotoKey({ id: personId, userId }, id);
@@ -32,19 +35,28 @@ export async function findLatestFinishedScan(
 ): Promise<FinishedScan | null> {
   const scan = await PalmScan.findOne({
     where: { personId, status: 'done' },
-    order: [['createdAt', 'DESC']],
+    order: [['sequenceNumber', 'DESC']],
     transaction,
   });
   return scan && isFinishedScan(scan) ? scan : null;
 }
 
 /** Newest first. */
-export async function listFinishedScans(userId: string): Promise<FinishedScan[]> {
-  const scans = await PalmScan.findAll({
-    where: { userId, status: 'done' },
-    order: [['createdAt', 'DESC'], 'id'],
+export async function listFinishedScans(
+  userId: string,
+  { group, personId, cursor }: ScanListQuery,
+) {
+  const conditions: WhereOptions<PalmScan>[] = [{ userId, status: 'done' }];
+  if (group === 'keptPhotos') conditions.push({ photoKept: true });
+  if (personId) conditions.push({ personId });
+  if (cursor) conditions.push({ sequenceNumber: { [Op.lt]: cursor } });
+
+  const rows = await PalmScan.findAll({
+    where: { [Op.and]: conditions },
+    order: [['sequenceNumber', 'DESC']],
+    limit: PAGE_SIZE + 1,
   });
-  return scans.filter(isFinishedScan);
+  return splitPage(rows.filter(isFinishedScan), PAGE_SIZE);
 }
 
 /** Returns the saved scan when `id` exists, so that a retry is safe. */
