@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
 import { SharePdfButton } from '@/components/pdf/SharePdfButton';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
@@ -13,6 +12,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { EmptyState } from '@/components/ui/States';
 import { Caption } from '@/components/ui/Text';
 import type { Person } from '@/lib/api/people';
+import { useScaledWidth } from '@/lib/hooks/use-scaled-width';
 import { describeMatch } from '@/lib/i18n/descriptions/match';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { computeMatch } from '@/lib/jyotish/match/match';
@@ -38,8 +38,7 @@ function MatchResult({ bride, groom }: Couple<Person>) {
   const [tab, setTab] = useState<(typeof TABS)[number]>('kootas');
   const [showsCharts, setShowsCharts] = useState(false);
   const chartStyle = useChartStyle(groom.isSelf ? groom : bride);
-  const { width, fontScale } = useWindowDimensions();
-  const tabLabels = width / fontScale < FULL_TAB_LABELS_MIN_WIDTH ? 'shortTabs' : 'tabs';
+  const tabLabels = useScaledWidth() < FULL_TAB_LABELS_MIN_WIDTH ? 'shortTabs' : 'tabs';
   const couple = { bride, groom };
   const names = getCoupleNames(couple);
   const charts = computeCoupleCharts(couple);

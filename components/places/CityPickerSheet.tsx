@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { Keyboard, Linking } from 'react-native';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
+import { Keyboard, Linking, type TextInput } from 'react-native';
 import { Banner, type Action } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -66,6 +66,7 @@ export function CityPickerSheet({
 }: CityPickerSheetProps) {
   const { t, language } = useI18n();
   const [query, setQuery] = useState('');
+  const inputRef = useRef<TextInput>(null);
   const deferredQuery = useDeferredValue(query.trim());
   const cities = useMemo(
     () => (deferredQuery ? searchCities(deferredQuery, RESULT_LIMIT) : []),
@@ -78,8 +79,10 @@ export function CityPickerSheet({
   }
 
   return (
-    <Sheet title={title} onClose={onClose} isFullHeight>
+    // `autoFocus` would scroll to the field while the sheet is still off screen.
+    <Sheet title={title} isFullHeight onOpen={() => inputRef.current?.focus()} onClose={onClose}>
       <TextField
+        ref={inputRef}
         label={t('people.city.searchLabel')}
         placeholder={t('people.city.searchPlaceholder')}
         hint={t('people.city.searchHint')}
@@ -87,7 +90,6 @@ export function CityPickerSheet({
         value={query}
         onChangeText={setQuery}
         maxLength={MAX_QUERY_LENGTH}
-        autoFocus
         autoCorrect={false}
         returnKeyType="search"
       />

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
+import { getFirstName } from '@/lib/people/person';
 import { mergeClasses } from '@/lib/theme/class-names';
 import { Text } from './Text';
 
-/** The first letter with its vowel marks, so that "किरण" gives "कि". */
-const INITIAL_PATTERN = /\p{L}[\u093c\u093e-\u094c]*/u;
+/** The first letter or conjunct with its vowel marks: "किरण" gives "कि" and "प्रिया" gives "प्रि". */
+const INITIAL_PATTERN = /\p{L}(?:\u094d\p{L})?[\u093c\u093e-\u094c]*/u;
 
 export function Avatar({ name, isMuted = false }: { name: string; isMuted?: boolean }) {
-  const initial = INITIAL_PATTERN.exec(name)?.[0].toUpperCase() ?? '·';
+  const initial = INITIAL_PATTERN.exec(getFirstName({ name }))?.[0].toUpperCase() ?? '·';
   return (
     <View
       aria-hidden

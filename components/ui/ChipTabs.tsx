@@ -36,6 +36,7 @@ export function ChipTabs<Value extends string | number>({
         <Chip
           key={option.value}
           role="tab"
+          className="min-w-14 px-3"
           aria-checked={undefined}
           aria-selected={option.value === value}
           label={option.label}

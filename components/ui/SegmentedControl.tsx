@@ -1,8 +1,12 @@
 import * as Haptics from 'expo-haptics';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { mergeClasses } from '@/lib/theme/class-names';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_LABEL_SCALE = 1.3;
+/** The widest row of labels fits a window of this width, in points, at the default text size. */
+const MIN_WINDOW_WIDTH = 280;
 
 export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
@@ -24,6 +28,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   className,
 }: SegmentedControlProps<Value>) {
+  const { width } = useWindowDimensions();
+
   function selectValue(selectedValue: Value) {
     void Haptics.selectionAsync();
     onChange(selectedValue);
@@ -52,7 +58,10 @@ export function SegmentedControl<Value extends string | number>({
             <Text
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'foreground' : 'mutedForeground'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={Math.min(
+                MAX_LABEL_SCALE,
+                Math.max(1, width / MIN_WINDOW_WIDTH),
+              )}
               className="text-center"
             >
               {option.label}

@@ -32,6 +32,8 @@ interface SheetProps {
   subtitle?: string;
   leading?: ReactNode;
   onClose: () => void;
+  /** Called when the sheet has finished sliding in. */
+  onOpen?: () => void;
   /** For a sheet with a text field, which then stays above the keyboard. */
   isFullHeight?: boolean;
   /** For content with its own vertical drag, such as a picker wheel. */
@@ -48,6 +50,7 @@ export function Sheet({
   subtitle,
   leading,
   onClose,
+  onOpen,
   isFullHeight = false,
   hasFixedContent = false,
   maxHeightFraction = 0.88,
@@ -119,6 +122,7 @@ export function Sheet({
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: colors.background, borderColor: colors.border }}
       handleComponent={SheetHandle}
+      onChange={(index) => index === 0 && onOpen?.()}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">

@@ -63,3 +63,14 @@ export function Term({
     </TermButton>
   );
 }
+
+/** The terms that the content above uses. */
+export function TermRow({ terms }: { terms: readonly GlossaryTerm[] }) {
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-5 gap-y-3">
+      {terms.map((term) => (
+        <Term key={term} term={term} />
+      ))}
+    </View>
+  );
+}

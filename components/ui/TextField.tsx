@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/lib/theme/theme';
 import { FONT_FAMILIES, FONT_SIZES } from '@/lib/theme/tokens';
@@ -9,6 +9,7 @@ import { MAX_FONT_SCALE } from './Text';
 interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconName;
   trailing?: ReactNode;
+  ref?: Ref<TextInput>;
 }
 
 /** Use it on a screen, or at the top of a full-height sheet, where the keyboard cannot cover it. */

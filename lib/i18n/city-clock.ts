@@ -6,7 +6,7 @@ const MINUTE_MS = 60_000;
 const CLOCK_PATTERN = /\d+:\d\d/;
 
 /** Keeps a time or a date on one line. */
-function replaceBreakingSpaces(text: string): string {
+export function replaceBreakingSpaces(text: string): string {
   return text.replaceAll(' ', '\u00a0');
 }
 

@@ -1,6 +1,7 @@
 import type { Person } from '@/lib/api/people';
 import { ADULT_AGE, getAgeInYears } from '@/lib/geo/civil-date';
 import { toLocalDateTime } from '@/lib/geo/time-zone';
+import { replaceBreakingSpaces } from '@/lib/i18n/city-clock';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { BirthDetails } from '@/lib/jyotish/chart-types';
 
@@ -41,7 +42,6 @@ export function formatTownName(person: Person, formatter: Formatter): string {
 /** Returns, for example, "14 Aug 1992 · 9:20 am · Jaipur". */
 export function formatBirthSummary(person: Person, formatter: Formatter): string {
   const time = person.birthTime === null ? [] : [formatter.formatTime(person.birthTime)];
-  return [formatter.formatDate(person.birthDate), ...time, formatTownName(person, formatter)].join(
-    ' · ',
-  );
+  const dateAndTime = [formatter.formatDate(person.birthDate), ...time].map(replaceBreakingSpaces);
+  return [...dateAndTime, formatTownName(person, formatter)].join(' · ');
 }

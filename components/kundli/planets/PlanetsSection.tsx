@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { ListCard } from '@/components/ui/List';
 import { PlanetTile } from '@/components/ui/PlanetTile';
-import { Term } from '@/components/ui/Term';
+import { TermRow } from '@/components/ui/Term';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import {
@@ -90,11 +90,7 @@ export function PlanetsSection({ chart }: SectionProps) {
           </Touchable>
         ))}
       </ListCard>
-      <View className="flex-row flex-wrap justify-center gap-x-5 gap-y-3">
-        {EXPLAINED_TERMS.map((term) => (
-          <Term key={term} term={term} />
-        ))}
-      </View>
+      <TermRow terms={EXPLAINED_TERMS} />
       {openPlanet && (
         <PlanetSheet chart={chart} body={openPlanet} onClose={() => setOpenPlanet(undefined)} />
       )}
