@@ -43,6 +43,6 @@ defineScene('kundli-crowded', async ({ page, t, captureScreen }) => {
 defineScene('kundli-unknown-time', async ({ page, t, captureScreen }) => {
   await signIn(page, { people: [{ ...ASHA, ...UNKNOWN_TIME }] });
   await page.goto('/kundli');
-  await expect(page.getByText(t('kundli.unknownTime.title'))).toBeVisible();
+  await expect(page.getByText(t('kundli.unknownTime.action'))).toBeVisible();
   await captureScreen('chart');
 });
