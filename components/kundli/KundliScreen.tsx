@@ -46,12 +46,8 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
         </>
       }
     >
-      {!chart.ascendant && (
-        <UnknownTimeBanner
-          person={person}
-          chart={chart}
-          isBrief={(shownSection ?? section) !== SECTIONS[0]}
-        />
+      {!chart.ascendant && !shownSection?.needsBirthTime && (
+        <UnknownTimeBanner person={person} isBrief={(shownSection ?? section) !== SECTIONS[0]} />
       )}
       {shownSection ? (
         <FadeInColumn key={shownSection.key}>

@@ -1,31 +1,22 @@
-import { router } from 'expo-router';
+import { openPersonEditor } from '@/components/people/open-person-editor';
 import { Banner } from '@/components/ui/Banner';
-import { describeUnknownTime } from '@/lib/i18n/descriptions/birth-chart';
+import type { Person } from '@/lib/api/people';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import type { SectionProps } from './section-props';
 
-interface UnknownTimeBannerProps extends Pick<SectionProps, 'person' | 'chart'> {
+interface UnknownTimeBannerProps {
+  person: Person;
   /** One line, for sections that say for themselves what is affected. */
   isBrief: boolean;
 }
 
-export function UnknownTimeBanner({ person, chart, isBrief }: UnknownTimeBannerProps) {
-  const formatter = useI18n();
-  const { t } = formatter;
+export function UnknownTimeBanner({ person, isBrief }: UnknownTimeBannerProps) {
+  const { t } = useI18n();
   return (
     <Banner
       tone="notice"
       icon="time-outline"
-      title={isBrief ? undefined : t('kundli.unknownTime.title')}
-      message={isBrief ? t('kundli.unknownTime.brief') : describeUnknownTime(formatter, chart)}
-      action={
-        isBrief
-          ? undefined
-          : {
-              label: t('kundli.unknownTime.action'),
-              onPress: () => router.navigate(`/people/${person.id}`),
-            }
-      }
+      message={t(isBrief ? 'kundli.unknownTime.brief' : 'kundli.unknownTime.message')}
+      action={{ label: t('kundli.unknownTime.action'), onPress: () => openPersonEditor(person) }}
     />
   );
 }

@@ -18,13 +18,20 @@ interface Section {
   key: string;
   labelKey: MessageKey;
   Component: ComponentType<SectionProps>;
+  /** Without a birth time the section renders `NeedsBirthTime`, which replaces the banner. */
+  needsBirthTime?: boolean;
 }
 
 export const SECTIONS: readonly [Section, ...Section[]] = [
   { key: 'charts', labelKey: 'kundli.sections.charts', Component: ChartsSection },
   { key: 'planets', labelKey: 'kundli.sections.planets', Component: PlanetsSection },
   { key: 'dashas', labelKey: 'kundliSections.shared.tabs.dashas', Component: DashasSection },
-  { key: 'houses', labelKey: 'kundliSections.shared.tabs.houses', Component: HousesSection },
+  {
+    key: 'houses',
+    labelKey: 'kundliSections.shared.tabs.houses',
+    Component: HousesSection,
+    needsBirthTime: true,
+  },
   { key: 'chakras', labelKey: 'kundliSections.shared.tabs.chakras', Component: ChakrasSection },
   { key: 'yogas', labelKey: 'kundliSections.shared.tabs.yogas', Component: YogasSection },
   { key: 'sadeSati', labelKey: 'kundliSections.shared.tabs.sadeSati', Component: SadeSatiSection },
@@ -34,7 +41,12 @@ export const SECTIONS: readonly [Section, ...Section[]] = [
     labelKey: 'kundliSections.shared.tabs.yearAhead',
     Component: YearAheadSection,
   },
-  { key: 'lalKitab', labelKey: 'kundliSections.shared.tabs.lalKitab', Component: LalKitabSection },
+  {
+    key: 'lalKitab',
+    labelKey: 'kundliSections.shared.tabs.lalKitab',
+    Component: LalKitabSection,
+    needsBirthTime: true,
+  },
   {
     key: 'numerology',
     labelKey: 'kundliSections.shared.tabs.numerology',

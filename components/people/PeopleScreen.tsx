@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
@@ -20,6 +19,7 @@ import { useI18n } from '@/lib/i18n/use-i18n';
 import { formatBirthSummary } from '@/lib/people/person';
 import { MissingPersonState } from './MissingPersonState';
 import { openKundli } from './open-kundli';
+import { openPersonEditor } from './open-person-editor';
 import { useAddPerson } from './use-add-person';
 import { useBirthChart } from './use-birth-chart';
 
@@ -64,7 +64,7 @@ function PersonCard({ person }: { person: Person }) {
           icon="create-outline"
           color="mutedForeground"
           label={t('people.list.edit', { name })}
-          onPress={() => router.navigate(`/people/${person.id}`)}
+          onPress={() => openPersonEditor(person)}
         />
         {!person.isSelf && (
           <IconButton

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePeople, type Person } from '@/lib/api/people';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { selectPerson } from '@/lib/stores/selected-person';
+import { openPersonEditor } from './open-person-editor';
 import { PersonPickerSheet } from './PersonPickerSheet';
 
 interface PersonSwitcherProps {
@@ -27,7 +27,7 @@ export function PersonSwitcher({
 
   function editPerson() {
     setIsOpen(false);
-    router.navigate(`/people/${person.id}`);
+    openPersonEditor(person);
   }
 
   return (

@@ -31,7 +31,7 @@ const LABEL_FORMATS: readonly { detail: LabelDetail; fontSize: number }[] = [
   ...[13, 12, 11, 10, 9, 8, 7, 6].map((fontSize) => ({ detail: 'name' as const, fontSize })),
 ];
 
-/** Devanagari abbreviations are one narrow letter with marks above and below it. */
+/** Devanagari abbreviations are narrow, with marks above and below the letter. */
 const SCRIPT_METRICS = {
   en: { fontScale: 1, rowHeightRatio: 1.2 },
   hi: { fontScale: 1.15, rowHeightRatio: 1.35 },

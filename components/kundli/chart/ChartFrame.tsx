@@ -13,38 +13,37 @@ import { listAspectedHouses } from '@/lib/jyotish/aspects';
 import type { House, Planet } from '@/lib/jyotish/zodiac';
 import { useTheme } from '@/lib/theme/theme';
 
-function AspectLines({ houses, planet }: { houses: readonly HouseLayout[]; planet: Planet }) {
+/** Dashed lines to the houses that `planet` aspects, and a tint on those houses. */
+function Aspects({ houses, planet }: { houses: readonly HouseLayout[]; planet: Planet }) {
   const { colors } = useTheme();
-  const label = houses
-    .flatMap(({ labels }) => labels)
-    .find(({ placement }) => placement.body === planet && !placement.isTransit);
+  const labels = houses.flatMap((house) => house.labels);
+  const label = labels.find(({ placement }) => placement.body === planet && !placement.isTransit);
   if (!label) return null;
   const origin = getBoxCenter(label.box);
   const color = colors[planet];
+  const aspectedHouses = listAspectedHouses(planet, label.placement.house).map((house) =>
+    getItem(houses, house - 1),
+  );
   return (
     <>
-      {listAspectedHouses(planet, label.placement.house).map((house) => {
-        const { polygon, anchor } = getItem(houses, house - 1);
-        return (
-          <G key={house}>
-            <Path d={toSvgPath(polygon)} fill={color} opacity={0.12} />
-            <Line
-              x1={origin.x}
-              y1={origin.y}
-              x2={anchor.x}
-              y2={anchor.y}
-              stroke={color}
-              strokeWidth={1.2}
-              strokeDasharray="4 4"
-              opacity={0.7}
-            />
-            <Circle cx={anchor.x} cy={anchor.y} r={3} fill={color} />
-          </G>
-        );
-      })}
-      {houses
-        .flatMap(({ labels }) => labels)
-        .map(({ box }, index) => (
+      {aspectedHouses.map(({ house, anchor }) => (
+        <G key={house}>
+          <Line
+            x1={origin.x}
+            y1={origin.y}
+            x2={anchor.x}
+            y2={anchor.y}
+            stroke={color}
+            strokeWidth={1.2}
+            strokeDasharray="4 4"
+            opacity={0.7}
+          />
+          <Circle cx={anchor.x} cy={anchor.y} r={3} fill={color} />
+        </G>
+      ))}
+      {/* These masks hide the lines behind the text, so every tint is drawn after them. */}
+      {[...houses.map(({ signBox }) => signBox), ...labels.map(({ box }) => box)].map(
+        (box, index) => (
           <Rect
             key={index}
             {...box}
@@ -54,7 +53,13 @@ function AspectLines({ houses, planet }: { houses: readonly HouseLayout[]; plane
             fill={colors.chartBackground}
             stroke={box === label.box ? color : 'none'}
           />
-        ))}
+        ),
+      )}
+      <Path
+        d={aspectedHouses.map(({ polygon }) => toSvgPath(polygon)).join('')}
+        fill={color}
+        opacity={0.12}
+      />
     </>
   );
 }
@@ -92,6 +97,7 @@ export function ChartFrame({
         stroke={colors.chartLine}
         strokeOpacity={0.6}
       />
+      {aspectingPlanet && <Aspects houses={houses} planet={aspectingPlanet} />}
       <Path d={toSvgPath(firstPolygon)} fill={colors.primary} opacity={0.1} />
       {selectedHouse && (
         <Path
@@ -107,7 +113,6 @@ export function ChartFrame({
           <Path d={getCornerStrokePath(firstPolygon)} stroke={colors.primary} strokeWidth={1.4} />
         )}
       </G>
-      {aspectingPlanet && <AspectLines houses={houses} planet={aspectingPlanet} />}
     </Svg>
   );
 }

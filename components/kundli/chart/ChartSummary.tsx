@@ -1,5 +1,6 @@
 import { FactColumns, type Fact } from '@/components/ui/Facts';
-import { describeMoon } from '@/lib/i18n/descriptions/birth-chart';
+import { Caption } from '@/components/ui/Text';
+import { describeMoon, describeMoonChanges } from '@/lib/i18n/descriptions/birth-chart';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { BirthChart } from '@/lib/jyotish/chart-types';
 
@@ -17,5 +18,11 @@ export function ChartSummary({ chart }: { chart: BirthChart }) {
       label: t('kundli.summary.lagna'),
       value: formatSign(chart.ascendant.signIndex),
     });
-  return <FactColumns facts={facts} />;
+  const moonChanges = chart.ascendant ? [] : describeMoonChanges(formatter, chart);
+  return (
+    <>
+      <FactColumns facts={facts} />
+      {moonChanges.length > 0 && <Caption className="px-1">{moonChanges.join(' ')}</Caption>}
+    </>
+  );
 }

@@ -31,10 +31,13 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
       options={ZODIACS.map((value) => ({ value, label: t(`kundli.zodiacs.${value}`) }))}
       value={zodiac}
       onChange={(value) => startTransition(() => setZodiac(value))}
-      className="ml-auto"
+      className="grow"
     />
   );
-  if (zodiac === 'western') return <WesternView chart={chart} controls={zodiacControl} />;
+  if (zodiac === 'western')
+    return (
+      <WesternView chart={chart} controls={<View className="flex-row">{zodiacControl}</View>} />
+    );
 
   return (
     <>
@@ -64,10 +67,18 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
           }))}
           value={chartStyle}
           onChange={(value) => setChartStyle(person, value)}
+          className="grow"
         />
         {zodiacControl}
       </View>
-      {kind === 'd1' ? (
+      {kind !== 'd1' && (
+        <Caption className="px-1">
+          {t(`glossary.${kind === 'moon' ? 'moonChart' : kind}.meaning`)}
+        </Caption>
+      )}
+      <ChartSummary chart={chart} />
+      {chart.ascendant && <RunningDashaCard chart={chart} now={now} />}
+      {kind === 'd1' && (
         <ListCard>
           <SwitchRow
             label={t('kundli.transits.toggle')}
@@ -76,13 +87,7 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
             onChange={setShowsTransits}
           />
         </ListCard>
-      ) : (
-        <Caption className="px-1">
-          {t(`glossary.${kind === 'moon' ? 'moonChart' : kind}.meaning`)}
-        </Caption>
       )}
-      <ChartSummary chart={chart} />
-      {chart.ascendant && <RunningDashaCard chart={chart} now={now} />}
       <SensitivityCard chart={chart} />
       <MethodCard chart={chart} />
     </>

@@ -1,17 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { FactRow } from '@/components/ui/Facts';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Icon } from '@/components/ui/Icon';
-import { ListCard } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Caption, Text } from '@/components/ui/Text';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import {
   listAvakhadaRows,
   listBirthPanchangRows,
   listGhatakRows,
-  type ChakraRow,
 } from '@/lib/i18n/descriptions/chakras';
 import { formatAlternatives } from '@/lib/i18n/descriptions/placements';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -21,6 +19,7 @@ import { listPossibleCharts } from '@/lib/jyotish/sensitivity';
 import { getNakshatra, getPlanet, NAKSHATRAS } from '@/lib/jyotish/zodiac';
 import { useTheme } from '@/lib/theme/theme';
 import type { SectionProps } from '../section-props';
+import { FactGrid } from './shared/FactGrid';
 import { HeroHeading } from './shared/HeroHeading';
 import { toArcPath, toCenteredViewBox } from './shared/polar';
 
@@ -77,6 +76,7 @@ function NakshatraRing({
 function BirthStarHero({ chart }: { chart: BirthChart }) {
   const formatter = useI18n();
   const { t, formatNakshatra, formatSign } = formatter;
+  const isTextCramped = useIsTextCramped();
   const { nakshatraIndex, signIndex, pada } = getPlanet(chart.planets, 'moon');
   const indexes = [
     ...new Set(
@@ -95,25 +95,17 @@ function BirthStarHero({ chart }: { chart: BirthChart }) {
               : undefined
           }
         />
-        <NakshatraRing
-          markedIndexes={indexes}
-          syllable={chart.ascendant && getNameSyllable(nakshatraIndex, pada).devanagari}
-        />
+        {!isTextCramped && (
+          <NakshatraRing
+            markedIndexes={indexes}
+            syllable={chart.ascendant && getNameSyllable(nakshatraIndex, pada).devanagari}
+          />
+        )}
       </View>
       {indexes.length === 1 && (
         <Text>{t(`interpretations.nakshatras.${getNakshatra(nakshatraIndex)}`)}</Text>
       )}
     </HeroCard>
-  );
-}
-
-function ChakraTable({ rows }: { rows: ChakraRow[] }) {
-  return (
-    <ListCard>
-      {rows.map((row) => (
-        <FactRow key={row.label} {...row} />
-      ))}
-    </ListCard>
   );
 }
 
@@ -135,12 +127,12 @@ export function ChakrasSection({ person, chart }: SectionProps) {
         <Caption className="px-1">{t('kundliSections.chakras.unknownTime')}</Caption>
       )}
       <SectionHeading title={t('kundliSections.chakras.avakhadaTitle')} term="avakhada" />
-      <ChakraTable rows={rows.avakhada} />
+      <FactGrid facts={rows.avakhada} />
       <SectionHeading title={t('kundliSections.chakras.panchangTitle')} term="panchang" />
-      <ChakraTable rows={rows.panchang} />
+      <FactGrid facts={rows.panchang} />
       <SectionHeading title={t('kundliSections.chakras.ghatakTitle')} term="ghatak" />
       <Caption>{t('kundliSections.chakras.ghatakNote')}</Caption>
-      <ChakraTable rows={rows.ghatak} />
+      <FactGrid facts={rows.ghatak} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { FactRow } from '@/components/ui/Facts';
+import { StackedFact } from '@/components/ui/Facts';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { ListCard } from '@/components/ui/List';
 import { Meter } from '@/components/ui/Meter';
@@ -171,7 +171,7 @@ export function DashasSection({ chart, now }: SectionProps) {
       </ListCard>
       {isTimeKnown && (
         <ListCard>
-          <FactRow
+          <StackedFact
             label={t('kundliSections.dashas.balance')}
             value={formatDashaBalance(formatter, computeDashaBalance(seed))}
             term="dasha"

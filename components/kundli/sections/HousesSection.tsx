@@ -18,6 +18,9 @@ import { NeedsBirthTime } from './shared/NeedsBirthTime';
 import { NumberTile } from './shared/NumberTile';
 import { PlanetNote } from './shared/PlanetNote';
 
+/** "Mo" fits a twelfth of the card in a 320-point window. */
+const OCCUPANT_TEXT_STYLE = { fontSize: 11 };
+
 /** One column of the picture: the house's planets stacked above its number. */
 function OccupantColumn({ facts: { house, occupants } }: { facts: HouseFacts }) {
   const { t } = useI18n();
@@ -30,7 +33,13 @@ function OccupantColumn({ facts: { house, occupants } }: { facts: HouseFacts }) 
           className="h-6 items-center justify-center rounded"
           style={{ backgroundColor: colors[planet] }}
         >
-          <Text size="caption" weight="semibold" color="onPrimary" allowFontScaling={false}>
+          <Text
+            size="caption"
+            weight="semibold"
+            color="onPrimary"
+            allowFontScaling={false}
+            style={OCCUPANT_TEXT_STYLE}
+          >
             {t(`zodiac.abbreviations.${planet}`)}
           </Text>
         </View>
@@ -76,10 +85,11 @@ function HouseRow({
   );
 }
 
-export function HousesSection({ chart }: SectionProps) {
+export function HousesSection({ person, chart }: SectionProps) {
   const formatter = useI18n();
   const { t, formatHouse } = formatter;
-  if (!chart.ascendant) return <NeedsBirthTime message={t('kundliSections.houses.needsTime')} />;
+  if (!chart.ascendant)
+    return <NeedsBirthTime person={person} message={t('kundliSections.houses.needsTime')} />;
 
   const diagram = buildChartDiagram(chart, 'd1');
   const houses = HOUSES.map((house) => getHouseFacts(diagram, house));
@@ -101,7 +111,7 @@ export function HousesSection({ chart }: SectionProps) {
           accessible
           role="img"
           aria-label={formatPlacements(formatter, chart.planets)}
-          className="-mx-2 flex-row gap-0.5"
+          className="flex-row gap-0.5"
         >
           {houses.map((facts) => (
             <OccupantColumn key={facts.house} facts={facts} />

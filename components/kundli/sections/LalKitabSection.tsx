@@ -43,7 +43,8 @@ export function LalKitabSection({ person, chart }: SectionProps) {
   const { t } = useI18n();
   const chartStyle = useChartStyle(person);
   const lalKitab = useMemo(() => computeLalKitab(chart), [chart]);
-  if (!lalKitab) return <NeedsBirthTime message={t('kundliSections.lalKitab.needsTime')} />;
+  if (!lalKitab)
+    return <NeedsBirthTime person={person} message={t('kundliSections.lalKitab.needsTime')} />;
 
   const { diagram, debts } = lalKitab;
   return (

@@ -39,23 +39,13 @@ interface DatedProps {
   now: Date;
 }
 
-/** Two captions on one line; on a narrow screen the second moves down whole. */
-function CaptionPair({ first, second }: { first: string; second: string }) {
-  return (
-    <View className="flex-row flex-wrap justify-between gap-x-2">
-      <Caption>{first}</Caption>
-      <Caption>{second}</Caption>
-    </View>
-  );
-}
-
 function PeriodRow({ period, chart, now }: DatedProps & { period: SadeSatiPeriod }) {
   const formatter = useI18n();
   const { phase, sign, dates, reentry } = describeSadeSatiPeriod(formatter, chart, period);
   return (
     <>
       <Divider />
-      <View accessible className="py-2.5 pl-[22px]">
+      <View accessible className="gap-0.5 py-2.5 pl-[22px]">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text weight="medium">{phase}</Text>
           {containsInstant(period, now) && (
@@ -63,7 +53,10 @@ function PeriodRow({ period, chart, now }: DatedProps & { period: SadeSatiPeriod
           )}
           {reentry !== null && <Badge label={reentry} color="saturn" />}
         </View>
-        <CaptionPair first={dates} second={sign} />
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Caption>{dates}</Caption>
+          <Caption>{sign}</Caption>
+        </View>
       </View>
     </>
   );
@@ -87,14 +80,14 @@ function CycleRow({
     <>
       <ColorDot color={CYCLE_STYLES[cycle.kind].color} />
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text weight="semibold">{t(`glossary.${cycle.kind}.name`)}</Text>
           {containsInstant(cycle, now) && <Badge label={t('common.now')} color="accent" />}
+          <Caption className="ml-auto">
+            {t('kundliSections.sadeSati.ages', { range: ageRange })}
+          </Caption>
         </View>
-        <CaptionPair
-          first={dates.formatRange(cycle, 'monthYear')}
-          second={t('kundliSections.sadeSati.ages', { range: ageRange })}
-        />
+        <Caption>{dates.formatRange(cycle, 'monthYear')}</Caption>
       </View>
     </>
   );

@@ -114,7 +114,7 @@ function WindowRow({
       <NumberTile value={rank} />
       <View className="flex-1">
         <Text weight="semibold">{dates.formatRange(window, 'monthYear')}</Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Caption>{formatTimingBasis(formatter, window)}</Caption>
           <Badge
             label={formatter.t(`kundliSections.timing.strengths.${window.strength}`)}

@@ -22,8 +22,8 @@ import {
 } from '@/lib/jyotish/year-ahead';
 import type { SectionProps } from '../section-props';
 import { HeroHeading } from './shared/HeroHeading';
-import { ColorDot } from './shared/Legend';
 import { MoonSignChoice } from './shared/MoonSignChoice';
+import { NumberTile } from './shared/NumberTile';
 import { TimelineAxis, TimelineTrack, type TimelineSegment } from './shared/Timeline';
 
 interface Lane {
@@ -117,20 +117,15 @@ function EventRow({ event, dates }: { event: YearEvent; dates: ChartDates }) {
   const { title, detail } = describeYearEvent(formatter, event);
   return (
     <View accessible className="flex-row gap-3 py-3">
-      <View className="min-w-7 items-center gap-1">
-        <Text weight="bold">{Number(dates.toDate(event.instant).slice(8))}</Text>
-        <ColorDot color={event.planet} />
-      </View>
+      <NumberTile value={Number(dates.toDate(event.instant).slice(8))} color={event.planet} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text weight="semibold" className="shrink">
-            {title}
-          </Text>
-          {isMajorEvent(event) && (
-            <Badge label={formatter.t('kundliSections.yearAhead.major')} color="accent" />
-          )}
-        </View>
+        <Text weight="semibold">{title}</Text>
         <Caption>{detail}</Caption>
+        {isMajorEvent(event) && (
+          <View className="flex-row pt-1.5">
+            <Badge label={formatter.t('kundliSections.yearAhead.major')} color="accent" />
+          </View>
+        )}
       </View>
     </View>
   );

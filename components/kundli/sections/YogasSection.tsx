@@ -7,6 +7,7 @@ import { FactColumns } from '@/components/ui/Facts';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { PlanetTile } from '@/components/ui/PlanetTile';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { TermRow } from '@/components/ui/Term';
 import { Caption, Text } from '@/components/ui/Text';
 import { describeKaalSarp } from '@/lib/i18n/descriptions/kaal-sarp';
 import { describeManglik } from '@/lib/i18n/descriptions/manglik';
@@ -94,6 +95,7 @@ function YogasAndDoshas({ person, chart }: SectionProps) {
       {yogas.map((yoga) => (
         <YogaCard key={yoga.key} chart={chart} yoga={yoga} />
       ))}
+      {yogas.length > 0 && <TermRow terms={['kendra', 'trikona', 'dusthana']} />}
       <SectionHeading title={t('kundliSections.yogas.doshasTitle')} term="dosha" />
       <Card>
         <TermTitle term="manglik" title={t('glossary.manglik.name')} />

@@ -65,6 +65,12 @@ it.each(['houses', 'lalKitab'])('explains why %s needs a birth time', async (key
   expect(screen.getByText('This needs a birth time')).toBeOnTheScreen();
 });
 
+it('opens the birth details from a section that needs a birth time', async () => {
+  await openSection('houses', UNTIMED);
+  await pressButton('Add the birth time');
+  expect(screen.getByRole('heading', { name: 'Birth details' })).toBeOnTheScreen();
+});
+
 it('shows the chakras in Hindi', async () => {
   await openSection('chakras', ASHA, { language: 'hi' });
   expect(screen.getByText('चरण 4 · कुंभ राशि')).toBeOnTheScreen();
@@ -84,7 +90,7 @@ describe('Sade Sati', () => {
   it('can be read for either Moon sign of the day without a birth time', async () => {
     await openSection('sadeSati', UNTIMED);
     expect(screen.getByText('Not in Sade Sati')).toBeOnTheScreen();
-    await pressButton('Moon in Aquarius', 'radio');
+    await pressButton('Aquarius', 'radio');
     expect(screen.getByText('Sade Sati: Setting phase')).toBeOnTheScreen();
   });
 });

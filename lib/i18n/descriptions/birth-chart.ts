@@ -71,7 +71,7 @@ export function describeMoon(
 }
 
 /** Returns one sentence for each change of the Moon's sign or nakshatra on the day of birth. */
-function describeMoonChanges(
+export function describeMoonChanges(
   { t, formatSign, formatNakshatra, formatTime }: Formatter,
   chart: BirthChart,
 ): string[] {

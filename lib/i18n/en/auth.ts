@@ -31,7 +31,7 @@ export const auth = {
   },
   code: {
     title: 'Enter the code',
-    message: 'We sent it to %{email}. It works for 10 minutes.',
+    message: 'We sent a code to %{email}. It works for 10 minutes.',
     label: '6-digit code',
     spamHint: 'No email yet? Check your spam folder.',
     resend: 'Resend code',

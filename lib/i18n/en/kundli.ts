@@ -102,10 +102,10 @@ export const kundli = {
     window: '%{label} is %{sign} from %{earliest} to %{latest}',
   },
   unknownTime: {
-    brief: 'Without a birth time, some parts are hidden or approximate.',
+    brief: 'Approximate without a birth time.',
     title: 'Birth time not known',
     message:
-      'Charts are calculated for 12 noon and start from the Moon’s sign. The ascendant, houses, Chalit and D9 ascendant are hidden, and dasha dates are approximate.',
+      'Without a birth time, charts use 12 noon and start from the Moon’s sign. The ascendant, houses, Chalit and D9 ascendant are hidden, and dasha dates are approximate.',
     moonChange: 'The Moon moved from %{from} to %{to} at %{time}.',
     action: 'Add the birth time',
     atNoon: 'at 12 noon',

@@ -3,7 +3,7 @@ import type { auth as english } from '../en/auth';
 export const auth: typeof english = {
   tagline: 'आपकी कुंडली और आपकी हथेली, एक साथ',
   continueWithEmail: 'ईमेल से आगे बढ़ें',
-  footnote: 'वयस्कों के लिए, आत्मचिंतन और मनोरंजन हेतु। कोई विज्ञापन नहीं।',
+  footnote: 'आत्मचिंतन और मनोरंजन के लिए। केवल 18+। कोई विज्ञापन नहीं।',
   terms: {
     title: 'शुरू करने से पहले',
     adults: {
@@ -33,7 +33,7 @@ export const auth: typeof english = {
   },
   code: {
     title: 'कोड डालें',
-    message: 'हमने इसे %{email} पर भेजा है। यह 10 मिनट तक चलेगा।',
+    message: 'हमने %{email} पर कोड भेजा है। यह 10 मिनट तक मान्य है।',
     label: '6 अंकों का कोड',
     spamHint: 'ईमेल नहीं आया? अपना स्पैम फ़ोल्डर देखें।',
     resend: 'कोड फिर भेजें',

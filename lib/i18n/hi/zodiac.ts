@@ -29,7 +29,7 @@ export const zodiac: typeof english = {
     uranus: 'यू',
     neptune: 'ने',
     pluto: 'प्लू',
-    ascendant: 'ल',
+    ascendant: 'लग्न',
   },
   signs: {
     aries: 'मेष',

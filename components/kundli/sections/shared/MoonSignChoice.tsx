@@ -1,4 +1,5 @@
 import { useMemo, useState, type ComponentType } from 'react';
+import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { getMoonSignIndex, listMoonSignCharts } from '@/lib/jyotish/sensitivity';
@@ -20,15 +21,17 @@ export function MoonSignChoice({
   return (
     <>
       {charts.length > 1 && (
-        <SegmentedControl
-          label={t('kundliSections.shared.moonSign')}
-          options={charts.map(getMoonSignIndex).map((value) => ({
-            value,
-            label: t('kundliSections.shared.moonIn', { sign: formatSign(value) }),
-          }))}
-          value={signIndex}
-          onChange={setSignIndex}
-        />
+        <Field label={t('kundliSections.shared.moonSignPrompt')}>
+          <SegmentedControl
+            label={t('kundliSections.shared.moonSign')}
+            options={charts.map(getMoonSignIndex).map((value) => ({
+              value,
+              label: formatSign(value),
+            }))}
+            value={signIndex}
+            onChange={setSignIndex}
+          />
+        </Field>
       )}
       <Content key={signIndex} {...props} chart={chosenChart ?? chart} />
     </>

@@ -26,6 +26,7 @@ interface TimelineTrackProps {
 const SEGMENT_GAP = 1.5;
 const MIN_SEGMENT_WIDTH = 2;
 const LABEL_CHARACTER_WIDTH = 8;
+const CAPITAL_M_WIDTH = 13;
 const DIMMED_OPACITY = 0.78;
 const TODAY_LABEL_WIDTH = 48;
 /** "Today" replaces the label of an end when it is within this share of the axis from it. */
@@ -33,6 +34,13 @@ const END_LABEL_FRACTION = 0.22;
 
 function toPercentage(fraction: number): `${number}%` {
   return `${fraction * 100}%`;
+}
+
+function estimateLabelWidth(label: string): number {
+  return [...label].reduce(
+    (width, character) => width + (character === 'M' ? CAPITAL_M_WIDTH : LABEL_CHARACTER_WIDTH),
+    0,
+  );
 }
 
 /** Moves a label to the wider side of the marker for today, when that falls inside its segment. */
@@ -76,7 +84,7 @@ export function TimelineTrack({ range, segments, now, height = 30 }: TimelineTra
               opacity: isDimmed ? DIMMED_OPACITY : 1,
             }}
           >
-            {labelWidth >= label.length * LABEL_CHARACTER_WIDTH + 2 && (
+            {labelWidth >= estimateLabelWidth(label) + 2 && (
               <Text
                 size="caption"
                 weight="semibold"

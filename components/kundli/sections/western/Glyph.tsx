@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { WesternBody } from '@/lib/jyotish/western/western-chart';
 import { tintColor } from '@/lib/theme/color';
 import { useTheme } from '@/lib/theme/theme';
+import type { ColorName } from '@/lib/theme/tokens';
 import { toCenteredViewBox } from '../shared/polar';
-import { BODY_GLYPHS, getBodyColor, GLYPH_UNITS } from './glyphs';
+import { GLYPH_UNITS } from './glyphs';
+
+const TILE_SIZE = 38;
 
 interface GlyphProps {
   path: string;
@@ -29,12 +31,15 @@ export function Glyph({ path, color, size, x = 0, y = 0 }: GlyphProps) {
   );
 }
 
-export function BodyTile({ body, size = 38 }: { body: WesternBody; size?: number }) {
-  const color = useTheme().colors[getBodyColor(body)];
+export function GlyphTile({ path, color }: { path: string; color: ColorName }) {
+  const { colors } = useTheme();
   return (
-    <View aria-hidden style={{ borderRadius: size * 0.3, backgroundColor: tintColor(color) }}>
-      <Svg width={size} height={size} viewBox={toCenteredViewBox(size)}>
-        <Glyph path={BODY_GLYPHS[body]} color={color} size={size * 0.6} />
+    <View
+      aria-hidden
+      style={{ borderRadius: TILE_SIZE * 0.3, backgroundColor: tintColor(colors[color]) }}
+    >
+      <Svg width={TILE_SIZE} height={TILE_SIZE} viewBox={toCenteredViewBox(TILE_SIZE)}>
+        <Glyph path={path} color={colors[color]} size={TILE_SIZE * 0.6} />
       </Svg>
     </View>
   );

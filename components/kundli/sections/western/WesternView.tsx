@@ -21,7 +21,8 @@ import {
   type WesternPlanet,
 } from '@/lib/jyotish/western/western-chart';
 import { getSignIndex } from '@/lib/jyotish/zodiac';
-import { BodyTile } from './Glyph';
+import { GlyphTile } from './Glyph';
+import { ASPECT_GLYPHS, BODY_GLYPHS, getBodyColor } from './glyphs';
 import { ASPECT_COLORS, WesternWheel } from './WesternWheel';
 
 function formatLongitude({ formatSign }: Formatter, longitude: number): string {
@@ -53,7 +54,7 @@ function PlanetRow({
   const { t, formatHouse } = formatter;
   return (
     <ListRow
-      leading={<BodyTile body={body} />}
+      leading={<GlyphTile path={BODY_GLYPHS[body]} color={getBodyColor(body)} />}
       title={
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text weight="semibold">{t(`zodiac.bodies.${body}`)}</Text>
@@ -72,15 +73,10 @@ function AspectRow({ aspect: { kind, first, second, orb } }: { aspect: WesternAs
   const { t, formatList } = useI18n();
   return (
     <ListRow
-      title={
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="semibold">
-            {formatList([first, second].map(({ body }) => t(`zodiac.bodies.${body}`)))}
-          </Text>
-          <Badge label={t(`kundliSections.western.aspects.${kind}`)} color={ASPECT_COLORS[kind]} />
-        </View>
-      }
+      leading={<GlyphTile path={ASPECT_GLYPHS[kind]} color={ASPECT_COLORS[kind]} />}
+      title={formatList([first, second].map(({ body }) => t(`zodiac.bodies.${body}`)))}
       subtitle={t('kundliSections.western.orb', {
+        aspect: t(`kundliSections.western.aspects.${kind}`),
         meaning: t(`kundliSections.western.aspectMeanings.${kind}`),
         angle: formatAngle(orb),
       })}

@@ -2,7 +2,7 @@
  * The astrological symbols as stroked paths in a 24-unit square. Phones render several of the
  * Unicode characters as emoji, so none is drawn as text.
  */
-import type { WesternBody } from '@/lib/jyotish/western/western-chart';
+import type { AspectKind, WesternBody } from '@/lib/jyotish/western/western-chart';
 import type { Sign } from '@/lib/jyotish/zodiac';
 import type { ColorName } from '@/lib/theme/tokens';
 
@@ -43,6 +43,14 @@ export const BODY_GLYPHS: Record<WesternBody, string> = {
   uranus: `M4 3h2.5v11H4M20 3h-2.5v11H20M6.5 8.5h11M12 3v13.3${drawCircle(12, 19, 2.7)}`,
   neptune: 'M5 4v4a7 7 0 0 0 14 0V4M12 3v19M8 18.5h8',
   pluto: `${drawCircle(12, 6, 3.2)}M5.5 6a6.5 6.5 0 0 0 13 0M12 12.5V22M8.3 17.5h7.4`,
+};
+
+export const ASPECT_GLYPHS: Record<AspectKind, string> = {
+  conjunction: `${drawCircle(9.5, 14.5, 5.5)}M13.4 10.6L20 4`,
+  sextile: 'M3 12h18M7.5 4.2l9 15.6M16.5 4.2l-9 15.6',
+  square: 'M4.5 4.5h15v15h-15z',
+  trine: 'M12 4l9 15.5H3z',
+  opposition: `${drawCircle(6.5, 17.5, 3.5)}${drawCircle(17.5, 6.5, 3.5)}M9 15l6-6`,
 };
 
 export function getBodyColor(body: WesternBody): ColorName {

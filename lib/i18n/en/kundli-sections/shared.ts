@@ -17,6 +17,7 @@ export const shared = {
   needsTimeTitle: 'This needs a birth time',
   remedy: 'A simple remedy',
   moonSign: 'Moon sign',
+  moonSignPrompt: 'The Moon changed sign that day. Read for:',
   moonIn: 'Moon in %{sign}',
   showAll: 'Show all %{count}',
 };

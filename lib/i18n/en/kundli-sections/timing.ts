@@ -35,9 +35,9 @@ export const timing = {
   natalJupiter: 'the birth chart’s Jupiter',
   notes: {
     marriage:
-      'A window marks when partnership comes forward, whether that is a wedding or a new chapter in a marriage. It is a tendency and no promise.',
+      'A window marks when partnership comes forward, whether that is a wedding or a new chapter in a marriage. It is a tendency, not a promise.',
     career:
-      'A window marks when effort at work tends to be noticed. It is a tendency and no promise.',
+      'A window marks when effort at work tends to be noticed. It is a tendency, not a promise.',
     jobChange:
       'A window marks when a new role tends to come up. Judge any offer on its own merits.',
   },

@@ -10,7 +10,7 @@ export const western = {
     'Without a birth time the wheel starts at Aries and has no houses. The Moon is shown for noon, without its aspects.',
   planetsTitle: 'Planets',
   aspectsTitle: 'Aspects',
-  orb: '%{meaning} · %{angle} from exact',
+  orb: '%{aspect} · %{angle} from exact\n%{meaning}',
   aspectLegend:
     'In the wheel, solid lines join planets that work together with ease, and dashed lines those in tension. The closest come first.',
   aspects: {

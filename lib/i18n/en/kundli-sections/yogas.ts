@@ -1,7 +1,7 @@
 export const yogas = {
   checked: 'Out of %{count} classical yogas',
-  found: { one: '%{count} forms in this chart', other: '%{count} form in this chart' },
-  noneFound: 'None forms in this chart',
+  found: { one: 'This chart has %{count} yoga', other: 'This chart has %{count} yogas' },
+  noneFound: 'This chart has none',
   yogasTitle: 'Yogas',
   doshasTitle: 'Doshas',
   formedBy: 'Formed by %{planets}.',

@@ -19,6 +19,7 @@ export const shared: typeof english = {
   needsTimeTitle: 'इसके लिए जन्म समय चाहिए',
   remedy: 'एक सरल उपाय',
   moonSign: 'चंद्र राशि',
+  moonSignPrompt: 'उस दिन चंद्र ने राशि बदली थी। किस राशि से देखें?',
   moonIn: '%{sign} राशि',
   showAll: 'सभी %{count} देखें',
 };

@@ -2,14 +2,14 @@ import type { timing as english } from '../../en/kundli-sections/timing';
 
 export const timing: typeof english = {
   topic: 'विषय',
-  topics: { marriage: 'विवाह', career: 'करियर', jobChange: 'नौकरी बदलाव' },
+  topics: { marriage: 'विवाह', career: 'करियर', jobChange: 'नई नौकरी' },
   horizon: 'कितने आगे तक',
   years: '%{count} साल',
   strongest: 'सबसे अनुकूल समय',
   openNow: 'एक अनुकूल समय अभी चल रहा है, %{date} तक',
-  nearest: 'सबसे नज़दीकी समय %{date} में शुरू होगा',
+  nearest: 'अगला अनुकूल समय %{date} में शुरू होगा',
   timeline: 'अनुकूल समय की रेखा, %{range}। नीचे की सूची में इनका क्रम है',
-  rankedTitle: 'सबसे अनुकूल पहले',
+  rankedTitle: 'अनुकूल समय, क्रम से',
   strengths: { strong: 'प्रबल', good: 'अच्छा', moderate: 'सामान्य' },
   dashaPair: '%{mahadasha}–%{antardasha} दशा',
   dashaReason: '%{period}: %{planet} %{roles} हैं।',
@@ -33,9 +33,9 @@ export const timing: typeof english = {
   natalJupiter: 'जन्म के गुरु',
   notes: {
     marriage:
-      'इन समयों में रिश्ते आगे आते हैं, चाहे वह विवाह हो या वैवाहिक जीवन का नया दौर। यह रुझान है, कोई वादा नहीं।',
-    career: 'इन समयों में काम की मेहनत ज़्यादा नज़र में आती है। यह रुझान है, कोई वादा नहीं।',
-    jobChange: 'इन समयों में नई भूमिका के मौक़े ज़्यादा बनते हैं। हर प्रस्ताव को उसकी अपनी ख़ूबियों पर परखें।',
+      'ऐसे समय में रिश्ते की बात आगे बढ़ती है, चाहे वह विवाह हो या वैवाहिक जीवन का नया दौर। यह रुझान है, कोई वादा नहीं।',
+    career: 'ऐसे समय में काम की मेहनत ज़्यादा नज़र में आती है। यह रुझान है, कोई वादा नहीं।',
+    jobChange: 'ऐसे समय में नई भूमिका के मौक़े ज़्यादा बनते हैं। हर प्रस्ताव को उसकी अपनी ख़ूबियों पर परखें।',
   },
   startsLater: 'अनुकूल समय %{age} साल की उम्र से गिने गए हैं।',
   unknownTime:
