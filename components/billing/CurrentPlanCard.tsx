@@ -33,7 +33,7 @@ export function CurrentPlanCard({ entitlement }: { entitlement: Entitlement }) {
               <Caption color="foreground" className="shrink">
                 {t(`billing.counters.${counter}`)}
               </Caption>
-              <Caption color="foreground" weight="semibold">
+              <Caption color="foreground" weight="semibold" className="shrink-0">
                 {t('billing.usedOf', { used: usage[counter], limit })}
               </Caption>
             </View>

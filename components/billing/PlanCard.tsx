@@ -2,23 +2,29 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import type { Plan } from '@/lib/api/billing';
 import type { Entitlement } from '@/lib/api/entitlement';
-import type { Translate } from '@/lib/i18n/translator';
 import { useI18n } from '@/lib/i18n/use-i18n';
 
 type PlanLimits = Entitlement['limits'];
 
-function listBenefits(t: Translate, limits: PlanLimits): string[] {
-  return [
-    t('billing.benefits.questions', { count: limits.questions }),
-    t('billing.benefits.people', { count: limits.people }),
-    t('billing.benefits.ownReadings'),
-    ...(limits.readings > 0 ? [t('billing.benefits.readings', { count: limits.readings })] : []),
-    t('billing.benefits.compatibility', { count: limits.compatibilityReports }),
-  ];
+const ALLOWANCES = ['questions', 'people', 'readings'] as const;
+
+function Allowances({ limits }: { limits: PlanLimits }) {
+  const { t } = useI18n();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {ALLOWANCES.filter((allowance) => limits[allowance] > 0).map((allowance) => (
+        <View key={allowance} accessible className="grow basis-[45%] rounded-xl bg-muted px-3 py-2">
+          <Text size="title" weight="serif">
+            {limits[allowance]}
+          </Text>
+          <Caption>{t(`billing.allowances.${allowance}`)}</Caption>
+        </View>
+      ))}
+    </View>
+  );
 }
 
 interface PlanCardProps {
@@ -54,14 +60,7 @@ export function PlanCard({
           </Text>
         )}
       </View>
-      {listBenefits(t, limits).map((benefit) => (
-        <View key={benefit} className="flex-row gap-2">
-          <Icon name="checkmark-circle" size={18} color="success" />
-          <Caption color="foreground" className="flex-1">
-            {benefit}
-          </Caption>
-        </View>
-      ))}
+      <Allowances limits={limits} />
       {isCurrent ? (
         <View className="flex-row pt-1">
           <Badge label={t('billing.yourPlan')} color="primary" icon="star" />

@@ -19,6 +19,7 @@ import { CurrentPlanCard } from './CurrentPlanCard';
 import { ONE_OFFS, OneOffCard } from './OneOffCard';
 import { clearBlockedFeature } from './open-plans';
 import { PlanCard } from './PlanCard';
+import { SharedBenefits } from './SharedBenefits';
 import { StoreFooter } from './StoreFooter';
 
 const ONE_OFF_TYPES = ['handStars', 'kundliMatch'] as const;
@@ -101,6 +102,7 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
 
   // One store cannot replace a subscription of the other, so the user would pay both.
   const otherStore = billing && entitlement.store !== billing.store ? entitlement.store : null;
+  const paidPlans = entitlement.plans.filter(({ plan }) => plan !== 'free');
   const requestedType = ONE_OFF_TYPES.find(
     (type) => ONE_OFFS[type].personCount === personIds.length,
   );
@@ -128,22 +130,21 @@ export function PlansScreen({ feature, personIds }: PlansScreenProps) {
       {otherStore && (
         <Banner message={t('billing.otherStore', { store: t(`billing.stores.${otherStore}`) })} />
       )}
-      {entitlement.plans
-        .filter(({ plan }) => plan !== 'free')
-        .map(({ plan, limits }) => (
-          <PlanCard
-            key={plan}
-            plan={plan}
-            limits={limits}
-            currentPlan={entitlement.plan}
-            onBuy={() => {
-              const productId = offers.data?.[plan]?.productId;
-              if (productId) placeOrder({ offer: plan, productId });
-            }}
-            {...getPurchaseProps(plan)}
-            disabled={purchase.isPending || Boolean(otherStore)}
-          />
-        ))}
+      <SharedBenefits paidPlans={paidPlans} />
+      {paidPlans.map(({ plan, limits }) => (
+        <PlanCard
+          key={plan}
+          plan={plan}
+          limits={limits}
+          currentPlan={entitlement.plan}
+          onBuy={() => {
+            const productId = offers.data?.[plan]?.productId;
+            if (productId) placeOrder({ offer: plan, productId });
+          }}
+          {...getPurchaseProps(plan)}
+          disabled={purchase.isPending || Boolean(otherStore)}
+        />
+      ))}
       <SectionHeading title={t('billing.oneOffTitle')} />
       {ONE_OFF_TYPES.filter((type) => type !== requestedType).map(renderOneOff)}
       <StoreFooter store={entitlement.plan === 'free' ? null : entitlement.store} />

@@ -25,11 +25,15 @@ export const billing = {
   subscribe: 'Get %{name}',
   changeTo: 'Change to %{name}',
   benefits: {
-    questions: '%{count} questions a month',
-    people: 'Up to %{count} people, with palm scans for every adult',
+    title: 'Every plan includes',
     ownReadings: 'Your full birth chart, weekly, year-ahead and Hand and Stars readings',
-    readings: '%{count} more readings a month, for the people you add',
+    palmScans: 'Palm scans for every adult you add',
     compatibility: '%{count} written match report a month',
+  },
+  allowances: {
+    questions: 'questions a month',
+    people: 'people',
+    readings: 'more readings a month, for the people you add',
   },
   oneOffTitle: 'Single reports',
   pay: 'Buy for %{price}',
@@ -98,21 +102,21 @@ export const billing = {
     pending: {
       title: 'Waiting for your payment',
       message:
-        '%{name} unlocks by itself once the store confirms the payment. There is no need to buy it again.',
+        'Your %{name} order completes by itself once the store confirms the payment. There is no need to buy it again.',
     },
     unconfirmed: {
       title: 'Almost there',
       message:
-        'The store has your order for %{name}, but we could not confirm it yet. It completes the next time you open the app with a connection.',
+        'The store has your %{name} order, but we could not confirm it yet. It completes the next time you open the app with a connection.',
     },
     cancelled: {
       title: 'Purchase cancelled',
-      message: 'You were not charged for %{name}.',
+      message: 'You were not charged for your %{name} order.',
     },
     failed: {
       title: 'The payment did not go through',
       message:
-        'The store could not complete %{name}. Check your payment method there and try again.',
+        'The store could not complete your %{name} order. Check your payment method there and try again.',
     },
   },
 };
