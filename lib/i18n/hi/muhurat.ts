@@ -6,7 +6,7 @@ export const muhurat: typeof english = {
     wedding: 'विवाह',
     grihaPravesh: 'गृह प्रवेश',
     vehicle: 'वाहन',
-    newStart: 'नई शुरुआत',
+    newStart: 'शुभारंभ',
   },
   from: 'कब से',
   to: 'कब तक',
@@ -21,11 +21,11 @@ export const muhurat: typeof english = {
   },
   order: {
     label: 'सूची का क्रम',
-    rank: 'क्रम',
+    rank: 'श्रेष्ठ',
     date: 'तारीख़',
   },
   best: 'सबसे अच्छा मुहूर्त',
-  rank: 'क्रम %{rank}',
+  rank: 'नंबर %{rank}',
   duration: {
     minutes: '%{minutes} मिनट',
     hours: '%{hours} घंटे %{minutes} मिनट',
