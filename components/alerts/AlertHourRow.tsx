@@ -6,9 +6,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { toClockTime } from '@/lib/alerts/alert-time';
 import { createRange } from '@/lib/collections';
+import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
 import { formatCityName } from '@/lib/i18n/city-labels';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useHomeCity } from '@/lib/stores/home-city';
+import { mergeClasses } from '@/lib/theme/class-names';
 
 const FIRST_LISTED_HOUR = 4;
 const HOURS = createRange(24, FIRST_LISTED_HOUR).map((hour) => hour % 24);
@@ -22,6 +24,7 @@ interface AlertHourRowProps {
 export function AlertHourRow({ localHour, disabled, onChange }: AlertHourRowProps) {
   const { t, language, formatTime } = useI18n();
   const city = formatCityName(useHomeCity(), language);
+  const isNarrow = useIsLayoutNarrow();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectHour(hour: number) {
@@ -45,7 +48,7 @@ export function AlertHourRow({ localHour, disabled, onChange }: AlertHourRowProp
           <View
             role="radiogroup"
             aria-label={t('alerts.time.label')}
-            className="flex-row flex-wrap gap-2"
+            className="flex-row flex-wrap gap-1.5"
           >
             {HOURS.map((hour) => (
               <Chip
@@ -53,7 +56,7 @@ export function AlertHourRow({ localHour, disabled, onChange }: AlertHourRowProp
                 label={formatTime(toClockTime(hour))}
                 isSelected={hour === localHour}
                 onPress={() => selectHour(hour)}
-                className="grow basis-[30%] px-0"
+                className={mergeClasses('grow px-0', isNarrow ? 'basis-[45%]' : 'basis-[30%]')}
               />
             ))}
           </View>

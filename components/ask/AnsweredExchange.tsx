@@ -24,7 +24,7 @@ function WindowCard({ startDate, endDate, strength }: AnswerWindow) {
   const end = formatDate(endDate, 'monthYear');
   return (
     <View className="gap-2 rounded-xl bg-muted p-3">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text weight="semibold" className="shrink">
           {isOneMonth ? end : t('ask.windowRange', { start, end })}
         </Text>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { TabHeader } from '@/components/navigation/Headers';
-import { PersonSwitcher } from '@/components/people/PersonSwitcher';
-import { Icon } from '@/components/ui/Icon';
+import { PersonSubtitle } from '@/components/people/PersonSubtitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Caption } from '@/components/ui/Text';
 import type { Person } from '@/lib/api/people';
@@ -25,17 +24,12 @@ export function AskHeader({ person, quota, mode, onChangeMode }: AskHeaderProps)
   const isKeyboardVisible = useIsKeyboardVisible();
   const subtitle = (
     <View className="flex-row flex-wrap items-center gap-x-2">
-      <PersonSwitcher
-        person={person}
-        returnsToCaller
-        className="max-w-full flex-row items-center gap-0.5"
-      >
-        <Caption weight="semibold" color="primary" numberOfLines={1} className="shrink">
-          {t('ask.about', { name: getFirstName(person) })}
+      <PersonSubtitle person={person} label={t('ask.about', { name: getFirstName(person) })} />
+      {quota && (
+        <Caption color={quota.remaining === 0 ? 'accent' : 'mutedForeground'}>
+          {t('ask.quota', { ...quota })}
         </Caption>
-        <Icon name="chevron-down" size={14} color="primary" />
-      </PersonSwitcher>
-      {quota && <Caption>{t('ask.quota', { ...quota })}</Caption>}
+      )}
     </View>
   );
   return (

@@ -222,6 +222,7 @@ test('shows the moment and the chart of a Prashna', async () => {
 
   await askQuestion('Will I get this job?');
 
-  expect(screen.getByText('10 Jan 2027, 9:41 am · New Delhi')).toBeOnTheScreen();
+  expect(screen.getByText('10 Jan 2027, 9:41 am')).toBeOnTheScreen();
+  expect(screen.getByText('New Delhi')).toBeOnTheScreen();
   expect(screen.getByTestId('chart-label-ascendant', { hidden: true })).toBeOnTheScreen();
 });

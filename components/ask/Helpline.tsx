@@ -1,6 +1,6 @@
 import { Linking, View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
 import { Caption } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useI18n } from '@/lib/i18n/use-i18n';
 
 const HELPLINE_URL = 'tel:14416';
@@ -13,13 +13,16 @@ export function callHelpline() {
 export function HelplineNote() {
   const { t } = useI18n();
   return (
-    <View className="flex-row items-center gap-3 px-3">
-      <Caption className="flex-1">{t('ask.helplineNote')}</Caption>
-      <Touchable onPress={callHelpline} className="min-h-11 max-w-[45%] justify-center">
-        <Caption weight="bold" color="primary" className="underline">
-          {t('ask.selfHarm.call')}
-        </Caption>
-      </Touchable>
+    <View className="flex-row items-center gap-2 rounded-card bg-muted py-1.5 pl-3 pr-1.5">
+      <Caption maxFontSizeMultiplier={1.15} className="flex-1">
+        {t('ask.helplineNote')}
+      </Caption>
+      <IconButton
+        icon="call"
+        color="primary"
+        label={t('ask.selfHarm.call')}
+        onPress={callHelpline}
+      />
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { CityPickerSheet } from '@/components/places/CityPickerSheet';
 import { Chip } from '@/components/ui/Chip';
 import { HeroCard } from '@/components/ui/HeroCard';
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { Heading, Text } from '@/components/ui/Text';
 import type { Person } from '@/lib/api/people';
 import type { QuestionMode } from '@/lib/api/questions';
@@ -77,9 +78,11 @@ export function Introduction({ person, mode, onAsk }: IntroductionProps) {
   return (
     <>
       <HeroCard>
-        <Icon name={mode === 'chat' ? 'sparkles' : 'time-outline'} size={28} color="primary" />
-        <Heading>{t(`ask.intro.${mode}.title`)}</Heading>
-        <Text>{t(`ask.intro.${mode}.message`)}</Text>
+        <View className="flex-row items-center gap-3">
+          <IconTile name={mode === 'chat' ? 'sparkles' : 'time-outline'} />
+          <Heading className="flex-1">{t(`ask.intro.${mode}.title`)}</Heading>
+        </View>
+        <Text color="mutedForeground">{t(`ask.intro.${mode}.message`)}</Text>
       </HeroCard>
       {mode === 'prashna' && <PrashnaCityChip />}
       {onAsk && (

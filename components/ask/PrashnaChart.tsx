@@ -48,13 +48,12 @@ export function PrashnaChart({
         className="min-h-11 flex-row items-center gap-2 rounded-xl bg-muted px-3 py-1"
       >
         <Icon name="grid-outline" size={16} color="primary" />
-        <Caption color="foreground" weight="medium" className="flex-1">
-          {t('ask.prashna.moment', {
-            date: formatDate(date),
-            time: formatTime(time),
-            place: moment.placeName[language],
-          })}
-        </Caption>
+        <View className="flex-1">
+          <Caption color="foreground" weight="medium">
+            {t('ask.prashna.moment', { date: formatDate(date), time: formatTime(time) })}
+          </Caption>
+          <Caption>{moment.placeName[language]}</Caption>
+        </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} color="mutedForeground" />
       </Touchable>
       {isOpen && (

@@ -1,12 +1,11 @@
 import { TabHeader } from '@/components/navigation/Headers';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
-import { PersonSwitcher } from '@/components/people/PersonSwitcher';
+import { PersonSubtitle } from '@/components/people/PersonSubtitle';
 import { useSelectedPerson } from '@/components/people/use-selected-person';
-import { Icon, IconTile } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Caption } from '@/components/ui/Text';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { PastScans } from './PastScans';
 import { ScanInvitation } from './ScanInvitation';
@@ -30,12 +29,7 @@ export function PalmScreen() {
   }
 
   const personSwitcher = (
-    <PersonSwitcher person={person} returnsToCaller className="flex-row items-center gap-1">
-      <Caption numberOfLines={1} className="shrink">
-        {t('palm.home.forPerson', { name: person.name })}
-      </Caption>
-      <Icon name="chevron-down" size={14} color="mutedForeground" />
-    </PersonSwitcher>
+    <PersonSubtitle person={person} label={t('palm.home.forPerson', { name: person.name })} />
   );
   return (
     <Screen header={<TabHeader title={title} subtitle={personSwitcher} />}>

@@ -7,6 +7,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { hasUnlock, useEntitlement, type Entitlement } from '@/lib/api/entitlement';
 import type { Person } from '@/lib/api/people';
+import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
 import { useIsOnline } from '@/lib/hooks/use-is-online';
 import { useNow } from '@/lib/hooks/use-now';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -29,17 +30,29 @@ export function ScanInvitation({ person }: { person: Person }) {
   const isChild = !isAdult(person, useNow());
   const freeScanStatus = getFreeScanStatus(useEntitlement().data, person.id);
   const isLocked = freeScanStatus === 'scanUsed';
+  const isNarrow = useIsLayoutNarrow();
+  const message = <Text color="mutedForeground">{t('palm.home.message')}</Text>;
 
   return (
     <>
+      {isChild && <Banner message={t('palm.home.child')} />}
+      {!isOnline && (
+        <Banner
+          tone="notice"
+          icon="cloud-offline-outline"
+          title={t('errors.offlineTitle')}
+          message={t('palm.home.offline')}
+        />
+      )}
       <HeroCard className="gap-3">
         <View className="flex-row items-center gap-4">
           <HandIllustration width={width * ILLUSTRATION_SHARE_OF_WIDTH} />
           <View className="flex-1 gap-1">
             <Heading>{t('palm.home.title')}</Heading>
-            <Text color="mutedForeground">{t('palm.home.message')}</Text>
+            {!isNarrow && message}
           </View>
         </View>
+        {isNarrow && message}
         <Button
           icon={isLocked ? 'lock-closed-outline' : 'camera-outline'}
           label={t('palm.home.scan')}
@@ -52,15 +65,6 @@ export function ScanInvitation({ person }: { person: Person }) {
           <Caption className="text-center">{t(`palm.home.${freeScanStatus}`)}</Caption>
         )}
       </HeroCard>
-      {isChild && <Banner message={t('palm.home.child')} />}
-      {!isOnline && (
-        <Banner
-          tone="notice"
-          icon="cloud-offline-outline"
-          title={t('errors.offlineTitle')}
-          message={t('palm.home.offline')}
-        />
-      )}
     </>
   );
 }

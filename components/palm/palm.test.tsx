@@ -179,7 +179,7 @@ describe('capture', () => {
       .mockReturnValue(SCAN);
     const { getPathname } = await openCamera({ 'POST /scans/*/analyze': analyze });
     await pressButton('Take the photo');
-    expect(screen.getByText(/Yours is waiting/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your scan is in line/)).toBeOnTheScreen();
 
     await advanceTime(3000);
 

@@ -3,6 +3,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { TermButton } from '@/components/ui/Term';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { getItem } from '@/lib/collections';
+import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
 import { formatLunarMonth, formatPaksha, formatTithiName } from '@/lib/i18n/panchang-labels';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { PanchangDay } from '@/lib/panchang/day';
@@ -13,25 +14,26 @@ import { DayTimeline } from './DayTimeline';
 import { MoonPhase } from './MoonPhase';
 import { useCityClock } from './use-city-clock';
 
-interface PeriodTileProps {
+interface LegendRowProps {
   period: 'abhijit' | 'rahuKaal';
   timeText: string;
+  dotClassName: string;
 }
 
-function PeriodTile({ period, timeText }: PeriodTileProps) {
+function LegendRow({ period, timeText, dotClassName }: LegendRowProps) {
   const { t } = useI18n();
   return (
-    <TermButton term={period} className="flex-1 rounded-xl bg-foreground/10 px-3 py-2">
+    <TermButton
+      term={period}
+      className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2 py-1"
+    >
       <View className="flex-row items-center gap-1.5">
-        <View
-          className={mergeClasses(
-            'h-2 w-2 rounded-full',
-            period === 'abhijit' ? 'bg-success' : 'bg-danger',
-          )}
-        />
+        <View className={mergeClasses('h-2 w-2 rounded-full', dotClassName)} />
         <Caption>{t(`panchang.periods.${period}`)}</Caption>
       </View>
-      <Text weight="semibold">{timeText}</Text>
+      <Text weight="semibold" maxFontSizeMultiplier={1.3}>
+        {timeText}
+      </Text>
     </TermButton>
   );
 }
@@ -41,6 +43,7 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
   const { t, formatNakshatra } = useI18n();
   const clock = useCityClock(day.date);
   const month = day.months[useMonthSystem()];
+  const isNarrow = useIsLayoutNarrow();
   const { periods } = day;
   const tithiIndex = getItem(day.tithis, 0).index;
   const middleOfDay = new Date((day.start.getTime() + day.end.getTime()) / 2);
@@ -60,15 +63,27 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
           </Text>
         </View>
         <View className="-my-2 -ml-1 -mr-3">
-          <MoonPhase instant={containsInstant(day, now) ? now : middleOfDay} size={92} />
+          <MoonPhase
+            instant={containsInstant(day, now) ? now : middleOfDay}
+            size={isNarrow ? 60 : 92}
+          />
         </View>
       </View>
       {periods ? (
         <>
           <DayTimeline periods={periods} now={now} clock={clock} />
-          <View className="flex-row gap-2 pt-1">
-            <PeriodTile period="abhijit" timeText={clock.formatInterval(periods.abhijit)} />
-            <PeriodTile period="rahuKaal" timeText={clock.formatInterval(periods.rahuKaal)} />
+          <View className="rounded-xl bg-foreground/10 px-2.5">
+            <LegendRow
+              period="abhijit"
+              timeText={clock.formatInterval(periods.abhijit)}
+              dotClassName={periods.isAbhijitObserved ? 'bg-success' : 'border border-foreground'}
+            />
+            <View className="h-px bg-foreground/10" />
+            <LegendRow
+              period="rahuKaal"
+              timeText={clock.formatInterval(periods.rahuKaal)}
+              dotClassName="bg-danger"
+            />
           </View>
           {!periods.isAbhijitObserved && (
             <Caption>{t('panchang.periods.abhijitWednesday')}</Caption>

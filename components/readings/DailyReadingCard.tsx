@@ -12,7 +12,7 @@ import { useDailyReading, type Reading } from '@/lib/api/readings';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { buildDailyInput } from '@/lib/readings/reading-input';
 import { selectPerson } from '@/lib/stores/selected-person';
-import { SourceChips } from './SourceChips';
+import { CitedParagraphs } from './CitedParagraphs';
 import { useReadingDay } from './use-reading-day';
 
 function DailyReading({ reading }: { reading: Reading }) {
@@ -26,11 +26,7 @@ function DailyReading({ reading }: { reading: Reading }) {
         <Caption>{t('readings.yourDay')}</Caption>
         <Heading>{reading.headline[language]}</Heading>
       </View>
-      <Text>{paragraphs.map(({ text }) => text[language]).join(' ')}</Text>
-      <SourceChips
-        sources={paragraphs.flatMap(({ sources }) => sources)}
-        personId={reading.personId}
-      />
+      <CitedParagraphs paragraphs={paragraphs} personId={reading.personId} />
       {paragraphs.length < allParagraphs.length && (
         <Touchable hitSlop={12} onPress={() => setIsExpanded(true)} className="self-start">
           <Text size="caption" weight="bold" color="primary" className="underline">

@@ -4,8 +4,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Reading, ReadingSection } from '@/lib/api/readings';
+import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
 import { formatReadingPeriod } from '@/lib/i18n/descriptions/reading';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { mergeClasses } from '@/lib/theme/class-names';
 import { SECTION_ICONS, TONE_ICONS } from './reading-styles';
 
 const TONES = ['supportive', 'mixed', 'demanding'] as const;
@@ -52,13 +54,17 @@ interface ContentsProps {
 
 function Contents({ sections, onSelect }: ContentsProps) {
   const { t } = useI18n();
+  const isNarrow = useIsLayoutNarrow();
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
       {sections.map(({ key, tone }) => (
         <Touchable
           key={key}
           onPress={() => onSelect(key)}
-          className="min-h-11 grow basis-[45%] flex-row items-center gap-1 rounded-xl bg-foreground/10 py-1.5 pl-2 pr-1"
+          className={mergeClasses(
+            'min-h-11 grow flex-row items-center gap-1.5 rounded-xl bg-foreground/10 py-1.5 pl-2 pr-1',
+            isNarrow ? 'basis-full' : 'basis-[45%]',
+          )}
         >
           <Icon
             {...(tone ? TONE_ICONS[tone] : { name: SECTION_ICONS[key].name, color: 'primary' })}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { Badge } from '@/components/ui/Badge';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
 import { useEntitlement } from '@/lib/api/entitlement';
@@ -10,6 +9,15 @@ import { findCurrentReading, getReadingAccess } from '@/lib/readings/reading-sta
 import { openReadingRequest } from './reading-routes';
 import { KIND_ICONS } from './reading-styles';
 import { useReadingDay } from './use-reading-day';
+
+const STATUS_MARKS = {
+  saved: { labelKey: 'readings.ready', name: 'checkmark-circle', color: 'success' },
+  locked: {
+    labelKey: 'readings.locked.mark',
+    name: 'lock-closed-outline',
+    color: 'mutedForeground',
+  },
+} as const;
 
 /** Leads to one reading, and shows whether it is saved or locked. Goes inside a `ListCard`. */
 export function ReadingRequestRow({ request }: { request: ReadingRequest }) {
@@ -27,8 +35,8 @@ export function ReadingRequestRow({ request }: { request: ReadingRequest }) {
       title={t(`readings.kinds.${request.kind}.title`)}
       subtitle={t(`readings.kinds.${request.kind}.summary`)}
       trailing={
-        (isSaved && <Badge label={t('readings.ready')} color="success" />) ||
-        (isLocked && <LockMark />) ||
+        (isSaved && <StatusMark status="saved" />) ||
+        (isLocked && <StatusMark status="locked" />) ||
         undefined
       }
       onPress={() => openReadingRequest(request)}
@@ -36,11 +44,12 @@ export function ReadingRequestRow({ request }: { request: ReadingRequest }) {
   );
 }
 
-function LockMark() {
+function StatusMark({ status }: { status: keyof typeof STATUS_MARKS }) {
   const { t } = useI18n();
+  const { labelKey, ...iconProps } = STATUS_MARKS[status];
   return (
-    <View accessible role="img" aria-label={t('readings.locked.mark')}>
-      <Icon name="lock-closed-outline" size={18} color="mutedForeground" />
+    <View accessible role="img" aria-label={t(labelKey)}>
+      <Icon {...iconProps} />
     </View>
   );
 }

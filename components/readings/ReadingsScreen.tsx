@@ -4,15 +4,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
-import { PersonSwitcher } from '@/components/people/PersonSwitcher';
+import { PersonSubtitle } from '@/components/people/PersonSubtitle';
 import { useSelectedPerson } from '@/components/people/use-selected-person';
-import { Icon, IconTile } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Screen, useBottomPadding } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { EmptyState, ErrorBanner, Skeleton } from '@/components/ui/States';
-import { Caption } from '@/components/ui/Text';
 import { usePeople, type Person } from '@/lib/api/people';
 import { useReadingPages, type ReadingGroup } from '@/lib/api/readings';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -117,16 +116,7 @@ export function ReadingsScreen() {
   const { t } = useI18n();
   const person = useSelectedPerson();
   const switcher = person && (
-    <PersonSwitcher
-      person={person}
-      returnsToCaller
-      className="flex-row items-center gap-1 self-start"
-    >
-      <Caption numberOfLines={1} className="shrink">
-        {t('readings.list.forPerson', { name: person.name })}
-      </Caption>
-      <Icon name="chevron-down" size={14} color="mutedForeground" />
-    </PersonSwitcher>
+    <PersonSubtitle person={person} label={t('readings.list.forPerson', { name: person.name })} />
   );
   return (
     <Screen

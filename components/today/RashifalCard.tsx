@@ -50,9 +50,9 @@ function Forecast({ transit, rashifal }: { transit: RashifalTransit; rashifal: R
   const { planet, effect } = transit;
   return (
     <View className="gap-1">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <Icon name={AREA_ICONS[planet]} size={18} color={planet} />
-        <Text weight="semibold" className="flex-1">
+        <Text weight="semibold" className="grow">
           {t(`today.rashifal.areas.${planet}`)}
         </Text>
         <Badge label={t(`today.rashifal.effects.${effect}`)} color={EFFECT_COLORS[effect]} />

@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AlertInvitation } from '@/components/alerts/AlertInvitation';
 import { TabHeader } from '@/components/navigation/Headers';
 import { CityButton } from '@/components/panchang/CityButton';
@@ -24,7 +24,7 @@ import { UpcomingSection } from './UpcomingSection';
 import { useSkyEvents } from './use-sky-events';
 import { useToday } from './use-today';
 
-/** The longest greeting that fits one line of the display size at 320 points. */
+/** The longest greeting that fits one line of the display size at 320 points and 100% text. */
 const MAX_DISPLAY_GREETING_LENGTH = 14;
 
 function LowerSections({ person, today }: { person?: Person; today: string }) {
@@ -49,6 +49,7 @@ export function TodayScreen() {
   const day = usePanchangDay(today);
   const festivals = useFestivals(today, today);
   const person = useAccountHolder();
+  const { fontScale } = useWindowDimensions();
   const greeting = person
     ? t('today.namedGreeting', { name: getFirstName(person) })
     : t('today.greeting');
@@ -60,7 +61,7 @@ export function TodayScreen() {
       header={
         <TabHeader
           title={greeting}
-          size={greeting.length > MAX_DISPLAY_GREETING_LENGTH ? 'title' : 'display'}
+          size={greeting.length * fontScale > MAX_DISPLAY_GREETING_LENGTH ? 'title' : 'display'}
           subtitle={
             <View className="flex-row flex-wrap items-center gap-x-2">
               <Caption>{formatDate(today, 'weekdayDayMonth')}</Caption>

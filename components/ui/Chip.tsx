@@ -9,11 +9,12 @@ interface ChipProps extends Omit<PressableProps, 'children'> {
   label: string;
   icon?: IconName;
   leading?: ReactNode;
+  size?: 'body' | 'caption';
   /** Leave undefined for a chip that is an action and not a choice. */
   isSelected?: boolean;
 }
 
-export function Chip({ label, icon, leading, isSelected, className, ...props }: ChipProps) {
+export function Chip({ label, icon, leading, size, isSelected, className, ...props }: ChipProps) {
   const color = isSelected ? 'onPrimary' : 'foreground';
   return (
     <Touchable
@@ -29,7 +30,7 @@ export function Chip({ label, icon, leading, isSelected, className, ...props }: 
     >
       {leading}
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text weight="medium" color={color} className="shrink">
+      <Text size={size} weight="medium" color={color} className="shrink">
         {label}
       </Text>
     </Touchable>

@@ -11,7 +11,7 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, term, trailing }: SectionHeadingProps) {
   return (
-    <View className="flex-row items-center justify-between gap-3 pt-2">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pt-2">
       <TermButton term={term} className="shrink flex-row items-center gap-1.5">
         <Heading className="shrink">{title}</Heading>
         {term && <InfoIcon />}

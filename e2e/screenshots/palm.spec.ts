@@ -122,8 +122,12 @@ defineScene('palm-blocked', async ({ page, t, captureScreen }) => {
 
   await page.goto('/palm');
   await page.evaluate(() => {
-    navigator.mediaDevices.getUserMedia = () =>
-      Promise.reject(new DOMException('The camera is in use', 'NotReadableError'));
+    const openCamera = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    // The permission request passes `video: true`; the preview passes constraints.
+    navigator.mediaDevices.getUserMedia = (constraints) =>
+      constraints?.video === true
+        ? openCamera(constraints)
+        : Promise.reject(new DOMException('The camera is in use', 'NotReadableError'));
   });
   await getButton(t('palm.home.scan')).click();
   await expect(page.getByText(t('palm.capture.unavailable.title'))).toBeVisible();

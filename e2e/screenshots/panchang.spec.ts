@@ -7,6 +7,7 @@ async function openPanchang(page: Page, query: string, now = '2027-01-10T04:11:0
   await page.clock.setSystemTime(now);
   await page.goto(`/panchang?${query}`);
   await expect(page.getByRole('radiogroup').first()).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
 }
 
 defineScene('panchang-day', async ({ page, t, captureScreen }) => {

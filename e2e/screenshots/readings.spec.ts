@@ -15,7 +15,7 @@ defineScene('readings-free', async ({ page, t, captureScreen }) => {
   const { people } = await signIn(page, { people: [ASHA, ROHAN] });
   await page.goto('/readings');
   await expect(page.getByText(t('readings.list.emptyTitle'))).toBeVisible();
-  await captureScreen('1-list');
+  await captureScreen('1-list', 950);
   await press(t('readings.kinds.natal.title'));
   await expect(page.getByText(t('readings.inside'))).toBeVisible();
   await captureScreen('2-locked');
@@ -51,6 +51,7 @@ defineScene('readings', async ({ page, t, language, captureScreen }) => {
     if (kind !== 'natal') await press(t('common.back'));
   }
   await press(t('readings.sections.work'));
+  await expect(page.getByRole('heading', { name: t('readings.sections.work') })).toBeInViewport();
   await captureScreen('2-section');
   await press(t('glossary.mahadasha.name'));
   await captureScreen('3-source');

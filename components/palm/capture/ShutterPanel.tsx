@@ -37,7 +37,13 @@ export function ShutterPanel({
     >
       <View>
         {/* One line, because a change of height would move the guide while the user aims. */}
-        <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit className="text-center">
+        <Text
+          weight="semibold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+          className="text-center"
+        >
           {advice}
         </Text>
         <Caption className="text-center">

@@ -17,7 +17,7 @@ export function MountMap({ analysis, rows }: { analysis: PalmAnalysis; rows?: Co
   const frame = { width, height: width / ASPECT_RATIO };
   const layout = computePalmLayout(analysis, frame);
   return (
-    <View aria-hidden className="self-end pt-2">
+    <View aria-hidden className="pt-2">
       <Svg {...frame}>
         <HandSilhouette landmarks={analysis.landmarks} layout={layout} />
         <PalmLines lines={analysis.lines} layout={layout} isMuted />

@@ -4,6 +4,8 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Heading } from '@/components/ui/Text';
 import type { CombinedRow } from '@/lib/api/hand-and-stars';
 import type { PalmAnalysis } from '@/lib/api/scans';
+import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { mergeClasses } from '@/lib/theme/class-names';
 import { MountMap } from './MountMap';
 
 interface ReportHeroProps {
@@ -14,10 +16,18 @@ interface ReportHeroProps {
 }
 
 export function ReportHero({ title, analysis, rows, children }: ReportHeroProps) {
+  const isNarrow = useIsLayoutNarrow();
   return (
-    <HeroCard className="flex-row items-center gap-2 py-0 pl-2 pr-3">
-      <MountMap analysis={analysis} rows={rows} />
-      <View className="flex-1 gap-2 py-4">
+    <HeroCard
+      className={mergeClasses(
+        'items-center py-0',
+        isNarrow ? 'flex-col-reverse gap-0' : 'flex-row pl-2 pr-3',
+      )}
+    >
+      <View className={isNarrow ? undefined : 'self-end'}>
+        <MountMap analysis={analysis} rows={rows} />
+      </View>
+      <View className={mergeClasses('gap-2', isNarrow ? 'w-full pt-4' : 'flex-1 py-4')}>
         <Heading>{title}</Heading>
         {children}
       </View>

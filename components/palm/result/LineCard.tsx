@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -20,13 +20,10 @@ interface LineTabsProps {
 export function LineTabs({ lines, selectedType, onSelect }: LineTabsProps) {
   const { t } = useI18n();
   return (
-    <ScrollView
-      horizontal
+    <View
       role="radiogroup"
       aria-label={t('palm.result.lineChoice')}
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="grow gap-1.5 px-4"
+      className="flex-row flex-wrap gap-1"
     >
       {lines.map(({ type, found }) => (
         <Chip
@@ -35,10 +32,11 @@ export function LineTabs({ lines, selectedType, onSelect }: LineTabsProps) {
           leading={<LineDot type={type} isFound={found} />}
           isSelected={type === selectedType}
           onPress={() => onSelect(type)}
-          className="grow gap-1 px-2"
+          size="caption"
+          className="grow gap-1 px-1"
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
@@ -51,7 +49,7 @@ interface TraitMeterProps {
 
 function TraitMeter({ label, level, fraction, type }: TraitMeterProps) {
   return (
-    <View accessible className="flex-1 gap-1">
+    <View accessible className="flex-1 justify-between gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Caption>{label}</Caption>
         <Text size="caption" weight="semibold">

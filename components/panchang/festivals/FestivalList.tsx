@@ -1,12 +1,17 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { ListCard, ListRow } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
 import { formatFestivalBasis, formatFestivalName } from '@/lib/i18n/festival-labels';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { isAnnualFestival, type Festival } from '@/lib/panchang/festivals';
 import { DateTile } from '../DateTile';
 import { useCityClock } from '../use-city-clock';
 import { FestivalSheet } from './FestivalSheet';
+
+/** Their names already state the month and the tithi. */
+const KEYS_NAMED_BY_TITHI: readonly Festival['key'][] = ['purnima', 'amavasya', 'kartikaPurnima'];
 
 interface FestivalRowProps {
   festival: Festival;
@@ -29,8 +34,7 @@ function FestivalRow({ festival, isToday, onPress }: FestivalRowProps) {
     if (festival.calendar === 'lunar' && festival.moonrise) {
       return t('festivals.moonriseSummary', { time: clock.formatInstant(festival.moonrise) });
     }
-    // Their names already state the month and the tithi.
-    if (festival.key === 'purnima' || festival.key === 'amavasya') {
+    if (festival.calendar === 'lunar' && KEYS_NAMED_BY_TITHI.includes(festival.key)) {
       return t('festivals.tithiSummary', { time: clock.formatInstant(festival.tithi.end) });
     }
     return formatFestivalBasis(formatter, festival);
@@ -38,7 +42,14 @@ function FestivalRow({ festival, isToday, onPress }: FestivalRowProps) {
 
   return (
     <ListRow
-      title={formatFestivalName(formatter, festival)}
+      title={
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text weight="semibold" className="shrink">
+            {formatFestivalName(formatter, festival)}
+          </Text>
+          {isToday && <Badge label={t('common.today')} color="primary" />}
+        </View>
+      }
       subtitle={describeFestival()}
       leading={
         <DateTile
@@ -47,7 +58,6 @@ function FestivalRow({ festival, isToday, onPress }: FestivalRowProps) {
           color={isAnnualFestival(festival) ? 'accent' : 'mutedForeground'}
         />
       }
-      trailing={isToday ? <Badge label={t('common.today')} color="primary" /> : undefined}
       onPress={onPress}
     />
   );

@@ -109,7 +109,7 @@ export function MonthGrid({
           onChange={onChangeMonth}
           className="min-h-11 flex-1 items-center justify-center"
         >
-          <Text size="title" weight="serif" className="text-center">
+          <Text size="title" weight="serif" maxFontSizeMultiplier={1.15} className="text-center">
             {formatDate(dateInMonth, 'longMonthYear')}
           </Text>
         </DatePickerButton>

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Person } from '@/lib/api/people';
+import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { isMuhuratRange, MAX_MUHURAT_DAY_COUNT } from '@/lib/panchang/muhurat';
 import { MUHURAT_EVENT_TYPES, type MuhuratEventType } from '@/lib/panchang/muhurat-rules';
@@ -23,8 +24,13 @@ const NO_PERSON = 'none';
 
 function EventTypeField({ form }: { form: MuhuratForm }) {
   const { t } = useI18n();
+  const isNarrow = useIsLayoutNarrow();
   return (
-    <View role="radiogroup" aria-label={t('muhurat.occasion')} className="flex-row gap-1.5">
+    <View
+      role="radiogroup"
+      aria-label={t('muhurat.occasion')}
+      className="flex-row flex-wrap gap-1.5"
+    >
       {MUHURAT_EVENT_TYPES.map((eventType) => {
         const isSelected = eventType === form.eventType;
         return (
@@ -34,7 +40,8 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
             aria-checked={isSelected}
             onPress={() => form.setEventType(eventType)}
             className={mergeClasses(
-              'flex-1 items-center justify-center gap-0.5 rounded-card border py-2',
+              'grow items-center gap-0.5 rounded-card border py-2',
+              isNarrow ? 'basis-[45%]' : 'basis-[20%]',
               isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
             )}
           >
@@ -47,7 +54,6 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
               size="caption"
               weight="semibold"
               color={isSelected ? 'onPrimary' : 'foreground'}
-              maxFontSizeMultiplier={1.15}
               className="text-center"
             >
               {t(`muhurat.events.${eventType}`)}
@@ -78,16 +84,15 @@ function RangeField({ form }: { form: MuhuratForm }) {
           <DatePickerButton
             key={bound.label}
             {...bound}
-            className={mergeClasses(
-              'flex-1 flex-row items-center border-border px-3 py-2',
-              index > 0 && 'border-l',
-            )}
+            className={mergeClasses('flex-1 border-border px-3 py-2', index > 0 && 'border-l')}
           >
-            <View className="flex-1">
+            <View className="flex-row items-center justify-between">
               <Caption>{bound.label}</Caption>
-              <Text weight="semibold">{formatDate(bound.date)}</Text>
+              <Icon name="chevron-down" size={16} color="mutedForeground" />
             </View>
-            <Icon name="chevron-down" size={16} color="mutedForeground" />
+            <Text weight="semibold" maxFontSizeMultiplier={1.15}>
+              {formatDate(bound.date)}
+            </Text>
           </DatePickerButton>
         ))}
       </Card>

@@ -5,7 +5,7 @@ export const ask = {
   modes: { chat: 'Birth chart', prashna: 'Prashna' },
   composer: {
     label: 'Your question',
-    placeholders: { chat: 'Ask in English or Hindi', prashna: 'Ask one clear question' },
+    placeholders: { chat: 'Ask a question', prashna: 'Ask one question' },
     send: 'Send question',
     length: '%{length} of %{limit} characters',
     tooLong: 'A question can have up to %{limit} characters. This one has %{length}.',
@@ -13,7 +13,7 @@ export const ask = {
   intro: {
     chat: {
       title: 'What is on your mind?',
-      message: 'Ask in your own words. Each answer names the planets and periods behind it.',
+      message: 'Ask in English or Hindi. Each answer names the planets and periods behind it.',
     },
     prashna: {
       title: 'One question, one moment',
@@ -25,7 +25,7 @@ export const ask = {
     city: 'Asking from %{city}',
     chooseCity: 'Where are you now?',
     chartTitle: 'Prashna',
-    moment: '%{date}, %{time} · %{place}',
+    moment: '%{date}, %{time}',
     showChart: 'Show the chart',
     hideChart: 'Hide the chart',
   },
@@ -45,10 +45,10 @@ export const ask = {
   },
   showEarlier: 'Show earlier questions',
   pending: { chat: 'Reading the chart…', prashna: 'Reading the sky of this moment…' },
-  offline: 'Asking needs a connection. Earlier answers stay here to read.',
+  offline: 'Asking needs a connection.',
   failed: 'Trying again never uses a second question.',
   quotaUsed: { message: 'You have no questions left on this plan.', action: 'See plans' },
-  helplineNote: 'If things feel heavy, Tele-MANAS counsellors listen for free, day and night.',
+  helplineNote: 'If things feel heavy, Tele-MANAS (14416) listens for free, day and night.',
   earlierDetails: 'Based on earlier birth details',
   notCharged: 'No question used',
   refused: {

@@ -77,7 +77,7 @@ export const palm = {
     title: 'Reading the palm',
     uploading: 'Sending the photo',
     analyzing: 'Finding the lines',
-    queued: 'Many scans right now. Yours is waiting',
+    queued: 'Busy right now. Your scan is in line',
   },
   failure: {
     retake: 'Take another photo',
