@@ -18,6 +18,13 @@ test('formatDate marks a shortened Hindi month', () => {
   expect(FORMATTERS.hi.formatDate('1992-08-14')).toBe('14 अग॰ 1992');
 });
 
+test.each([
+  ['en', 'Friday, 30 December'],
+  ['hi', 'शुक्रवार, 30 दिसंबर'],
+])('formatDate in %s names the weekday', (language, expectedText) => {
+  expect(FORMATTERS[language].formatDate('2011-12-30', 'weekdayDayMonth')).toBe(expectedText);
+});
+
 test('formatList joins the last item with a conjunction', () => {
   expect(FORMATTERS.en.formatList(['Sun', 'Mars', 'Venus'])).toBe('Sun, Mars and Venus');
 });

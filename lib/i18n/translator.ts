@@ -21,15 +21,31 @@ export type MessageValues = Record<string, string | number>;
 /** Looks up `key`, fills its `%{name}` placeholders, and selects a plural form by `count`. */
 export type Translate = (key: MessageKey, values?: MessageValues) => string;
 
+/** One pass, so that a placeholder typed into a person's name stays text. */
+function fillPlaceholders(message: string, values: MessageValues): string {
+  return message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
+    String(values[name] ?? placeholder),
+  );
+}
+
 const i18n = new I18n();
 // Assigned directly because the constructor deep-copies the catalogues at start-up.
 i18n.translations = { en, hi };
-// One pass, so that a placeholder typed into a person's name stays text.
-i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) =>
-    String(values[name] ?? placeholder),
-  );
+i18n.interpolate = (_i18n, message, values) => fillPlaceholders(message, values);
 
 export function createTranslate(language: Language): Translate {
-  return (key, values) => i18n.t(key, { ...values, locale: language });
+  // Without this cache, lookups in i18n-js take a quarter of a report's build time.
+  const messagesByKey = new Map<MessageKey, string>();
+
+  function getMessage(key: MessageKey): string {
+    const message = messagesByKey.get(key) ?? i18n.t(key, { locale: language });
+    messagesByKey.set(key, message);
+    return message;
+  }
+
+  return (key, values) => {
+    if (!values) return getMessage(key);
+    if ('count' in values) return i18n.t(key, { ...values, locale: language });
+    return fillPlaceholders(getMessage(key), values);
+  };
 }

@@ -1,6 +1,7 @@
 import { toLocalDateTime } from '@/lib/geo/time-zone';
 import type { BirthChart, Interval } from '@/lib/jyotish/chart-types';
-import type { DateStyle, Formatter } from '../formatter';
+import type { DateStyle } from '../dates';
+import type { Formatter } from '../formatter';
 
 export type ChartDateStyle = DateStyle | 'year';
 
