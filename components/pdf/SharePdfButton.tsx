@@ -12,14 +12,18 @@ function waitForRender(): Promise<void> {
   return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 
+interface SharePdfButtonProps {
+  createDocument: () => PdfDocument | Promise<PdfDocument>;
+}
+
 /** A header button that builds a report when tapped and opens it in the share sheet. */
-export function SharePdfButton({ createDocument }: { createDocument: () => PdfDocument }) {
+export function SharePdfButton({ createDocument }: SharePdfButtonProps) {
   const { t } = useI18n();
   const { pdfSharer } = useServices();
   const sharePdf = useMutation({
     mutationFn: async () => {
       await waitForRender();
-      await pdfSharer.share(createDocument());
+      await pdfSharer.share(await createDocument());
     },
   });
   return (

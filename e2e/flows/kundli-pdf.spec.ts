@@ -42,7 +42,7 @@ for (const formatter of Object.values(FORMATTERS)) {
       page,
     }, testInfo) => {
       const chart = computeBirthChart(toBirthDetails(person));
-      const { html } = createKundliReport(formatter, {
+      const { html } = await createKundliReport(formatter, {
         person,
         chart,
         chartStyle: person.chartStyle,

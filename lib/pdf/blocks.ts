@@ -73,6 +73,14 @@ export function createNote(text: string): Block {
   };
 }
 
+/** Terms with their meanings, one to a line. */
+export function createKey(entries: readonly PdfFact[]): Block {
+  return {
+    content: html`${entries.map(({ label, value }) => html`<p class="muted"><b>${label}</b> · ${value}</p>`)}`,
+    height: sumValues(entries.map(({ label, value }) => estimateTextHeight(`${label} · ${value}`))),
+  };
+}
+
 /** A titled passage, with `aside` at the right of the title and `footnote` in muted text below. */
 export function createEntry({
   title,
@@ -105,7 +113,7 @@ export function createFactGrid(facts: readonly PdfFact[]): Block {
   };
 }
 
-/** Split a table that is taller than a page with `splitIntoChunks`. */
+/** A table is never split, so it must fit on one page. */
 export function createTable(
   columns: readonly string[],
   rows: readonly (readonly string[])[],

@@ -2,6 +2,7 @@ import type { ChartStyle } from '../../chart-drawing/frames';
 import { MARKS } from '../../chart-drawing/label-text';
 import {
   describeChalitExtent,
+  describeMoon,
   describePosition,
   formatChartTitle,
   formatLongitude,
@@ -19,13 +20,18 @@ import { HOUSES, type Planet } from '../../jyotish/zodiac';
 import {
   createColumns,
   createFigure,
+  createGroup,
   createHeading,
+  createKey,
+  createNote,
   createParagraph,
   createTable,
   splitIntoChunks,
   type Block,
 } from '../blocks';
 import { renderChartSvg } from '../chart-svg';
+
+const AVASTHA_SYSTEMS = ['baladi', 'jagradadi', 'deeptadi'] as const;
 
 export function createChartFigure(
   formatter: Formatter,
@@ -46,19 +52,19 @@ export function createMarkLegend({ t }: Formatter, style: ChartStyle): Block {
   const marks = MARKS.map(
     (mark) => `${t(`kundli.marks.${mark}.symbol`)} ${t(`kundli.marks.${mark}.name`)}`,
   );
-  return createParagraph(`${marks.join(' · ')}. ${t(`pdf.kundli.styleNotes.${style}`)}`, {
+  return createParagraph([...marks, t(`pdf.kundli.styleNotes.${style}`)].join(' · '), {
     isMuted: true,
   });
 }
 
-/** Every chart but D1, which is on the cover. */
+/** D1 is on the cover, and without a birth time it is also the Moon chart. */
 export function createChartBlocks(
   formatter: Formatter,
   chart: BirthChart,
   style: ChartStyle,
 ): Block[] {
   const figures = listChartKinds(chart)
-    .filter((kind) => kind !== 'd1')
+    .filter((kind) => kind !== 'd1' && (kind !== 'moon' || chart.ascendant !== null))
     .map((kind) => createChartFigure(formatter, chart, kind, style));
   return [
     createHeading(formatter.t('kundli.sections.charts'), { startsPage: true }),
@@ -97,7 +103,7 @@ function createPositionTable(formatter: Formatter, chart: BirthChart): Block {
 
 function createConditionTable({ t }: Formatter, chart: BirthChart): Block {
   function createRow(planet: PlanetPosition) {
-    const { baladi, jagradadi, deeptadi } = computeAvasthas(planet, chart.planets);
+    const avasthas = computeAvasthas(planet, chart.planets);
     const marks = [
       planet.isRetrograde && t('kundli.marks.retrograde.name'),
       planet.isCombust && t('kundli.marks.combust.name'),
@@ -106,13 +112,13 @@ function createConditionTable({ t }: Formatter, chart: BirthChart): Block {
     return [
       t(`zodiac.bodies.${planet.body}`),
       planet.dignity ? t(`zodiac.dignities.${planet.dignity}`) : '–',
-      ...[baladi, jagradadi, deeptadi].map((avastha) =>
+      ...AVASTHA_SYSTEMS.map((system) => avasthas[system]).map((avastha) =>
         avastha ? t(`interpretations.avasthas.${avastha}.name`) : '–',
       ),
       marks.filter(Boolean).join(', '),
     ];
   }
-  const termColumns = (['dignity', 'baladi', 'jagradadi', 'deeptadi'] as const).map((term) =>
+  const termColumns = (['dignity', ...AVASTHA_SYSTEMS] as const).map((term) =>
     t(`glossary.${term}.name`),
   );
   return createTable(
@@ -121,13 +127,35 @@ function createConditionTable({ t }: Formatter, chart: BirthChart): Block {
   );
 }
 
+/** Explains each avastha in the table, because names such as Mrita would otherwise alarm. */
+function createAvasthaKey({ t }: Formatter, { planets }: BirthChart): Block {
+  const avasthas = planets.map((planet) => computeAvasthas(planet, planets));
+  const names = AVASTHA_SYSTEMS.flatMap((system) => avasthas.flatMap((item) => item[system] ?? []));
+  return createKey(
+    [...new Set(names)].map((name) => ({
+      label: t(`interpretations.avasthas.${name}.name`),
+      value: t(`interpretations.avasthas.${name}.meaning`),
+    })),
+  );
+}
+
 export function createPlanetBlocks(formatter: Formatter, chart: BirthChart): Block[] {
   const { t } = formatter;
   return [
-    createHeading(t('kundli.sections.planets'), { startsPage: true }),
+    createHeading(t('kundli.sections.planets'), { startsPage: chart.ascendant !== null }),
     createPositionTable(formatter, chart),
-    createHeading(t('pdf.kundli.conditions')),
-    createConditionTable(formatter, chart),
+    ...(chart.ascendant
+      ? []
+      : [
+          createNote(
+            `${t('zodiac.bodies.moon')}: ${t('kundli.unknownTime.moonRange', describeMoon(formatter, chart))}`,
+          ),
+        ]),
+    createGroup([
+      createHeading(t('pdf.kundli.conditions')),
+      createConditionTable(formatter, chart),
+      createAvasthaKey(formatter, chart),
+    ]),
   ];
 }
 

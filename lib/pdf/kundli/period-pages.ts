@@ -1,5 +1,5 @@
 import { createChartDates } from '../../i18n/descriptions/chart-dates';
-import { formatDashaBalance } from '../../i18n/descriptions/dashas';
+import { describeDashaMethod, formatDashaBalance } from '../../i18n/descriptions/dashas';
 import { describeSadeSatiPeriod, describeSadeSatiStatus } from '../../i18n/descriptions/sade-sati';
 import type { Formatter } from '../../i18n/formatter';
 import type { BirthChart } from '../../jyotish/chart-types';
@@ -13,7 +13,7 @@ import {
   type DashaSystem,
 } from '../../jyotish/dasha';
 import { containsInstant } from '../../jyotish/intervals';
-import { computeSadeSatiTimeline } from '../../jyotish/sade-sati';
+import { computeSadeSatiTimeline, type SaturnCycle } from '../../jyotish/sade-sati';
 import {
   computeDashaUncertaintyYears,
   getMoonSignIndex,
@@ -31,8 +31,6 @@ import {
   type Block,
 } from '../blocks';
 
-const SATURN_ROWS_PER_TABLE = 18;
-
 function createDashaSystemBlocks(
   formatter: Formatter,
   chart: BirthChart,
@@ -46,6 +44,7 @@ function createDashaSystemBlocks(
   const heading = createHeading(t(`glossary.${system}.name`), {
     startsPage: chart.ascendant !== null,
   });
+  const methodNote = createParagraph(describeDashaMethod(formatter), { isMuted: true });
   const formatLord = (period: DashaPeriod) => t(`zodiac.bodies.${period.lord}`);
   const formatRowTitle = (period: DashaPeriod) =>
     containsInstant(period, now)
@@ -65,7 +64,10 @@ function createDashaSystemBlocks(
             count: Math.ceil(computeDashaUncertaintyYears(chart, system)),
           }),
         ),
-        createTable([t('glossary.mahadasha.name'), t('pdf.kundli.dates')], rows),
+        createTable([t('glossary.mahadasha.name'), t('pdf.kundli.dates')], rows, {
+          hasEqualColumns: true,
+        }),
+        methodNote,
       ]),
     ];
   }
@@ -87,6 +89,7 @@ function createDashaSystemBlocks(
   return [
     heading,
     createParagraph(summary),
+    methodNote,
     ...splitIntoChunks(antardashaTables, 3).map((tables) => createColumns(tables, 3)),
   ];
 }
@@ -98,6 +101,22 @@ export function createDashaBlocks(formatter: Formatter, chart: BirthChart, now: 
   ];
 }
 
+function createCycleTable(formatter: Formatter, chart: BirthChart, cycle: SaturnCycle): Block {
+  const { t } = formatter;
+  const years = createChartDates(formatter, chart).formatRange(cycle, 'year');
+  const columns = [
+    `${t(`glossary.${cycle.kind}.name`)} ${years}`,
+    t('pdf.kundli.position'),
+    t('pdf.kundli.dates'),
+    t('pdf.kundli.state'),
+  ];
+  const rows = cycle.periods.map((period) => {
+    const { phase, sign, dates, reentry } = describeSadeSatiPeriod(formatter, chart, period);
+    return [phase, sign, dates, reentry ?? ''];
+  });
+  return createTable(columns, rows, { hasEqualColumns: true });
+}
+
 function createSaturnBlocks(
   formatter: Formatter,
   chart: BirthChart,
@@ -107,26 +126,15 @@ function createSaturnBlocks(
   const { t, formatSign } = formatter;
   const timeline = computeSadeSatiTimeline({ moonSignIndex, birthInstant: chart.instant, now });
   const { title, detail } = describeSadeSatiStatus(formatter, chart, timeline, now);
-  const rows = timeline.cycles
-    .flatMap(({ periods }) => periods)
-    .map((period) => {
-      const { phase, sign, dates, reentry } = describeSadeSatiPeriod(formatter, chart, period);
-      return [phase, sign, dates, reentry ?? ''];
-    });
-  const columns = [
-    t('pdf.kundli.phase'),
-    t('pdf.kundli.position'),
-    t('pdf.kundli.dates'),
-    t('pdf.kundli.state'),
-  ];
+  const heading = createHeading(
+    `${t('glossary.sadeSati.name')} · ${t('kundliSections.shared.moonIn', { sign: formatSign(moonSignIndex) })}`,
+  );
   return [
-    createHeading(
-      `${t('glossary.sadeSati.name')} · ${t('kundliSections.shared.moonIn', { sign: formatSign(moonSignIndex) })}`,
-    ),
-    createEntry({ title, paragraphs: [detail] }),
-    ...splitIntoChunks(rows, SATURN_ROWS_PER_TABLE).map((chunk) =>
-      createTable(columns, chunk, { hasEqualColumns: true }),
-    ),
+    {
+      ...createGroup([heading, createEntry({ title, paragraphs: [detail] })]),
+      staysWithNext: true,
+    },
+    ...timeline.cycles.map((cycle) => createCycleTable(formatter, chart, cycle)),
   ];
 }
 

@@ -12,7 +12,7 @@ import { checkManglik } from '../../jyotish/manglik';
 import { getMoonSignIndex, listMoonSignCharts } from '../../jyotish/sensitivity';
 import { findYogas } from '../../jyotish/yogas';
 import { HOUSES } from '../../jyotish/zodiac';
-import { createEntry, createHeading, createParagraph, type Block } from '../blocks';
+import { createEntry, createGroup, createHeading, createParagraph, type Block } from '../blocks';
 
 export function createHouseBlocks(formatter: Formatter, chart: BirthChart): Block[] {
   const diagram = buildChartDiagram(chart, 'd1');
@@ -45,12 +45,11 @@ function createYogaBlocks(
     const { name, formation, meaning } = describeYoga(formatter, chart, yoga);
     return createEntry({ title: name, paragraphs: [meaning], footnote: formation });
   });
+  const heading = createHeading(t('kundliSections.yogas.yogasTitle') + headingSuffix);
+  const unknownTimeNote = createParagraph(t('kundliSections.yogas.unknownTime'), { isMuted: true });
   return [
-    createHeading(t('kundliSections.yogas.yogasTitle') + headingSuffix),
+    chart.ascendant ? heading : { ...createGroup([heading, unknownTimeNote]), staysWithNext: true },
     ...(entries.length > 0 ? entries : [createParagraph(t('kundliSections.yogas.noneFound'))]),
-    ...(chart.ascendant
-      ? []
-      : [createParagraph(t('kundliSections.yogas.unknownTime'), { isMuted: true })]),
   ];
 }
 
@@ -65,7 +64,7 @@ function createDoshaBlocks(
   return [
     createHeading(t('kundliSections.yogas.doshasTitle') + headingSuffix),
     createEntry({
-      title: `${t('match.manglik.title')} · ${manglik.status}`,
+      title: manglik.status,
       paragraphs: [...manglik.reasons, ...manglik.cancellations],
       footnote: manglik.notes.join(' '),
     }),

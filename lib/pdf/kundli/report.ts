@@ -11,7 +11,6 @@ import {
   listGhatakRows,
 } from '../../i18n/descriptions/chakras';
 import { createChartDates } from '../../i18n/descriptions/chart-dates';
-import { describeDashaMethod } from '../../i18n/descriptions/dashas';
 import type { Formatter } from '../../i18n/formatter';
 import type { BirthChart } from '../../jyotish/chart-types';
 import { formatPlaceName } from '../../people/person';
@@ -37,12 +36,18 @@ import { createDashaBlocks, createSadeSatiBlocks } from './period-pages';
 import { createHouseBlocks, createYogaAndDoshaBlocks } from './reading-pages';
 
 const COVER_CHART_SIZE = 470;
+/** Leaves room for the note on an unknown birth time, under a name of three lines. */
+const SMALL_COVER_CHART_SIZE = 410;
 
 interface KundliReportInput {
   person: Person;
   chart: BirthChart;
   chartStyle: ChartStyle;
   now: Date;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
 }
 
 function createCoverBlocks(
@@ -61,7 +66,13 @@ function createCoverBlocks(
         formatPlaceName(person, formatter),
       ],
     }),
-    createChartFigure(formatter, chart, 'd1', chartStyle, COVER_CHART_SIZE),
+    createChartFigure(
+      formatter,
+      chart,
+      'd1',
+      chartStyle,
+      chart.ascendant ? COVER_CHART_SIZE : SMALL_COVER_CHART_SIZE,
+    ),
     createMarkLegend(formatter, chartStyle),
     createFactGrid([
       {
@@ -97,26 +108,35 @@ function createMethodBlocks(formatter: Formatter, { chart, now }: KundliReportIn
   return [
     createHeading(t('kundli.method.title')),
     createFactGrid(describeMethod(formatter, chart)),
-    createParagraph(describeDashaMethod(formatter), { isMuted: true }),
     createNote(`${t('common.disclaimer')} ${t('pdf.kundli.preparedOn', { date })}`),
   ];
 }
 
-export function createKundliReport(formatter: Formatter, input: KundliReportInput): PdfDocument {
+/** Yields after each section, so that no tap waits for the whole report. */
+export async function createKundliReport(
+  formatter: Formatter,
+  input: KundliReportInput,
+): Promise<PdfDocument> {
   const { person, chart, chartStyle, now } = input;
-  const blocks = [
-    ...createCoverBlocks(formatter, input),
-    ...createChakraBlocks(formatter, input),
-    ...createChartBlocks(formatter, chart, chartStyle),
-    ...createPlanetBlocks(formatter, chart),
-    ...createDashaBlocks(formatter, chart, now),
-    ...(chart.ascendant
-      ? [...createHouseBlocks(formatter, chart), ...createChalitBlocks(formatter, chart)]
-      : []),
-    ...createYogaAndDoshaBlocks(formatter, chart, person.gender),
-    ...createSadeSatiBlocks(formatter, chart, now),
-    createGroup(createMethodBlocks(formatter, input)),
+  const sectionBuilders = [
+    () => createCoverBlocks(formatter, input),
+    () => createChakraBlocks(formatter, input),
+    () => createChartBlocks(formatter, chart, chartStyle),
+    () => createPlanetBlocks(formatter, chart),
+    () => createDashaBlocks(formatter, chart, now),
+    () =>
+      chart.ascendant
+        ? [...createHouseBlocks(formatter, chart), ...createChalitBlocks(formatter, chart)]
+        : [],
+    () => createYogaAndDoshaBlocks(formatter, chart, person.gender),
+    () => createSadeSatiBlocks(formatter, chart, now),
+    () => [createGroup(createMethodBlocks(formatter, input))],
   ];
+  const blocks: Block[] = [];
+  for (const buildSection of sectionBuilders) {
+    blocks.push(...buildSection());
+    await yieldToEventLoop();
+  }
   return {
     fileName: createPdfFileName('Kundli', person.name),
     html: renderDocument(formatter, `${formatter.t('pdf.kundli.title')} · ${person.name}`, blocks),
