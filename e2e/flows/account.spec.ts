@@ -10,6 +10,7 @@ import {
   signIn,
   test,
 } from '../support/app';
+import { API_URL } from '../support/environment';
 import { acceptTerms, signUp } from '../support/sign-in';
 
 const TEN_PEOPLE = [
@@ -72,6 +73,29 @@ test('signing out leaves no birth details on the phone', async ({ page }) => {
   await page.getByRole('button', { name: 'Yes, sign out' }).click();
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
   await expect.poll(readStorage).not.toContain(ASHA.birthDate);
+});
+
+test('signing out does not wait for a stalled network', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/settings');
+  await page.route(`${API_URL}/auth/sign-out`, () => undefined);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  // Well below the request timeout of 15 s.
+  await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible({
+    timeout: 8000,
+  });
+});
+
+test('signing out revokes the token', async ({ page }) => {
+  const { token } = await signIn(page);
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Yes, sign out' }).click();
+  const headers = { Authorization: `Bearer ${token}` };
+  await expect
+    .poll(async () => (await page.request.get(`${API_URL}/me`, { headers })).status())
+    .toBe(401);
 });
 
 test('a password that was set in Settings signs in', async ({ page }) => {

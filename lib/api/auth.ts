@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { IdentityCredential } from '@/lib/services/identity';
 import { useServices } from '@/lib/services/services';
-import { endSession, startSession } from '@/lib/stores/session';
+import { endSession, startSession, useSession } from '@/lib/stores/session';
 import { readResponse, useApi, type ApiClient } from './client';
 
 export type CodePurpose = 'signIn' | 'reset';
@@ -60,12 +60,15 @@ export function useSignIn() {
   });
 }
 
-/** Signs out on the phone even when the server cannot be told. */
+/** Signs out on the phone at once, and revokes the token in the background if the server is reached. */
 export function useSignOut() {
   const api = useApi();
   const { tokenStore } = useServices();
   return useMutation({
-    mutationFn: () => readResponse(api.POST('/auth/sign-out')),
-    onSettled: () => endSession(tokenStore, 'signedOut'),
+    mutationFn: () => {
+      const headers = { Authorization: `Bearer ${useSession.getState().token}` };
+      api.POST('/auth/sign-out', { headers }).catch(() => undefined);
+      return endSession(tokenStore, 'signedOut');
+    },
   });
 }
