@@ -46,5 +46,9 @@ export function connectQueriesToDevice() {
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
-  AppState.addEventListener('change', (status) => focusManager.setFocused(status === 'active'));
+  AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active');
+    // iOS sends no network event to an app in the background, so its last state may be stale.
+    if (status === 'active') void NetInfo.refresh();
+  });
 }
