@@ -5,6 +5,14 @@ import { replaceBreakingSpaces } from '@/lib/i18n/city-clock';
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { BirthDetails } from '@/lib/jyotish/chart-types';
 
+/** Titles, and the English initials that Hindi spells out. */
+// prettier-ignore
+const NAME_PREFIXES = new Set([
+  'dr', 'prof', 'mr', 'mrs', 'ms', 'miss', 'shri', 'smt', 'sushri', 'km', 'pt', 'md', 'mohd',
+  'डॉ', 'डा', 'प्रो', 'श्री', 'श्रीमती', 'सुश्री', 'कु', 'पं', 'मो',
+  'बी', 'सी', 'डी', 'जी', 'एच', 'जे', 'के', 'एल', 'एम', 'एन', 'पी', 'आर', 'एस', 'टी', 'वी',
+]);
+
 export function toBirthDetails(person: Person): BirthDetails {
   return {
     birthDate: person.birthDate,
@@ -23,8 +31,10 @@ export function isAdult(
   return getAgeInYears(birthDate, toLocalDateTime(now, tzName).date) >= ADULT_AGE;
 }
 
+/** Returns the first word that is neither a title nor an initial: "Asha" for "Dr. K. Asha Rao". */
 export function getFirstName({ name }: Pick<Person, 'name'>): string {
-  return name.split(' ')[0] ?? name;
+  const words = name.split(/[\s.,॰]+/).filter(Boolean);
+  return words.find((word) => word.length > 1 && !NAME_PREFIXES.has(word.toLowerCase())) ?? name;
 }
 
 export function formatPlaceName(
