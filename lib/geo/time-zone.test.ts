@@ -4,6 +4,7 @@ import timeZoneFixture from '../../test/fixtures/time-zones.json';
 import { REFERENCE_CHARTS } from '../../test/reference-charts';
 import {
   getUtcOffsetMinutes,
+  isSkippedDate,
   isTimeZoneName,
   resolveLocalTime,
   toInstant,
@@ -121,4 +122,13 @@ test.each([
   ['', false],
 ])('isTimeZoneName(%j) is %s', (text, expected) => {
   expect(isTimeZoneName(text)).toBe(expected);
+});
+
+test.each([
+  ['2011-12-29', 'Pacific/Apia', false],
+  ['2011-12-30', 'Pacific/Apia', true],
+  ['2011-12-31', 'Pacific/Apia', false],
+  ['2019-03-10', 'America/Los_Angeles', false],
+])('isSkippedDate for %s in %s is %s', (date, tzName, expected) => {
+  expect(isSkippedDate(date, tzName)).toBe(expected);
 });

@@ -105,6 +105,12 @@ export function toInstant(
   return applyOffset(wallClockMs, exactOffset ?? requestedOffset);
 }
 
+/** Tells whether the zone left out the whole of `date` by moving across the date line. */
+export function isSkippedDate(date: string, tzName: string): boolean {
+  const { instant } = toInstant({ date, time: '12:00', tzName });
+  return toLocalDateTime(instant, tzName).date !== date;
+}
+
 export function getUtcOffsetMinutes(instant: Date, tzName: string): number {
   return findZonePeriod(tzName, instant.getTime()).offsetSeconds / 60;
 }
