@@ -7,7 +7,6 @@ import { toScanParams } from './scans';
 
 export type CombinedReading = components['schemas']['CombinedReading'];
 export type CombinedRow = components['schemas']['CombinedRow'];
-export type Verdict = components['schemas']['Verdict'];
 
 interface ChartInput {
   snapshot: components['schemas']['ChartSnapshot'];

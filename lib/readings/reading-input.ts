@@ -18,7 +18,7 @@ export function listRequestPeople({ person, partner }: ReadingRequest): Person[]
   return partner ? [person, partner] : [person];
 }
 
-function chartPerson(person: Person, day: SnapshotDay) {
+function buildPersonInput(person: Person, day: SnapshotDay) {
   const { id, birthDetailsVersion, gender } = person;
   const chart = computeBirthChart(toBirthDetails(person));
   return {
@@ -28,14 +28,14 @@ function chartPerson(person: Person, day: SnapshotDay) {
 }
 
 export function buildDailyInput(person: Person, day: SnapshotDay): ReadingInput {
-  return { kind: 'daily', person: chartPerson(person, day).input };
+  return { kind: 'daily', person: buildPersonInput(person, day).input };
 }
 
 export function buildReadingInput(request: ReadingRequest, day: SnapshotDay): ReadingInput {
-  const person = chartPerson(request.person, day);
+  const person = buildPersonInput(request.person, day);
   if (request.kind !== 'compatibility') return { kind: request.kind, person: person.input };
 
-  const partner = chartPerson(request.partner, day);
+  const partner = buildPersonInput(request.partner, day);
   const match = buildMatchSnapshot(computeMatch({ bride: person.chart, groom: partner.chart }));
   return { kind: request.kind, person: person.input, partner: partner.input, match };
 }

@@ -55,7 +55,7 @@ function getSourceValues(formatter: Formatter, source: Source): Record<string, s
   };
 }
 
-export function formatSourceLabel(formatter: Formatter, source: Source): string {
+function formatSourceLabel(formatter: Formatter, source: Source): string {
   const { t, formatDate } = formatter;
   const values = getSourceValues(formatter, source);
   switch (source.type) {

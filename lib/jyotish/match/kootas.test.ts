@@ -1,5 +1,10 @@
 import published from '../../../test/fixtures/published-matches.json';
-import { computeKootaScores } from './kootas';
+import { KOOTAS, scoreKoota } from './kootas';
+import { createMoonPair } from './moon-profile';
+
+function computeKootaScores(longitudes) {
+  return KOOTAS.map((name) => scoreKoota(name, createMoonPair(longitudes)));
+}
 
 const listScores = (row) => computeKootaScores(row).map(({ score }) => score);
 

@@ -4,9 +4,7 @@ import { VARNAS, VASHYAS, YONIS, type Gana, type Vashya, type Yoni } from '../mo
 import {
   countNakshatras,
   countSigns,
-  createMoonPair,
   getLordRelation,
-  type MoonLongitudes,
   type MoonPair,
   type MoonProfile,
 } from './moon-profile';
@@ -174,10 +172,4 @@ export function scoreKoota(name: Koota, pair: MoonPair): KootaScore {
 
 export function computeTotal(pair: MoonPair): number {
   return KOOTAS.reduce((total, name) => total + KOOTA_RULES[name].getScore(pair), 0);
-}
-
-/** Returns the eight scores in the order of `KOOTAS`. */
-export function computeKootaScores(longitudes: MoonLongitudes): KootaScore[] {
-  const pair = createMoonPair(longitudes);
-  return KOOTAS.map((name) => scoreKoota(name, pair));
 }
