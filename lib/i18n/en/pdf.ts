@@ -16,7 +16,6 @@ export const pdf = {
     houses: 'The twelve houses',
     dates: 'Dates',
     ends: 'Ends',
-    phase: 'Phase',
     dashaSummary:
       'Balance at birth: %{balance}. Running on %{date}: %{running}. Each table is one mahadasha with its antardashas.',
     preparedOn: 'Prepared on %{date}.',

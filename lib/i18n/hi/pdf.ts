@@ -18,7 +18,6 @@ export const pdf: typeof english = {
     houses: 'बारह भाव',
     dates: 'अवधि',
     ends: 'समाप्ति',
-    phase: 'चरण',
     dashaSummary:
       'जन्म के समय शेष दशा: %{balance}। %{date} को चल रही दशा: %{running}। हर तालिका में एक महादशा और उसकी अंतर्दशाएँ हैं।',
     preparedOn: '%{date} को तैयार की गई।',

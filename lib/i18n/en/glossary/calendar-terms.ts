@@ -93,11 +93,6 @@ export const calendarTerms = {
     name: 'Pitru Paksha',
     meaning: 'The fortnight before Sharad Navratri, set aside for remembering ancestors.',
   },
-  asta: {
-    name: 'Asta',
-    meaning:
-      'The weeks when Jupiter or Venus is hidden by the Sun’s light. Weddings wait until it reappears.',
-  },
   sankranti: { name: 'Sankranti', meaning: 'The moment the Sun enters a new sign, once a month.' },
   bhadra: {
     name: 'Bhadra',
