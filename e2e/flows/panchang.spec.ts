@@ -20,6 +20,15 @@ test("the Panchang of another city and date shows offline, in that city's zone",
   await expect(page.getByText('5:08 – 6:51 pm').first()).toBeVisible();
 });
 
+test('a date that the city skipped is explained and leads to the next day', async ({ page }) => {
+  await page.goto('/panchang?date=2011-12-30');
+  await page.getByRole('button', { name: /^City:/ }).click();
+  await pickCity(page, 'Apia', /Samoa/);
+  await expect(page.getByText('This city had no such date')).toBeVisible();
+  await page.getByRole('button', { name: 'Show the next day' }).click();
+  await expect(page.getByRole('heading', { name: 'Choghadiya' })).toBeVisible();
+});
+
 test('a festival leads to the Panchang of its day', async ({ page }) => {
   await page.goto('/panchang?section=festivals&date=2026-02-01');
   await page.getByRole('button', { name: 'Next month' }).click();

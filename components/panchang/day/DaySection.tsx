@@ -1,7 +1,10 @@
 import { Banner } from '@/components/ui/Banner';
 import { FactColumns } from '@/components/ui/Facts';
+import { EmptyState } from '@/components/ui/States';
 import { addDays } from '@/lib/geo/civil-date';
+import { isSkippedDate } from '@/lib/geo/time-zone';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { useHomeCity } from '@/lib/stores/home-city';
 import { FestivalList } from '../festivals/FestivalList';
 import { useFestivals } from '../festivals/use-festivals';
 import { PanchangHero } from '../PanchangHero';
@@ -24,9 +27,27 @@ interface DaySectionProps {
 
 export function DaySection({ date, today, now, onOpenDay }: DaySectionProps) {
   const { t } = useI18n();
+  const { tzName } = useHomeCity();
   const day = usePanchangDay(date);
   const festivals = useFestivals(date, date);
   const clock = useCityClock(date);
+
+  if (isSkippedDate(date, tzName)) {
+    return (
+      <>
+        <DateStrip date={date} today={today} onSelect={onOpenDay} />
+        <EmptyState
+          icon="calendar-outline"
+          title={t('panchang.skippedDate.title')}
+          message={t('panchang.skippedDate.message')}
+          action={{
+            label: t('panchang.skippedDate.showNextDay'),
+            onPress: () => onOpenDay(addDays(date, 1)),
+          }}
+        />
+      </>
+    );
+  }
 
   return (
     <>

@@ -31,6 +31,11 @@ export const panchang = {
     explanation:
       'Rahu Kaal, Abhijit and Choghadiya need a sunrise and a sunset, so this day has none. The day is counted from %{time}.',
   },
+  skippedDate: {
+    title: 'This city had no such date',
+    message: 'Its calendar skipped this day when it moved across the International Date Line.',
+    showNextDay: 'Show the next day',
+  },
   beforeSunrise: 'Until sunrise at %{time}, the Panchang of the previous day still applies.',
   showPreviousDay: 'Show the previous day',
   periods: {
