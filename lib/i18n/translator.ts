@@ -38,7 +38,7 @@ export function createTranslate(language: Language): Translate {
   const messagesByKey = new Map<MessageKey, string>();
 
   function getMessage(key: MessageKey): string {
-    const message = messagesByKey.get(key) ?? i18n.t(key, { locale: language });
+    const message = messagesByKey.get(key) ?? i18n.t<string>(key, { locale: language });
     messagesByKey.set(key, message);
     return message;
   }
