@@ -61,7 +61,7 @@ export interface TithiOccurrence {
   lunation: Lunation;
   tithiIndex: number;
   span: Span;
-  /** The solar days that the tithi doIntervalsOverlap, in order. */
+  /** The solar days that the tithi overlaps, in order. */
   days: SolarDay[];
 }
 

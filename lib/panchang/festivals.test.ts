@@ -165,4 +165,18 @@ describe('in any year and city', () => {
       PROPERTY_OPTIONS,
     );
   });
+
+  it('lists for the date of any festival what the year lists for it', () => {
+    fc.assert(
+      fc.property(anyYearInput, ({ year, ...location }) => {
+        const festivals = listFestivals({ year, ...location });
+        for (const { date } of festivals) {
+          expect(listFestivalsInRange({ startDate: date, endDate: date, ...location })).toEqual(
+            festivals.filter((festival) => festival.date === date),
+          );
+        }
+      }),
+      { ...PROPERTY_OPTIONS, numRuns: 3 },
+    );
+  });
 });

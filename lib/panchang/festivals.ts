@@ -37,10 +37,12 @@ import {
   getCivilDate,
   type SolarCalendar,
 } from './solar-day';
-import { toInterval, type Interval, type Span } from './span';
+import { getTimeAtFraction, toInterval, type Interval, type Span } from './span';
 
 /** No rule places a festival further than this from its tithi or sankranti. */
 const SEARCH_MARGIN_DAYS = 3;
+/** No part of a tithi is further than this from where uniform motion would put its middle. */
+const MEAN_TITHI_ERROR_DAYS = 2;
 
 export interface LunarFestival {
   calendar: 'lunar';
@@ -168,21 +170,36 @@ function createLunarFestival(
   };
 }
 
+/** Tells, without finding the tithi, whether it can overlap `range`. */
+function isTithiNear(lunation: Lunation, tithiIndex: number, range: Span): boolean {
+  const meanTime = getTimeAtFraction(lunation, (tithiIndex + 0.5) / 30);
+  return (
+    range.start - MEAN_TITHI_ERROR_DAYS < meanTime && meanTime < range.end + MEAN_TITHI_ERROR_DAYS
+  );
+}
+
+function listObservances(lunation: Lunation) {
+  return [
+    ...ANNUAL_KEYS.filter((key) => isObservedInLunation(key, lunation)).map((key) => ({
+      key,
+      observance: ANNUAL_FESTIVALS[key],
+    })),
+    ...MONTHLY_KEYS.flatMap((key) => MONTHLY_VRATS[key].map((observance) => ({ key, observance }))),
+  ];
+}
+
 function listLunarFestivals(
-  lunation: Lunation,
+  range: Span,
   calendar: SolarCalendar,
   monthSystem: MonthSystem,
 ): LunarFestival[] {
-  return [
-    ...ANNUAL_KEYS.filter((key) => isObservedInLunation(key, lunation)).map((key) =>
-      createLunarFestival(key, ANNUAL_FESTIVALS[key], lunation, calendar, monthSystem),
-    ),
-    ...MONTHLY_KEYS.flatMap((key) =>
-      MONTHLY_VRATS[key].map((observance) =>
+  return listLunations(range).flatMap((lunation) =>
+    listObservances(lunation)
+      .filter(({ observance }) => isTithiNear(lunation, observance.tithiIndex, range))
+      .map(({ key, observance }) =>
         createLunarFestival(key, observance, lunation, calendar, monthSystem),
       ),
-    ),
-  ];
+  );
 }
 
 function listSolarFestivals(range: Span, calendar: SolarCalendar): SolarFestival[] {
@@ -222,9 +239,7 @@ export function listFestivalsInRange({
     end: calendar.getDay(endDate).end + SEARCH_MARGIN_DAYS,
   };
   return [
-    ...listLunations(range).flatMap((lunation) =>
-      listLunarFestivals(lunation, calendar, monthSystem),
-    ),
+    ...listLunarFestivals(range, calendar, monthSystem),
     ...listSolarFestivals(range, calendar),
   ]
     .filter(({ date }) => startDate <= date && date <= endDate)
