@@ -29,8 +29,15 @@ function fillPlaceholders(message: string, values: MessageValues): string {
 }
 
 const i18n = new I18n();
-// Assigned directly because the constructor deep-copies the catalogues at start-up.
-i18n.translations = { en, hi };
+// The constructor would deep-copy the catalogues. With getters, only the one in use is loaded.
+i18n.translations = {
+  get en() {
+    return en;
+  },
+  get hi() {
+    return hi;
+  },
+};
 i18n.interpolate = (_i18n, message, values) => fillPlaceholders(message, values);
 
 export function createTranslate(language: Language): Translate {
