@@ -39,6 +39,17 @@ interface LayerProps {
   rotation: number;
 }
 
+/** One path, because each SVG element is a native view on a phone. */
+function getTicksPath(rotation: number): string {
+  return createRange(360 / TICK_DEGREES)
+    .map((tickIndex) => {
+      const angle = tickIndex * TICK_DEGREES - rotation;
+      const { x1, y1, x2, y2 } = toLine(angle, RADII.signs, angle, RADII.signs - 3);
+      return `M${x1} ${y1}L${x2} ${y2}`;
+    })
+    .join('');
+}
+
 function SignRing({ rotation }: LayerProps) {
   const { colors } = useTheme();
   const middleRadius = (RADII.rim + RADII.signs) / 2;
@@ -65,17 +76,7 @@ function SignRing({ rotation }: LayerProps) {
           </G>
         );
       })}
-      {createRange(360 / TICK_DEGREES).map((tickIndex) => {
-        const angle = tickIndex * TICK_DEGREES - rotation;
-        return (
-          <Line
-            key={tickIndex}
-            {...toLine(angle, RADII.signs, angle, RADII.signs - 3)}
-            stroke={colors.chartLine}
-            strokeWidth={0.75}
-          />
-        );
-      })}
+      <Path d={getTicksPath(rotation)} stroke={colors.chartLine} strokeWidth={0.75} />
     </G>
   );
 }
