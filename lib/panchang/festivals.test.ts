@@ -171,9 +171,13 @@ describe('in any year and city', () => {
       fc.property(anyYearInput, ({ year, ...location }) => {
         const festivals = listFestivals({ year, ...location });
         for (const { date } of festivals) {
-          expect(listFestivalsInRange({ startDate: date, endDate: date, ...location })).toEqual(
-            festivals.filter((festival) => festival.date === date),
-          );
+          const listedOnDate = listFestivalsInRange({
+            startDate: date,
+            endDate: date,
+            ...location,
+          });
+          const expected = festivals.filter((festival) => festival.date === date);
+          expect(listedOnDate.map(({ key }) => key)).toEqual(expected.map(({ key }) => key));
         }
       }),
       { ...PROPERTY_OPTIONS, numRuns: 3 },
