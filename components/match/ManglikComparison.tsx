@@ -18,7 +18,7 @@ export function ManglikComparison({ match, names }: { match: Match; names: Coupl
       />
       {SIDES.map((side) => (
         <Card key={side}>
-          <Heading>{names[side]}</Heading>
+          <Heading numberOfLines={1}>{names[side]}</Heading>
           <ManglikDetails check={match.manglik[side]} />
         </Card>
       ))}

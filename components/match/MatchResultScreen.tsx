@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { StackHeader } from '@/components/navigation/Headers';
 import { SharePdfButton } from '@/components/pdf/SharePdfButton';
 import { MissingPersonState } from '@/components/people/MissingPersonState';
+import { openPersonEditor } from '@/components/people/open-person-editor';
 import { ReadingRequestRow } from '@/components/readings/ReadingRequestRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -62,7 +63,15 @@ function MatchResult({ bride, groom }: Couple<Person>) {
     >
       <ScoreCard match={match} names={names} />
       {unknownTimeNote !== null && (
-        <Banner tone="notice" icon="time-outline" message={unknownTimeNote} />
+        <Banner
+          tone="notice"
+          icon="time-outline"
+          message={unknownTimeNote}
+          action={{
+            label: t('kundli.unknownTime.action'),
+            onPress: () => openPersonEditor(bride.birthTime === null ? bride : groom),
+          }}
+        />
       )}
       <SegmentedControl
         label={t('match.title')}

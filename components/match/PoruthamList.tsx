@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
-import { Icon } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { Term } from '@/components/ui/Term';
+import { Caption, Text } from '@/components/ui/Text';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { describePorutham } from '@/lib/i18n/descriptions/kootas';
 import { describeMatch, getPoruthamStatus } from '@/lib/i18n/descriptions/match';
 import { useI18n } from '@/lib/i18n/use-i18n';
@@ -23,9 +24,31 @@ function StatusBadge({ porutham }: { porutham: PoruthamResult }) {
   return <Badge {...STATUS_STYLES[status]} label={t(`match.poruthamStatuses.${status}`)} />;
 }
 
+function PoruthamRow({ porutham, onPress }: { porutham: PoruthamResult; onPress: () => void }) {
+  const { t } = useI18n();
+  const isTextCramped = useIsTextCramped();
+  return (
+    <ListRow
+      title={
+        <View
+          className={
+            isTextCramped ? 'items-start gap-1' : 'flex-row items-center justify-between gap-2'
+          }
+        >
+          <View className="shrink">
+            <Text weight="semibold">{t(`match.poruthams.${porutham.name}.title`)}</Text>
+            <Caption>{t(`match.poruthams.${porutham.name}.theme`)}</Caption>
+          </View>
+          <StatusBadge porutham={porutham} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
 export function PoruthamList({ match, names }: { match: Match; names: Couple<string> }) {
   const formatter = useI18n();
-  const { t } = formatter;
   const [openPorutham, setOpenPorutham] = useState<PoruthamResult | null>(null);
   return (
     <>
@@ -36,16 +59,9 @@ export function PoruthamList({ match, names }: { match: Match; names: Couple<str
       />
       <ListCard>
         {match.poruthams.map((porutham) => (
-          <ListRow
+          <PoruthamRow
             key={porutham.name}
-            title={t(`match.poruthams.${porutham.name}.title`)}
-            subtitle={t(`match.poruthams.${porutham.name}.theme`)}
-            trailing={
-              <View className="flex-row items-center gap-1.5">
-                <StatusBadge porutham={porutham} />
-                <Icon name="chevron-forward" size={16} color="mutedForeground" />
-              </View>
-            }
+            porutham={porutham}
             onPress={() => setOpenPorutham(porutham)}
           />
         ))}

@@ -3,6 +3,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Avatar } from '@/components/ui/Avatar';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Caption, Heading, Text } from '@/components/ui/Text';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import {
   describeMatch,
   formatPossibleNakshatras,
@@ -70,12 +71,14 @@ function ScoreRing({ range }: { range: ScoreRange }) {
 
 export function ScoreCard({ match, names }: { match: Match; names: Couple<string> }) {
   const formatter = useI18n();
+  const isTextCramped = useIsTextCramped();
   const { headline, strengths } = describeMatch(formatter, match, names);
+  const ring = <ScoreRing range={match.totalRange} />;
 
   function renderSide(side: Side) {
     return (
       <View className="flex-1 items-center pt-2">
-        <Avatar name={names[side]} isMuted />
+        {!isTextCramped && <Avatar name={names[side]} isMuted />}
         <Text weight="semibold" numberOfLines={1} className="pt-1 text-center">
           {names[side]}
         </Text>
@@ -88,9 +91,10 @@ export function ScoreCard({ match, names }: { match: Match; names: Couple<string
 
   return (
     <HeroCard className="px-2">
+      {isTextCramped && <View className="items-center">{ring}</View>}
       <View className="flex-row items-start gap-0.5">
         {renderSide('bride')}
-        <ScoreRing range={match.totalRange} />
+        {!isTextCramped && ring}
         {renderSide('groom')}
       </View>
       <View className="px-2">

@@ -32,7 +32,7 @@ export const matchPoruthams: typeof english = {
   },
   streeDeergha: {
     title: 'स्त्री दीर्घ',
-    theme: 'खिलने की जगह',
+    theme: 'सुख-समृद्धि',
     meaning: 'स्त्री दीर्घ साझे घर में वधू के सुख और खुलेपन से जुड़ा है।',
     met: '%{bride} के नक्षत्र से %{groom} के नक्षत्र तक गिनती %{nakshatraCount} है। 13 से ऊपर की गिनती पर मेल माना जाता है।',
     notMet:

@@ -14,7 +14,7 @@ export const match: typeof english = {
     bride: 'वधू',
     groom: 'वर',
   },
-  outOf: '%{max} में से',
+  outOf: '/ %{max} गुण',
   scoreLabel: '%{max} में से %{score}',
   bands: {
     low: 'कम गुण मिलते हैं',
