@@ -40,11 +40,11 @@ function SyllableTile({ label, title, caption, isSelected, onPress }: SyllableTi
         size="title"
         weight="bold"
         color={isSelected ? 'onPrimary' : 'foreground'}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
       >
         {title}
       </Text>
-      <Caption color={isSelected ? 'onPrimary' : 'mutedForeground'} maxFontSizeMultiplier={1.2}>
+      <Caption color={isSelected ? 'onPrimary' : 'mutedForeground'} maxFontSizeMultiplier={1.1}>
         {caption}
       </Caption>
     </Touchable>
@@ -58,7 +58,7 @@ interface SyllableCardProps {
 }
 
 export function SyllableCard({ star, onSelectPada, onPressNakshatra }: SyllableCardProps) {
-  const { t, formatNakshatra } = useI18n();
+  const { t, language, formatNakshatra } = useI18n();
   const nakshatra = formatNakshatra(star.nakshatraIndex);
   return (
     <HeroCard className="gap-1">
@@ -76,7 +76,7 @@ export function SyllableCard({ star, onSelectPada, onPressNakshatra }: SyllableC
         onPress={onPressNakshatra}
         className="min-h-11 flex-row items-center gap-2"
       >
-        <Text size="display" weight="serif" className="shrink">
+        <Text size="display" weight="serif" maxFontSizeMultiplier={1.3} className="shrink">
           {nakshatra}
         </Text>
         <Icon name="chevron-down" color="primary" />
@@ -91,7 +91,11 @@ export function SyllableCard({ star, onSelectPada, onPressNakshatra }: SyllableC
             key={devanagari}
             label={t('tools.names.padaLabel', { pada: index + 1, syllable: devanagari })}
             title={devanagari}
-            caption={`${index + 1} ${latin}`}
+            caption={
+              language === 'hi'
+                ? `${t('glossary.pada.name')} ${index + 1}`
+                : `${index + 1} ${latin}`
+            }
             isSelected={star.pada === index + 1}
             onPress={() => onSelectPada(index + 1)}
           />

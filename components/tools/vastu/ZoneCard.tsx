@@ -11,7 +11,7 @@ export function ZoneCard({ zone }: { zone: VastuZone }) {
   const element = t(`tools.vastu.elements.${ZONE_ELEMENTS[zone]}`);
   return (
     <Card>
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Heading className="shrink">{t(`tools.vastu.zones.${zone}.theme`)}</Heading>
         <Badge color={getZoneColor(zone)} label={t('tools.vastu.elementLabel', { element })} />
       </View>

@@ -2,7 +2,7 @@ export const toolsNames = {
   title: 'Baby names',
   summary: 'Names by nakshatra and pada, with their meanings',
   tabs: {
-    browse: 'By nakshatra',
+    browse: 'Browse',
     search: 'Search',
     shortlist: 'Shortlist',
   },

@@ -70,7 +70,7 @@ export const toolsVastu: typeof english = {
     },
     nne: {
       name: 'उत्तर-उत्तर-पूर्व',
-      short: 'NNE',
+      short: 'उ-उ-पू',
       theme: 'सुकून',
       advice: 'पीने का पानी रखने और कुछ पल शांत बैठने के लिए अच्छा कोना।',
     },
@@ -82,7 +82,7 @@ export const toolsVastu: typeof english = {
     },
     ene: {
       name: 'पूर्व-उत्तर-पूर्व',
-      short: 'ENE',
+      short: 'पू-उ-पू',
       theme: 'मनोरंजन',
       advice: 'खेल, संगीत और परिवार के साथ समय बिताने की जगह।',
     },
@@ -94,7 +94,7 @@ export const toolsVastu: typeof english = {
     },
     ese: {
       name: 'पूर्व-दक्षिण-पूर्व',
-      short: 'ESE',
+      short: 'पू-द-पू',
       theme: 'मंथन',
       advice: 'मंथन की इस दिशा में बिस्तर के बजाय मिक्सर या वॉशिंग मशीन ठीक रहती है।',
     },
@@ -106,7 +106,7 @@ export const toolsVastu: typeof english = {
     },
     sse: {
       name: 'दक्षिण-दक्षिण-पूर्व',
-      short: 'SSE',
+      short: 'द-द-पू',
       theme: 'आत्मविश्वास',
       advice: 'खाना बनाने या कसरत करने के लिए अच्छी जगह।',
     },
@@ -118,7 +118,7 @@ export const toolsVastu: typeof english = {
     },
     ssw: {
       name: 'दक्षिण-दक्षिण-पश्चिम',
-      short: 'SSW',
+      short: 'द-द-प',
       theme: 'विसर्जन',
       advice: 'कूड़ेदान और घर से हटाए जाने वाले सामान की जगह।',
     },
@@ -130,7 +130,7 @@ export const toolsVastu: typeof english = {
     },
     wsw: {
       name: 'पश्चिम-दक्षिण-पश्चिम',
-      short: 'WSW',
+      short: 'प-द-प',
       theme: 'पढ़ाई और बचत',
       advice: 'किताबों और पढ़ने की मेज़ के लिए अच्छी जगह।',
     },
@@ -142,7 +142,7 @@ export const toolsVastu: typeof english = {
     },
     wnw: {
       name: 'पश्चिम-उत्तर-पश्चिम',
-      short: 'WNW',
+      short: 'प-उ-प',
       theme: 'मन हल्का करना',
       advice: 'यह देर तक बैठने के बजाय धुलाई और थोड़ी देर के कामों के लिए ठीक है।',
     },
@@ -154,7 +154,7 @@ export const toolsVastu: typeof english = {
     },
     nnw: {
       name: 'उत्तर-उत्तर-पश्चिम',
-      short: 'NNW',
+      short: 'उ-उ-प',
       theme: 'आकर्षण',
       advice: 'फूल, खुशबू और सिंगार की मेज़ के लिए अच्छी जगह।',
     },
