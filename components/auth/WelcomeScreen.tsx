@@ -20,11 +20,16 @@ import { TermsSheet } from './TermsSheet';
 import { useIdentitySignIn } from './use-identity-sign-in';
 
 const WORDMARK_STYLE = { fontSize: 40, lineHeight: 64 };
+/** In points at the default text size. The emblem takes the remaining height. */
+const TEXT_AND_BUTTONS_HEIGHT = 470;
+const MIN_EMBLEM_SIZE = 96;
 
 export function WelcomeScreen() {
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const freeHeight = height - insets.top - insets.bottom - TEXT_AND_BUTTONS_HEIGHT * fontScale;
+  const emblemSize = Math.max(MIN_EMBLEM_SIZE, Math.min(width - 72, freeHeight));
   const isFocused = useIsFocused();
   const { identityProviders } = useServices();
   const identitySignIn = useIdentitySignIn();
@@ -54,7 +59,7 @@ export function WelcomeScreen() {
             <LanguageControl />
           </View>
           <View className="grow items-center justify-center px-6 py-4">
-            <Emblem size={Math.min(width - 56, height * 0.34)} />
+            <Emblem size={emblemSize} />
             <Heading style={WORDMARK_STYLE} maxFontSizeMultiplier={1.2} className="mt-4">
               {t('common.appName')}
             </Heading>
@@ -62,7 +67,7 @@ export function WelcomeScreen() {
               {t('auth.tagline')}
             </Text>
           </View>
-          <View className="gap-3 px-6">
+          <View className="gap-3 px-4">
             {endReason && endReason !== 'signedOut' && (
               <Banner message={t(`account.sessionEnded.${endReason}`)} />
             )}

@@ -45,7 +45,7 @@ function ManualFields({ form: { values, getError, changeValues } }: { form: Pers
       <TextField
         label={t('people.editor.offset')}
         hint={t('people.editor.offsetHint')}
-        placeholder="+5:30"
+        placeholder={t('people.editor.offsetPlaceholder')}
         {...getFieldProps('utcOffset')}
       />
     </>

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
-import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { Divider, ListRow } from '@/components/ui/List';
+import { Divider } from '@/components/ui/List';
 import { Meter } from '@/components/ui/Meter';
 import { Screen } from '@/components/ui/Screen';
 import { Caption, Heading } from '@/components/ui/Text';
@@ -16,10 +15,10 @@ import { useEntitlement } from '@/lib/api/entitlement';
 import { useDeletePerson, usePeople, type Person } from '@/lib/api/people';
 import { describeMoon } from '@/lib/i18n/descriptions/birth-chart';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { formatBirthSummary } from '@/lib/people/person';
 import { MissingPersonState } from './MissingPersonState';
 import { openKundli } from './open-kundli';
 import { openPersonEditor } from './open-person-editor';
+import { PersonRow } from './PersonRow';
 import { useAddPerson } from './use-add-person';
 import { useBirthChart } from './use-birth-chart';
 
@@ -47,12 +46,7 @@ function PersonCard({ person }: { person: Person }) {
   const { name } = person;
   return (
     <Card className="gap-0 py-0">
-      <ListRow
-        title={name}
-        subtitle={formatBirthSummary(person, formatter)}
-        leading={<Avatar name={name} isMuted={!person.isSelf} />}
-        onPress={() => openKundli(person)}
-      />
+      <PersonRow person={person} isHighlighted={person.isSelf} onPress={() => openKundli(person)} />
       <Divider />
       <View className="-mr-2 flex-row items-center">
         <View className="flex-1 flex-row flex-wrap gap-1.5 py-2">

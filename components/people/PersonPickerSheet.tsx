@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListCard } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Person } from '@/lib/api/people';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import { formatBirthSummary } from '@/lib/people/person';
+import { PersonRow } from './PersonRow';
 import { useAddPerson } from './use-add-person';
 
 interface PersonPickerSheetProps {
@@ -32,18 +31,17 @@ export function PersonPickerSheet({
   returnsToCaller,
   children,
 }: PersonPickerSheetProps) {
-  const formatter = useI18n();
+  const { t } = useI18n();
   const addPerson = useAddPerson({ returnsToCaller });
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       {people.length > 0 && (
         <ListCard>
           {people.map((person) => (
-            <ListRow
+            <PersonRow
               key={person.id}
-              title={person.name}
-              subtitle={formatBirthSummary(person, formatter)}
-              leading={<Avatar name={person.name} isMuted={person.id !== selectedId} />}
+              person={person}
+              isHighlighted={person.id === selectedId}
               trailing={person.id === selectedId && <Icon name="checkmark" color="primary" />}
               onPress={() => {
                 onClose();
@@ -56,7 +54,7 @@ export function PersonPickerSheet({
       <Button
         variant="secondary"
         icon="person-add-outline"
-        label={formatter.t('people.add')}
+        label={t('people.add')}
         onPress={() => {
           onClose();
           addPerson();

@@ -73,14 +73,19 @@ export function CityPickerSheet({
     [deferredQuery],
   );
 
+  // Focusing scrolls to the field, so it waits until the open sheet is drawn. With reduced motion,
+  // `onOpen` comes one frame before that.
+  function focusInput() {
+    requestAnimationFrame(() => inputRef.current?.focus());
+  }
+
   function selectCity(city: City) {
     Keyboard.dismiss();
     onSelect(city);
   }
 
   return (
-    // `autoFocus` would scroll to the field while the sheet is still off screen.
-    <Sheet title={title} isFullHeight onOpen={() => inputRef.current?.focus()} onClose={onClose}>
+    <Sheet title={title} isFullHeight onOpen={focusInput} onClose={onClose}>
       <TextField
         ref={inputRef}
         label={t('people.city.searchLabel')}

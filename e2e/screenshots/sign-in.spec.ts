@@ -1,4 +1,11 @@
-import { createEmail, expect, pickCity, pickDateTime, readEmailCode } from '../support/app';
+import {
+  createEmail,
+  disconnectServer,
+  expect,
+  pickCity,
+  pickDateTime,
+  readEmailCode,
+} from '../support/app';
 import { defineScene } from '../support/scenes';
 
 defineScene('sign-in', async ({ page, t, captureScreen }) => {
@@ -38,4 +45,20 @@ defineScene('sign-in', async ({ page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('people.editor.discard'), exact: true }).click();
   await page.getByRole('tab', { name: t('navigation.tabs.kundli') }).click();
   await captureScreen('9-empty-kundli');
+});
+
+defineScene('sign-in-blocked', async ({ page, t, captureScreen }) => {
+  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
+  await page.goto('/');
+  await pressButton(t('auth.continueWithEmail'));
+  await pressButton(t('auth.terms.decline'));
+  await captureScreen('1-underage');
+  await pressButton(t('common.close'));
+  await pressButton(t('auth.continueWithEmail'));
+  await pressButton(t('auth.terms.accept'));
+  await disconnectServer(page);
+  await page.getByLabel(t('auth.email.label')).fill(createEmail());
+  await pressButton(t('auth.email.submit'));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('2-offline');
 });

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Your Kundli and your palm, read together',
+  tagline: 'Your Kundli and your palm, read\u00a0together',
   continueWithEmail: 'Continue with email',
   footnote: 'For adults, for reflection and entertainment. No ads.',
   terms: {

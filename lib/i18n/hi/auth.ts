@@ -2,7 +2,7 @@ import type { auth as english } from '../en/auth';
 
 export const auth: typeof english = {
   tagline: 'आपकी कुंडली और आपकी हथेली, एक साथ',
-  continueWithEmail: 'ईमेल से आगे बढ़ें',
+  continueWithEmail: 'ईमेल से जारी रखें',
   footnote: 'आत्मचिंतन और मनोरंजन के लिए। केवल 18+। कोई विज्ञापन नहीं।',
   terms: {
     title: 'शुरू करने से पहले',
