@@ -16,6 +16,7 @@ const SECTION_KEYS = [
   'numerology',
 ] as const;
 const TALL_HEIGHT = 1700;
+const WESTERN_HEIGHT = 2000;
 
 async function openKundli(page: Page, person: Person) {
   await signIn(page, { people: [person] });
@@ -27,7 +28,7 @@ function defineSectionScene(sceneName: string, person: Person) {
   defineScene(sceneName, async ({ page, t, captureScreen }) => {
     await openKundli(page, person);
     await page.getByRole('radio', { name: t('kundli.zodiacs.western') }).click();
-    await captureScreen('0-western', 2 * TALL_HEIGHT);
+    await captureScreen('0-western', WESTERN_HEIGHT);
     for (const [index, key] of SECTION_KEYS.entries()) {
       await page
         .getByRole('tab', { name: t(`kundliSections.shared.tabs.${key}`), exact: true })

@@ -45,7 +45,11 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
         label={t('kundli.chartKind')}
         options={listChartKinds(chart).map((value) => ({
           value,
-          label: t(`kundli.kinds.${value}.tab`),
+          label: t(
+            value === 'd1' && !chart.ascendant
+              ? 'kundli.kinds.d1.moonTab'
+              : `kundli.kinds.${value}.tab`,
+          ),
         }))}
         value={kind}
         onChange={setKind}
@@ -76,8 +80,8 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
           {t(`glossary.${kind === 'moon' ? 'moonChart' : kind}.meaning`)}
         </Caption>
       )}
-      <ChartSummary chart={chart} />
-      {chart.ascendant && <RunningDashaCard chart={chart} now={now} />}
+      {/* A divisional chart has other signs than the summary's. */}
+      {kind !== 'd9' && kind !== 'd10' && <ChartSummary chart={chart} />}
       {kind === 'd1' && (
         <ListCard>
           <SwitchRow
@@ -88,6 +92,7 @@ export function ChartsSection({ person, chart, now }: SectionProps) {
           />
         </ListCard>
       )}
+      {chart.ascendant && <RunningDashaCard chart={chart} now={now} />}
       <SensitivityCard chart={chart} />
       <MethodCard chart={chart} />
     </>

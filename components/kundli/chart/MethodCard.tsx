@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FactRow } from '@/components/ui/Facts';
+import { StackedFact } from '@/components/ui/Facts';
 import { IconTile } from '@/components/ui/Icon';
 import { ListCard, ListRow } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -25,7 +25,7 @@ export function MethodCard({ chart }: { chart: BirthChart }) {
           <Sheet title={t('kundli.method.title')} onClose={() => setIsOpen(false)}>
             <ListCard>
               {describeMethod(formatter, chart).map((fact) => (
-                <FactRow key={fact.label} {...fact} />
+                <StackedFact key={fact.label} {...fact} />
               ))}
             </ListCard>
             <SectionHeading title={t('kundli.method.differencesTitle')} />

@@ -31,12 +31,12 @@ function WindowRow({
       className="gap-1 pt-1"
     >
       <Text weight="semibold">{`${label}: ${sign}`}</Text>
-      <View className="h-3.5 flex-row items-center">
+      <View className="h-4 flex-row items-center">
         <View
           className="h-1.5 rounded-l-full bg-primary/30"
           style={{ flex: minutesBefore + 0.5 }}
         />
-        <View className="h-3.5 w-3.5 rounded-full bg-primary" />
+        <View className="h-4 w-1 rounded-full bg-primary" />
         <View className="h-1.5 rounded-r-full bg-primary/30" style={{ flex: minutesAfter + 0.5 }} />
       </View>
       <View className="flex-row justify-between">

@@ -107,7 +107,7 @@ function AvasthaList({ chart, planet }: PlanetProps) {
             <ListRow
               key={avastha}
               title={
-                <View className="flex-row items-center justify-between gap-2">
+                <View className="flex-row flex-wrap items-center justify-between gap-x-2">
                   <Text weight="semibold">{t(`interpretations.avasthas.${avastha}.name`)}</Text>
                   <Term term={system} />
                 </View>

@@ -80,14 +80,14 @@ function CycleRow({
     <>
       <ColorDot color={CYCLE_STYLES[cycle.kind].color} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text weight="semibold">{t(`glossary.${cycle.kind}.name`)}</Text>
-          {containsInstant(cycle, now) && <Badge label={t('common.now')} color="accent" />}
-          <Caption className="ml-auto">
-            {t('kundliSections.sadeSati.ages', { range: ageRange })}
-          </Caption>
+          <Caption>{t('kundliSections.sadeSati.ages', { range: ageRange })}</Caption>
         </View>
-        <Caption>{dates.formatRange(cycle, 'monthYear')}</Caption>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Caption>{dates.formatRange(cycle, 'monthYear')}</Caption>{' '}
+          {containsInstant(cycle, now) && <Badge label={t('common.now')} color="accent" />}
+        </View>
       </View>
     </>
   );

@@ -11,6 +11,7 @@ export const kundli = {
     d1: {
       tab: 'D1',
       title: 'Lagna chart',
+      moonTab: 'D1',
       moonTitle: 'D1 from the Moon',
     },
     d9: {
@@ -86,7 +87,7 @@ export const kundli = {
     inSign: '%{body} in %{sign}',
     starLord: 'Star lord',
     subLord: 'Sub lord',
-    kpLords: 'Star lord %{starLord} · Sub lord %{subLord}',
+    kpLords: 'Star lord %{starLord} · Sub\u00a0lord\u00a0%{subLord}',
     rules: 'Rules',
     aspects: 'Aspects',
     dailyMotion: 'Daily motion',
@@ -94,8 +95,8 @@ export const kundli = {
     avasthaName: '%{name} avastha',
   },
   sensitivity: {
-    title: 'If the birth time is a little off',
-    message: 'Each sign holds between these clock times. The dot is the saved time.',
+    title: 'If the time is a little off',
+    message: 'Each sign holds between these clock times. The mark is the time of birth.',
     nearBoundary:
       'The Lagna changes within five minutes of the saved time, so check it against a record if you can.',
     d9Lagna: 'D9 Lagna',
@@ -128,7 +129,7 @@ export const kundli = {
     meanNode: 'Mean node',
     houses: 'Houses',
     houseSystem: 'Whole sign; Sripati for Chalit',
-    differencesTitle: 'Why another program may differ',
+    differencesTitle: 'Why other apps differ',
     differences: {
       ayanamsa: {
         title: 'Ayanamsa and planet tables',

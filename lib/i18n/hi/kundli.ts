@@ -13,6 +13,7 @@ export const kundli: typeof english = {
     d1: {
       tab: 'लग्न',
       title: 'लग्न कुंडली',
+      moonTab: 'राशि',
       moonTitle: 'चंद्र से राशि कुंडली',
     },
     d9: {
@@ -88,7 +89,7 @@ export const kundli: typeof english = {
     inSign: '%{sign} में %{body}',
     starLord: 'नक्षत्र स्वामी',
     subLord: 'उप स्वामी',
-    kpLords: 'नक्षत्र स्वामी %{starLord} · उप स्वामी %{subLord}',
+    kpLords: 'नक्षत्र स्वामी %{starLord} · उप\u00a0स्वामी\u00a0%{subLord}',
     rules: 'स्वामी',
     aspects: 'दृष्टि',
     dailyMotion: 'दैनिक गति',
@@ -96,8 +97,8 @@ export const kundli: typeof english = {
     avasthaName: '%{name} अवस्था',
   },
   sensitivity: {
-    title: 'अगर जन्म समय थोड़ा आगे-पीछे हो',
-    message: 'इस दौरान राशि वही रहती है। बिंदु आपका भरा हुआ जन्म समय है।',
+    title: 'अगर समय आगे-पीछे हो',
+    message: 'इस दौरान राशि वही रहती है। निशान जन्म समय पर है।',
     nearBoundary:
       'इस जन्म समय से पाँच मिनट के भीतर लग्न बदल जाता है, इसलिए हो सके तो समय किसी दस्तावेज़ से मिला लें।',
     d9Lagna: 'नवांश लग्न',
