@@ -4,7 +4,7 @@ import type { Request } from 'express';
 import type { Transaction } from 'sequelize';
 
 import { serializeUser, type User, type UserProfile } from '../account/model.js';
-import { definePreparedQuery } from '../database/prepared-query.js';
+import { defineBatchedQuery } from '../database/batched-query.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
 import { DAY_MS, getInstantFromNow } from '../time.js';
@@ -15,14 +15,14 @@ import { Session } from './models.js';
 const SESSION_IDLE_TIMEOUT_MS = 180 * DAY_MS;
 const SESSION_EXTENSION_INTERVAL_MS = DAY_MS;
 
-const selectSessionUser = definePreparedQuery<UserProfile & { sessionExpiresAt: Date }>(
+const selectSessionUser = defineBatchedQuery<UserProfile & { sessionExpiresAt: Date }>(
   'selectSessionUser',
   () => `
   SELECT users.id, email, provider, language, home_city_id AS "homeCityId",
     password_hash IS NOT NULL AS "hasPassword", age_confirmed_at AS "ageConfirmedAt",
-    users.created_at AS "createdAt", expires_at AS "sessionExpiresAt"
+    users.created_at AS "createdAt", expires_at AS "sessionExpiresAt", token_hash AS "batchKey"
   FROM sessions JOIN users ON users.id = user_id
-  WHERE token_hash = $1`,
+  WHERE token_hash = ANY($1)`,
 );
 
 export interface SessionContext {

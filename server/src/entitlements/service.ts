@@ -2,7 +2,7 @@ import type { InferAttributes, Transaction } from 'sequelize';
 
 import { createDeletedAccountError } from '../account/users.js';
 import type { StoreName } from '../billing/products.js';
-import { definePreparedQuery, formatColumnList } from '../database/prepared-query.js';
+import { defineBatchedQuery, formatColumnList } from '../database/batched-query.js';
 import type { Dependencies } from '../dependencies.js';
 import { HOUR_MS } from '../time.js';
 import { Entitlement } from './model.js';
@@ -56,18 +56,18 @@ export async function setPlan(
   );
 }
 
-const selectSummary = definePreparedQuery<
+const selectSummary = defineBatchedQuery<
   InferAttributes<Entitlement> & { peopleCount: number; unlocks: EntitlementSummary['unlocks'] }
 >(
   'selectEntitlementSummary',
   () => `
-    SELECT ${formatColumnList(Entitlement)},
-      (SELECT count(*)::integer FROM people WHERE user_id = $1) AS "peopleCount",
+    SELECT ${formatColumnList(Entitlement)}, user_id AS "batchKey",
+      (SELECT count(*)::integer FROM people WHERE user_id = entitlements.user_id) AS "peopleCount",
       ARRAY(
         SELECT json_build_object('type', type, 'personIds', person_ids) FROM one_off_purchases
-        WHERE user_id = $1 AND status = 'paid' ORDER BY created_at
+        WHERE user_id = entitlements.user_id AND status = 'paid' ORDER BY created_at
       ) AS unlocks
-    FROM entitlements WHERE user_id = $1`,
+    FROM entitlements WHERE user_id = ANY($1)`,
 );
 
 export async function summarizeEntitlement(

@@ -1,7 +1,7 @@
 import type { InferAttributes, Transaction } from 'sequelize';
 
 import { lockUser } from '../account/users.js';
-import { definePreparedQuery, formatColumnList } from '../database/prepared-query.js';
+import { defineBatchedQuery, formatColumnList } from '../database/batched-query.js';
 import type { Dependencies } from '../dependencies.js';
 import { assertPersonAllowed } from '../entitlements/quotas.js';
 import { ApiError } from '../http/errors.js';
@@ -32,11 +32,11 @@ export async function getOwnedPerson(
 }
 
 /** The account holder first, then in the order of creation. */
-export const selectPeople = definePreparedQuery<InferAttributes<Person>>(
+export const selectPeople = defineBatchedQuery<InferAttributes<Person>>(
   'selectPeople',
   () => `
-    SELECT ${formatColumnList(Person)} FROM people
-    WHERE user_id = $1 ORDER BY is_self DESC, created_at, id`,
+    SELECT ${formatColumnList(Person)}, user_id AS "batchKey" FROM people
+    WHERE user_id = ANY($1) ORDER BY is_self DESC, created_at, id`,
 );
 
 function assertExactlyOneSelf(people: readonly { isSelf: boolean }[]): void {
