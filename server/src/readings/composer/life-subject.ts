@@ -5,7 +5,7 @@ import type { CitedParagraph } from '../source-schemas.js';
 import { citePlacement, createParagraph, mergeParagraphs } from '../sources.js';
 import { CONTRAST_FRAMES, REASON_FRAMES } from '../text/frames.js';
 import { fillText, joinSentences } from '../text/localized-text.js';
-import { TIMING_FRAMES } from '../text/periods.js';
+import { TIMING_FRAMES } from '../text/timing.js';
 import type { Tone } from '../vocabulary.js';
 import type { ComposerContext, Composition } from './context.js';
 import type { Factor, FactorEffect } from './factor.js';

@@ -12,7 +12,7 @@ import {
 } from '../sources.js';
 import { fillText, joinList, joinSentences } from '../text/localized-text.js';
 import { getSignName, PLANET_NAMES } from '../text/names.js';
-import { TIMING_FRAMES, TIMING_TOPIC_NAMES } from '../text/periods.js';
+import { TIMING_FRAMES, TIMING_TOPIC_NAMES } from '../text/timing.js';
 import { TimingTopicSchema, type House } from '../vocabulary.js';
 import type { ComposerContext } from './context.js';
 import { createFocus, type Focus } from './house-factors.js';

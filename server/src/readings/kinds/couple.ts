@@ -19,18 +19,13 @@ import {
   citeTransit,
   createParagraph,
 } from '../sources.js';
-import {
-  COUPLE_FRAMES,
-  PAIR_TEXTS,
-  PARTNER_MOON_TEXTS,
-  PARTNER_NEEDS,
-  type ElementRelation,
-} from '../text/compatibility.js';
+import { COUPLE_FRAMES, PARTNER_MOON_TEXTS, PARTNER_NEEDS } from '../text/compatibility.js';
 import { fillText, formatMonth, joinSentences } from '../text/localized-text.js';
 import { BIRTH_NAKSHATRA_TEXTS } from '../text/nakshatras.js';
 import { getNakshatraName, getSignName, PLANET_NAMES } from '../text/names.js';
 import { HOUSE_THEMES } from '../text/periods.js';
 import type { Section } from '../schemas.js';
+import { PAIR_TEXTS, type ElementRelation } from '../text/planet-pairs.js';
 import { finance } from '../text/subjects/finance.js';
 import { HOUSES, type House, type Planet, type Tone } from '../vocabulary.js';
 import { createSection } from './draft.js';

@@ -5,14 +5,9 @@ import { getTone } from '../composer/strength.js';
 import type { ChartSnapshot, Day } from '../snapshot-schemas.js';
 import type { CitedParagraph, LocalizedText } from '../source-schemas.js';
 import { citeDayTransit, citePlacement, citeTara, createParagraph } from '../sources.js';
-import {
-  DAY_FRAMES,
-  MOON_CONTACT_TEXTS,
-  MOON_DAY_TEXTS,
-  TARA_TEXTS,
-  WEEKDAY_ACTIONS,
-} from '../text/daily.js';
+import { DAY_FRAMES, MOON_CONTACT_TEXTS, TARA_TEXTS, WEEKDAY_ACTIONS } from '../text/daily.js';
 import { fillText, formatWeekday, joinSentences } from '../text/localized-text.js';
+import { MOON_DAY_TEXTS } from '../text/moon-days.js';
 import { DAY_NAKSHATRA_ACTIVITIES } from '../text/nakshatras.js';
 import { getNakshatraName } from '../text/names.js';
 import { PLANETS, type House, type Tara } from '../vocabulary.js';
