@@ -17,6 +17,7 @@ import type { ReadingRequest } from '@/lib/readings/reading-input';
 import { isOutdated, listReadingPeople } from '@/lib/readings/reading-status';
 import { CitedParagraphs } from './CitedParagraphs';
 import { MissingReadingState } from './MissingReadingState';
+import { PalmUpdateBanner } from './PalmUpdateBanner';
 import { openReadingRequest } from './reading-routes';
 import { SECTION_ICONS } from './reading-styles';
 import { ReadingHero } from './ReadingHero';
@@ -91,6 +92,7 @@ function LoadedReading({ reading }: { reading: Reading }) {
           }
         />
       )}
+      {renewal?.kind === 'natal' && <PalmUpdateBanner reading={reading} person={renewal.person} />}
       <ReadingHero
         reading={reading}
         onSelect={(key) =>

@@ -133,6 +133,11 @@ export const readings = {
     addedPersonReadings: 'Readings for other people come from the Family plan’s monthly allowance.',
     compatibilityReports: 'Paid plans include one a month, or buy it for this couple alone.',
   },
+  palmUpdate: {
+    message: 'This reading was written before the latest palm scan.',
+    action: 'Add the palm for free',
+    writing: 'Adding the palm to this reading…',
+  },
   outdated: {
     badge: 'Earlier birth details',
     message: 'This reading is based on earlier birth details, which have since been changed.',

@@ -5,7 +5,9 @@ import { describe, expect, test } from 'vitest';
 import { computeMatch } from '../../../lib/jyotish/match/match';
 import { buildMatchSnapshot } from '../../../lib/jyotish/snapshot';
 import { chartPerson } from '../../test/seeded-charts.js';
+import { createSeededPalms } from '../../test/seeded-palms.js';
 import { advanceClock, buildPersonInput, startTestServer } from '../../test/test-server.js';
+import { PalmScan } from '../scans/model.js';
 import { DAY_MS } from '../time.js';
 import { Reading } from './model.js';
 
@@ -119,6 +121,55 @@ describe('charging', () => {
     const { body } = await save('weekly');
     advanceClock(dayCount * DAY_MS);
     expect((await save('weekly').expect(200)).body.id === body.id).toBe(isSame);
+  });
+});
+
+describe('after a palm scan', () => {
+  const [{ analysis }] = createSeededPalms(1);
+
+  /** A Family household whose added person has a reading of `kind`, and then a scan. */
+  async function scanAfterReading(kind) {
+    const household = await createHousehold('family');
+    const { user, other, save } = household;
+    const { body: earlier } = await save(kind, other).expect(200);
+    const scan = { userId: user.id, personId: other.id, hand: 'left', photoKept: false, analysis };
+    const { id: scanId } = await PalmScan.create({ ...scan, id: randomUUID(), status: 'done' });
+    const saveAgain = async () => (await save(kind, other).expect(200)).body;
+    return { ...household, earlier, scanId, saveAgain };
+  }
+
+  test('the natal reading is written again and cites the scan', async () => {
+    const { scanId, saveAgain } = await scanAfterReading('natal');
+
+    expect(JSON.stringify(await saveAgain())).toContain(scanId);
+  });
+
+  test('the new natal reading is not charged', async () => {
+    const { saveAgain, getUsage } = await scanAfterReading('natal');
+
+    await saveAgain();
+
+    expect((await getUsage()).readings).toBe(1);
+  });
+
+  test('the new natal reading is written only once', async () => {
+    const { saveAgain } = await scanAfterReading('natal');
+
+    expect((await saveAgain()).id).toBe((await saveAgain()).id);
+  });
+
+  test('the earlier natal reading is unchanged', async () => {
+    const { user, earlier, saveAgain } = await scanAfterReading('natal');
+
+    await saveAgain();
+
+    expect((await user.api.get(`/readings/${earlier.id}`)).body).toEqual(earlier);
+  });
+
+  test('a weekly reading, which does not use the palm, stays current', async () => {
+    const { earlier, saveAgain } = await scanAfterReading('weekly');
+
+    expect((await saveAgain()).id).toBe(earlier.id);
   });
 });
 

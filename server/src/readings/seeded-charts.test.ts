@@ -8,6 +8,7 @@ import {
   listSeededBirths,
   SNAPSHOT_DATE,
 } from '../../test/seeded-charts.js';
+import { createSeededPalms } from '../../test/seeded-palms.js';
 import { isSourceTrue } from '../../test/source-truth.js';
 import { addDays } from './chart-lookup.js';
 import { composeSubject, composeTiming, LIFE_SUBJECTS, SUBJECTS } from './composer/index.js';
@@ -134,3 +135,11 @@ test.each(LANGUAGES)(
     expect(distinctCounts).toEqual(Array(10).fill(30));
   },
 );
+
+test('with a scan, every natal reading cites it', SWEEP, () => {
+  const uncitedPalms = createSeededPalms(people.length).filter((palm, index) => {
+    const natal = READING_COMPOSERS.natal({ ...createContext(people[index].snapshot), palm });
+    return !listDistinctSources(listParagraphs(natal)).some(({ scanId }) => scanId === palm.scanId);
+  });
+  expect(uncitedPalms.length).toBe(0);
+});

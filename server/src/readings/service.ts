@@ -7,6 +7,7 @@ import { ApiError } from '../http/errors.js';
 import { assertAdult, getLatestCurrentDate, isAdult } from '../people/age.js';
 import type { Person } from '../people/model.js';
 import { getOwnedPerson } from '../people/service.js';
+import { getShortName } from '../people/short-name.js';
 import { findLatestFinishedScan } from '../scans/service.js';
 import { toEpochDay } from './chart-lookup.js';
 import type { ComposerContext } from './composer/context.js';
@@ -87,6 +88,13 @@ export async function createComposerContext(
   };
 }
 
+/** Of the five kinds, only the natal reading draws on the palm. */
+async function lacksLatestScan(reading: Reading, transaction: Transaction): Promise<boolean> {
+  if (reading.kind !== 'natal') return false;
+  const scan = await findLatestFinishedScan(reading.personId, transaction);
+  return scan !== null && scan.createdAt > reading.createdAt;
+}
+
 async function savePersonalReading(
   kind: PersonalKind,
   charted: ChartedPerson,
@@ -97,20 +105,14 @@ async function savePersonalReading(
   const person = await getChartedPerson(charted, request);
   const identity = { kind, ...identifyPeople(person, null) };
   const saved = await findSaved([identity, whereCurrentOn(snapshot.date)], request);
-  if (saved) return saved;
+  if (saved && !(await lacksLatestScan(saved, transaction))) return saved;
 
-  await consumeReadingQuota(person, kind, transaction);
+  if (!saved) await consumeReadingQuota(person, kind, transaction);
   const draft = READING_COMPOSERS[kind](await createComposerContext(person, snapshot, transaction));
   return Reading.create(
     { id, userId, ...identity, ...draft, periodStart: snapshot.date },
     { transaction },
   );
-}
-
-/** Returns first names, or full names when the first names are the same. */
-function getShortName(person: Person, other: Person): string {
-  const [firstName = person.name] = person.name.split(' ');
-  return firstName === other.name.split(' ')[0] ? person.name : firstName;
 }
 
 async function saveCompatibilityReport(
@@ -130,8 +132,8 @@ async function saveCompatibilityReport(
   await consumeCompatibilityQuota(userId, [bride.id, groom.id], transaction);
   const draft = composeCompatibilityReport(
     [
-      { side: 'bride', name: getShortName(bride, groom), snapshot: person.snapshot },
-      { side: 'groom', name: getShortName(groom, bride), snapshot: partner.snapshot },
+      { side: 'bride', name: getShortName(bride.name, groom.name), snapshot: person.snapshot },
+      { side: 'groom', name: getShortName(groom.name, bride.name), snapshot: partner.snapshot },
     ],
     match,
   );
@@ -144,7 +146,8 @@ async function saveCompatibilityReport(
 
 /**
  * Charges only for a new reading. A retry of `id`, or a request for a reading that is still current
- * for the same birth details, returns the saved one, whose id may then differ from `id`.
+ * for the same birth details, returns the saved one, whose id may then differ from `id`. A current
+ * natal reading that predates the person's latest scan is written again without a charge.
  */
 export function saveReading(
   userId: string,
