@@ -17,6 +17,8 @@ export interface PdfFact {
 
 /** Characters in a full line of body text on the narrowest page, with room for wrapping. */
 const LINE_LENGTH = 104;
+/** The same for a table's smaller text. */
+const TABLE_LINE_LENGTH = 116;
 const FACT_PADDING = 7;
 const CELL_PADDING = 3.5;
 const SHORT_TITLE_LENGTH = 24;
@@ -63,6 +65,14 @@ export function createParagraph(text: string, { isMuted = false } = {}): Block {
   return {
     content: html`<p class="${isMuted && 'muted'}">${text}</p>`,
     height: estimateTextHeight(text),
+  };
+}
+
+/** A paragraph with `footnote` in muted text directly below it. */
+export function createFootnotedParagraph(text: string, footnote: string): Block {
+  return {
+    content: html`<p>${text}</p><p class="muted">${footnote}</p>`,
+    height: estimateTextHeight(text) + estimateTextHeight(footnote),
   };
 }
 
@@ -119,9 +129,11 @@ export function createTable(
   rows: readonly (readonly string[])[],
   { hasEqualColumns = false } = {},
 ): Block {
-  const rowHeights = [columns, ...rows].map(
-    (cells) => CELL_PADDING + estimateTextHeight(cells.join('    ')),
-  );
+  const estimateRowHeight = (cells: readonly string[]) =>
+    hasEqualColumns
+      ? Math.max(...cells.map((cell) => estimateTextHeight(cell, TABLE_LINE_LENGTH / cells.length)))
+      : estimateTextHeight(cells.join('    '));
+  const rowHeights = [columns, ...rows].map((cells) => CELL_PADDING + estimateRowHeight(cells));
   return {
     content: html`<table class="${hasEqualColumns && 'equal'}"><thead><tr>${columns.map((column) => html`<th>${column}</th>`)}</tr></thead><tbody>${rows.map((cells) => html`<tr>${cells.map((cell) => html`<td>${cell}</td>`)}</tr>`)}</tbody></table>`,
     height: sumValues(rowHeights),

@@ -64,6 +64,7 @@ function createBirthTable(formatter: Formatter, { couple, match }: MatchReportIn
         formatPossibleNakshatras(formatter, match.possibleMoons[side]),
       ),
     ],
+    { hasEqualColumns: true },
   );
 }
 
@@ -111,7 +112,7 @@ function createFactorBlocks(formatter: Formatter, { match, names }: MatchReportI
   const { t } = formatter;
   const namedMoons = { names, moons: match.moons };
   return [
-    createHeading(t('match.pdf.explained'), { startsPage: true }),
+    createHeading(t('match.pdf.explained')),
     ...match.kootas.map((koota) =>
       createFactorEntry(
         formatter,

@@ -5,7 +5,7 @@ import { labelSources } from '../i18n/descriptions/source';
 import type { Formatter } from '../i18n/formatter';
 import { formatBirthSummary, getFirstName } from '../people/person';
 import { isOutdated } from '../readings/reading-status';
-import { createBanner, createGroup, createHeading, createNote, createParagraph } from './blocks';
+import { createBanner, createFootnotedParagraph, createHeading, createNote } from './blocks';
 import { renderDocument, type PdfDocument } from './document';
 import { createPdfFileName } from './file-name';
 
@@ -23,10 +23,10 @@ export function createReadingReport(
 
   function createCitedParagraph({ text, sources }: CitedParagraph) {
     const labels = [...labelSources(formatter, sources, { bride, groom }).keys()];
-    return createGroup([
-      createParagraph(text[language]),
-      createParagraph(t('readings.basedOn', { sources: labels.join(' · ') }), { isMuted: true }),
-    ]);
+    return createFootnotedParagraph(
+      text[language],
+      t('readings.basedOn', { sources: labels.join(' · ') }),
+    );
   }
 
   const blocks = [
@@ -34,10 +34,8 @@ export function createReadingReport(
       brand: `${t('common.appName')} · ${kindTitle}`,
       title: reading.headline[language],
       lines: [
-        ...people.map((person) =>
-          hasEarlierDetails
-            ? person.name
-            : `${person.name} · ${formatBirthSummary(person, formatter)}`,
+        ...people.flatMap((person) =>
+          hasEarlierDetails ? [person.name] : [person.name, formatBirthSummary(person, formatter)],
         ),
         formatReadingPeriod(formatter, reading),
       ],
