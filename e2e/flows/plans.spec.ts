@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
+import { FORMATTERS } from '@/lib/i18n/formatter';
 import { ASHA, ROHAN } from '@/test/people';
 import { answerDialog, callApi, disconnectServer, expect, signIn, test } from '../support/app';
+import { createFinishedScan } from '../support/camera';
 import { API_URL } from '../support/environment';
+
+const { t } = FORMATTERS.en;
 
 async function openPlans(page: Page) {
   const { token } = await signIn(page, { people: [ASHA, ROHAN] });
@@ -51,6 +55,28 @@ test('a one-off report unlocks one couple and leaves the plan alone', async ({ p
     plan: 'free',
     unlocks: [{ type: 'kundliMatch' }],
   });
+});
+
+test('buying Hand and Stars from its locked screen returns to the report', async ({ page }) => {
+  const { token, people } = await signIn(page);
+  const scanId = await createFinishedScan(page, token, { person: people[0] });
+  await page.goto(`/palm/${scanId}/hand-and-stars`);
+  await page.getByRole('button', { name: t('palm.handAndStars.locked.unlock') }).click();
+  await page.getByRole('button', { name: 'Buy for one person' }).click();
+  await buyProduct(page, 'Buy for ₹149');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText(/^\d\d% confidence$/)).toHaveCount(7);
+});
+
+test('a plan that has ended keeps every person and blocks only adding more', async ({ page }) => {
+  const people = [ASHA, ROHAN, { ...ROHAN, name: 'Kabir Mehta' }];
+  const { token } = await signIn(page, { plan: 'family', people });
+  await callApi(page, 'PUT', '/dev/entitlement', { token, data: { plan: 'free' } });
+  await page.goto('/people');
+  await expect(page.getByText('Your plan: Free')).toBeVisible();
+  await expect(page.getByText('Kabir Mehta')).toBeVisible();
+  await page.getByRole('button', { name: 'Add person' }).click();
+  await expect(page.getByText('Your plan holds 2 people')).toBeVisible();
 });
 
 test('a purchase interrupted before the grant completes at the next launch', async ({ page }) => {
