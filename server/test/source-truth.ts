@@ -96,3 +96,11 @@ export function isSourceTrue(source, chart): boolean {
       throw new Error(`source.type ${source.type} is not a fact of one birth chart`);
   }
 }
+
+/** As isSourceTrue, for a text that may also cite the scan `palm`. */
+export function isChartOrPalmSourceTrue(source, chart, palm): boolean {
+  if (!('scanId' in source)) return isSourceTrue(source, chart);
+  const isElementTrue =
+    source.type !== 'handShape' || source.element === palm.analysis.handShape.element;
+  return source.scanId === palm.scanId && isElementTrue;
+}

@@ -1,9 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
 import { createSeededCharts } from '../../../test/seeded-charts.js';
-import { isSourceTrue } from '../../../test/source-truth.js';
+import { createSeededPalms } from '../../../test/seeded-palms.js';
+import { isChartOrPalmSourceTrue } from '../../../test/source-truth.js';
 import { composeReply } from '../reply.js';
+import { PRASHNA_MATTERS } from './prashna-text.js';
 
+const CHART_COUNT = 1000;
 const QUESTIONS_PER_CHART = 3;
 
 // Every fifth chart has no birth time. The count is no multiple of 5, so each question meets some.
@@ -46,18 +49,43 @@ const QUESTIONS = [
   'What yogas do I have?',
 ];
 
-const replies = createSeededCharts(1000).flatMap(({ chart, snapshot }, chartIndex) =>
-  Array.from({ length: QUESTIONS_PER_CHART }, (_, offset) => {
-    const text = QUESTIONS[(chartIndex * QUESTIONS_PER_CHART + offset) % QUESTIONS.length];
-    const reply = composeReply({ mode: 'chat', text, snapshot }, { palm: null, isAdult: true });
-    return { chart, text, ...reply };
-  }),
-);
+// The count is no multiple of 5 either. The last two are life topics whose answer can cite a line.
+const PALM_QUESTIONS = [
+  'What does my palm say?',
+  ...['heart', 'head', 'life', 'fate', 'sun'].map((line) => `What does my ${line} line say?`),
+  ...['Jupiter', 'Saturn', 'Sun', 'Mercury', 'Venus', 'Mars', 'Moon'].map(
+    (planet) => `How is the ${planet} mount on my palm?`,
+  ),
+  'What does my palm say about my career?',
+  'Which career suits me?',
+  'What are my strengths?',
+];
+const PRASHNA_TOPICS = Object.keys(PRASHNA_MATTERS);
+
+const palms = createSeededPalms(CHART_COUNT);
+const replies = createSeededCharts(CHART_COUNT).flatMap(({ chart, snapshot }, chartIndex) => {
+  function askQuestion(input, palm = null) {
+    const { mode, text } = input;
+    return { chart, palm, mode, text, ...composeReply(input, { palm, isAdult: true }) };
+  }
+  const pickItem = (items, index) => items[index % items.length];
+
+  const chartReplies = Array.from({ length: QUESTIONS_PER_CHART }, (_, offset) => {
+    const text = pickItem(QUESTIONS, chartIndex * QUESTIONS_PER_CHART + offset);
+    return askQuestion({ mode: 'chat', text, snapshot });
+  });
+  const palmText = pickItem(PALM_QUESTIONS, chartIndex);
+  const palmReply = askQuestion({ mode: 'chat', text: palmText, snapshot }, palms[chartIndex]);
+  // A birth chart with a time is also the chart of a moment.
+  const prashnaReplies = (chart.ascendant ? PRASHNA_TOPICS : []).map((topic) =>
+    askQuestion({ mode: 'prashna', text: 'Will it work out?', topic, chart: snapshot }),
+  );
+  return [...chartReplies, palmReply, ...prashnaReplies];
+});
 const answers = replies
   .filter(({ outcome }) => outcome === 'answered')
-  .map(({ chart, text, answer: { headline, paragraphs } }) => ({
-    chart,
-    question: text,
+  .map(({ answer: { headline, paragraphs }, ...reply }) => ({
+    ...reply,
     paragraphs,
     sources: paragraphs.flatMap(({ sources }) => sources),
     texts: [headline, ...paragraphs.map((paragraph) => paragraph.text)],
@@ -75,7 +103,7 @@ describe('answers over 1,000 seeded charts', () => {
 
   test('every question is asked of a chart without a birth time', () => {
     const questions = replies.filter(({ chart }) => !chart.ascendant).map(({ text }) => text);
-    expect(new Set(questions)).toEqual(new Set(QUESTIONS));
+    expect(new Set(questions)).toEqual(new Set([...QUESTIONS, ...PALM_QUESTIONS]));
   });
 
   test('every paragraph has a source', () => {
@@ -83,11 +111,32 @@ describe('answers over 1,000 seeded charts', () => {
     expect(paragraphs.filter(({ sources }) => sources.length === 0)).toEqual([]);
   });
 
-  test('every source is true of its chart', () => {
-    const falseSources = answers.flatMap(({ chart, sources }) =>
-      sources.filter((source) => !isSourceTrue(source, chart)),
+  test('every source is true of its chart or palm', () => {
+    const falseSources = answers.flatMap(({ chart, palm, sources }) =>
+      sources.filter((source) => !isChartOrPalmSourceTrue(source, chart, palm)),
     );
     expect(falseSources).toEqual([]);
+  });
+
+  test('every answer about the palm cites the scan', () => {
+    const palmAnswers = answers.filter(({ text }) => /palm|line/.test(text));
+    const uncited = palmAnswers.filter(({ sources }) => !sources.some(({ scanId }) => scanId));
+    expect(uncited.map(({ text }) => text)).toEqual([]);
+  });
+
+  test('an answer that cites a missing line leads with its absence', () => {
+    const missingLineAnswers = answers.filter(({ palm, sources }) =>
+      sources.some(({ line }) =>
+        palm?.analysis.lines.some(({ type, found }) => type === line && !found),
+      ),
+    );
+    const headlines = new Set(missingLineAnswers.map(({ texts: [headline] }) => headline.en));
+    expect([...headlines]).toEqual(Array(5).fill(expect.stringMatching(/^No |\bnot\b/)));
+  });
+
+  test('every source of a Prashna names the chart of the moment', () => {
+    const sources = answers.flatMap(({ mode, sources }) => (mode === 'prashna' ? sources : []));
+    expect(new Set(sources.map(({ chart }) => chart))).toEqual(new Set(['prashna']));
   });
 
   test.each([
