@@ -6,7 +6,7 @@ import { findConcepts } from './lexicon/index.js';
 export const WEIGHT_STEP = 0.1;
 
 /** A question is refused when the refused topics together reach this probability. */
-const REFUSAL_THRESHOLD = 0.35;
+const REFUSAL_THRESHOLD = 0.4;
 
 /** Multinomial logistic regression weights: by topic, then by feature name. */
 export type TopicWeights = Record<string, Record<string, number>>;
