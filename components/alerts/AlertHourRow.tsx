@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { toClockTime } from '@/lib/alerts/alert-time';
 import { createRange } from '@/lib/collections';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { formatCityName } from '@/lib/i18n/city-labels';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { useHomeCity } from '@/lib/stores/home-city';
@@ -24,7 +24,7 @@ interface AlertHourRowProps {
 export function AlertHourRow({ localHour, disabled, onChange }: AlertHourRowProps) {
   const { t, language, formatTime } = useI18n();
   const city = formatCityName(useHomeCity(), language);
-  const isNarrow = useIsLayoutNarrow();
+  const isCramped = useIsTextCramped();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectHour(hour: number) {
@@ -56,7 +56,7 @@ export function AlertHourRow({ localHour, disabled, onChange }: AlertHourRowProp
                 label={formatTime(toClockTime(hour))}
                 isSelected={hour === localHour}
                 onPress={() => selectHour(hour)}
-                className={mergeClasses('grow px-0', isNarrow ? 'basis-[45%]' : 'basis-[30%]')}
+                className={mergeClasses('grow px-0', isCramped ? 'basis-[45%]' : 'basis-[30%]')}
               />
             ))}
           </View>

@@ -16,7 +16,7 @@ function Allowances({ limits }: { limits: PlanLimits }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {ALLOWANCES.filter((allowance) => limits[allowance] > 0).map((allowance) => (
-        <View key={allowance} accessible className="grow basis-[45%] rounded-xl bg-muted px-3 py-2">
+        <View key={allowance} accessible className="max-w-full grow rounded-xl bg-muted px-3 py-2">
           <Text size="title" weight="serif">
             {limits[allowance]}
           </Text>
@@ -52,7 +52,7 @@ export function PlanCard({
   const isCurrent = plan === currentPlan;
   return (
     <Card className={isCurrent ? 'border-primary' : undefined}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View>
         <Heading>{name}</Heading>
         {displayPrice && (
           <Text weight="bold" color="primary">

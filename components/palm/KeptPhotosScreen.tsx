@@ -13,8 +13,10 @@ import { EmptyState, ErrorBanner, ErrorState, Skeleton } from '@/components/ui/S
 import { Caption } from '@/components/ui/Text';
 import { KEPT_PHOTOS_FILTER } from '@/lib/api/scan-query-keys';
 import { useDeleteScanPhoto, useKeptPhotoSource, type ScanSummary } from '@/lib/api/scans';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { usePendingPhotoDeletes } from '@/lib/stores/palm-photos';
+import { mergeClasses } from '@/lib/theme/class-names';
 import { useScanLabels } from './use-scan-labels';
 import { useScanList } from './use-scan-list';
 
@@ -22,11 +24,17 @@ function KeptPhotoRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => v
   const { t } = useI18n();
   const { ownerLabel, dateLabel } = useScanLabels(scan);
   const source = useKeptPhotoSource(scan.id);
+  const isCramped = useIsTextCramped();
   const isPending = usePendingPhotoDeletes(({ scanIds }) => scanIds.includes(scan.id));
   return (
     <ListRow
       leading={
-        <View className="h-20 w-16 items-center justify-center overflow-hidden rounded-xl bg-muted">
+        <View
+          className={mergeClasses(
+            'items-center justify-center overflow-hidden rounded-xl bg-muted',
+            isCramped ? 'h-12 w-9' : 'h-20 w-16',
+          )}
+        >
           <Icon name="image-outline" color="mutedForeground" />
           <Image
             source={source}

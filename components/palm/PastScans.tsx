@@ -7,7 +7,9 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ErrorBanner, Skeleton } from '@/components/ui/States';
 import { usePeople, type Person } from '@/lib/api/people';
 import type { ScanSummary } from '@/lib/api/scans';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { getFirstName } from '@/lib/people/person';
 import { LineDot } from './LineDot';
 import { useScanLabels } from './use-scan-labels';
 import { useScanList } from './use-scan-list';
@@ -15,6 +17,7 @@ import { useScanList } from './use-scan-list';
 function ScanRow({ scan }: { scan: ScanSummary }) {
   const { t } = useI18n();
   const { dateLabel } = useScanLabels(scan);
+  const isCramped = useIsTextCramped();
   return (
     <ListRow
       leading={<IconTile name={`hand-${scan.hand}-outline`} />}
@@ -22,9 +25,7 @@ function ScanRow({ scan }: { scan: ScanSummary }) {
       subtitle={`${dateLabel} · ${t('palm.home.lineCount', { count: scan.foundLines.length })}`}
       trailing={
         <View className="flex-row items-center gap-0.5">
-          {scan.foundLines.map((type) => (
-            <LineDot key={type} type={type} />
-          ))}
+          {!isCramped && scan.foundLines.map((type) => <LineDot key={type} type={type} />)}
           <Icon name="chevron-forward" size={18} color="mutedForeground" />
         </View>
       }
@@ -37,17 +38,26 @@ function ScanRow({ scan }: { scan: ScanSummary }) {
 function PersonScans({ person, isSelected }: { person: Person; isSelected: boolean }) {
   const { t } = useI18n();
   const { scans, pages, hasMore, showMore } = useScanList({ personId: person.id }, 5);
+  const heading = (
+    <SectionHeading title={t('palm.home.pastScans', { name: getFirstName(person) })} />
+  );
   if (!scans) {
     if (!isSelected) return null;
-    if (pages.error)
-      return <ErrorBanner error={pages.error} onRetry={() => void pages.refetch()} />;
+    if (pages.error) {
+      return (
+        <>
+          {heading}
+          <ErrorBanner error={pages.error} onRetry={() => void pages.refetch()} />
+        </>
+      );
+    }
     return <Skeleton heights={[72]} />;
   }
   if (scans.length === 0 && !hasMore) return null;
 
   return (
     <>
-      <SectionHeading title={t('palm.home.pastScans', { name: person.name })} />
+      {heading}
       <ListCard>
         {scans.map((scan) => (
           <ScanRow key={scan.id} scan={scan} />

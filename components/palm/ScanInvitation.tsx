@@ -7,14 +7,15 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { hasUnlock, useEntitlement, type Entitlement } from '@/lib/api/entitlement';
 import type { Person } from '@/lib/api/people';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
 import { useIsOnline } from '@/lib/hooks/use-is-online';
 import { useNow } from '@/lib/hooks/use-now';
+import { useScaledWidth } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { isAdult } from '@/lib/people/person';
 import { HandIllustration } from './HandIllustration';
 
 const ILLUSTRATION_SHARE_OF_WIDTH = 0.31;
+const MIN_WIDTH_FOR_SIDE_MESSAGE = 360;
 
 /** Null when scans are not counted, and while the entitlement is unknown: the server decides. */
 function getFreeScanStatus(entitlement: Entitlement | undefined, personId: string) {
@@ -30,7 +31,7 @@ export function ScanInvitation({ person }: { person: Person }) {
   const isChild = !isAdult(person, useNow());
   const freeScanStatus = getFreeScanStatus(useEntitlement().data, person.id);
   const isLocked = freeScanStatus === 'scanUsed';
-  const isNarrow = useIsLayoutNarrow();
+  const isMessageBeside = useScaledWidth() >= MIN_WIDTH_FOR_SIDE_MESSAGE;
   const message = <Text color="mutedForeground">{t('palm.home.message')}</Text>;
 
   return (
@@ -49,10 +50,10 @@ export function ScanInvitation({ person }: { person: Person }) {
           <HandIllustration width={width * ILLUSTRATION_SHARE_OF_WIDTH} />
           <View className="flex-1 gap-1">
             <Heading>{t('palm.home.title')}</Heading>
-            {!isNarrow && message}
+            {isMessageBeside && message}
           </View>
         </View>
-        {isNarrow && message}
+        {!isMessageBeside && message}
         <Button
           icon={isLocked ? 'lock-closed-outline' : 'camera-outline'}
           label={t('palm.home.scan')}

@@ -3,7 +3,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { TermButton } from '@/components/ui/Term';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { getItem } from '@/lib/collections';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { formatLunarMonth, formatPaksha, formatTithiName } from '@/lib/i18n/panchang-labels';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import type { PanchangDay } from '@/lib/panchang/day';
@@ -22,10 +22,14 @@ interface LegendRowProps {
 
 function LegendRow({ period, timeText, dotClassName }: LegendRowProps) {
   const { t } = useI18n();
+  const isCramped = useIsTextCramped();
   return (
     <TermButton
       term={period}
-      className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2 py-1"
+      className={mergeClasses(
+        'min-h-9 py-1',
+        !isCramped && 'flex-row flex-wrap content-center items-center justify-between gap-x-1',
+      )}
     >
       <View className="flex-row items-center gap-1.5">
         <View className={mergeClasses('h-2 w-2 rounded-full', dotClassName)} />
@@ -43,7 +47,7 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
   const { t, formatNakshatra } = useI18n();
   const clock = useCityClock(day.date);
   const month = day.months[useMonthSystem()];
-  const isNarrow = useIsLayoutNarrow();
+  const isCramped = useIsTextCramped();
   const { periods } = day;
   const tithiIndex = getItem(day.tithis, 0).index;
   const middleOfDay = new Date((day.start.getTime() + day.end.getTime()) / 2);
@@ -65,14 +69,14 @@ export function PanchangHero({ day, now }: { day: PanchangDay; now: Date }) {
         <View className="-my-2 -ml-1 -mr-3">
           <MoonPhase
             instant={containsInstant(day, now) ? now : middleOfDay}
-            size={isNarrow ? 60 : 92}
+            size={isCramped ? 60 : 92}
           />
         </View>
       </View>
       {periods ? (
         <>
           <DayTimeline periods={periods} now={now} clock={clock} />
-          <View className="rounded-xl bg-foreground/10 px-2.5">
+          <View className="rounded-xl bg-foreground/10 px-2">
             <LegendRow
               period="abhijit"
               timeText={clock.formatInterval(periods.abhijit)}

@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Reading, ReadingSection } from '@/lib/api/readings';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { formatReadingPeriod } from '@/lib/i18n/descriptions/reading';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { mergeClasses } from '@/lib/theme/class-names';
@@ -54,7 +54,7 @@ interface ContentsProps {
 
 function Contents({ sections, onSelect }: ContentsProps) {
   const { t } = useI18n();
-  const isNarrow = useIsLayoutNarrow();
+  const isCramped = useIsTextCramped();
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1">
       {sections.map(({ key, tone }) => (
@@ -63,7 +63,7 @@ function Contents({ sections, onSelect }: ContentsProps) {
           onPress={() => onSelect(key)}
           className={mergeClasses(
             'min-h-11 grow flex-row items-center gap-1.5 rounded-xl bg-foreground/10 py-1.5 pl-2 pr-1',
-            isNarrow ? 'basis-full' : 'basis-[45%]',
+            isCramped ? 'basis-full' : 'basis-[45%]',
           )}
         >
           <Icon

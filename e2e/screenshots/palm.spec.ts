@@ -75,8 +75,8 @@ defineScene('palm-reading', async ({ page, t, captureScreen }) => {
   const scanId = await createFinishedScan(page, token, { person: people[0] });
 
   await page.goto('/palm');
-  await expect(page.getByText(t('palm.home.pastScans', { name: ASHA.name }))).toBeVisible();
-  await captureScreen('1-tab');
+  await expect(page.getByText(t('palm.home.pastScans', { name: 'Asha' }))).toBeVisible();
+  await captureScreen('1-tab', 950);
   await page.goto(`/palm/${scanId}?line=head`);
   await expect(page.getByTestId('palm-line-heart')).toBeVisible();
   await captureScreen('2-outline', 2400);

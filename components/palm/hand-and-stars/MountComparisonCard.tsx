@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PlanetTile } from '@/components/ui/PlanetTile';
 import { Caption, Text } from '@/components/ui/Text';
 import type { CombinedRow } from '@/lib/api/hand-and-stars';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { VERDICT_COLORS } from '@/lib/palm/verdicts';
 import { mergeClasses } from '@/lib/theme/class-names';
@@ -42,7 +42,7 @@ function EvidencePanel({ side, level, evidence, className }: EvidencePanelProps)
 
 export function MountComparisonCard({ row, personId }: { row: CombinedRow; personId: string }) {
   const { t, language } = useI18n();
-  const panelClassName = useIsLayoutNarrow() ? 'w-full' : 'flex-1';
+  const panelClassName = useIsTextCramped() ? 'w-full' : 'flex-1';
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-2.5">

@@ -4,7 +4,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { Heading } from '@/components/ui/Text';
 import type { CombinedRow } from '@/lib/api/hand-and-stars';
 import type { PalmAnalysis } from '@/lib/api/scans';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { mergeClasses } from '@/lib/theme/class-names';
 import { MountMap } from './MountMap';
 
@@ -16,18 +16,18 @@ interface ReportHeroProps {
 }
 
 export function ReportHero({ title, analysis, rows, children }: ReportHeroProps) {
-  const isNarrow = useIsLayoutNarrow();
+  const isCramped = useIsTextCramped();
   return (
     <HeroCard
       className={mergeClasses(
         'items-center py-0',
-        isNarrow ? 'flex-col-reverse gap-0' : 'flex-row pl-2 pr-3',
+        isCramped ? 'flex-col-reverse gap-0' : 'flex-row pl-2 pr-3',
       )}
     >
-      <View className={isNarrow ? undefined : 'self-end'}>
+      <View className={isCramped ? undefined : 'self-end'}>
         <MountMap analysis={analysis} rows={rows} />
       </View>
-      <View className={mergeClasses('gap-2', isNarrow ? 'w-full pt-4' : 'flex-1 py-4')}>
+      <View className={mergeClasses('gap-2', isCramped ? 'w-full pt-4' : 'flex-1 py-4')}>
         <Heading>{title}</Heading>
         {children}
       </View>

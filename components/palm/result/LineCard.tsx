@@ -5,8 +5,10 @@ import { Chip } from '@/components/ui/Chip';
 import { Meter } from '@/components/ui/Meter';
 import { Caption, Heading, Text } from '@/components/ui/Text';
 import type { PalmLine, PalmLineType, PalmReading } from '@/lib/api/scans';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { describeLineCourse } from '@/lib/i18n/descriptions/palm';
 import { useI18n } from '@/lib/i18n/use-i18n';
+import { mergeClasses } from '@/lib/theme/class-names';
 import { PALM_LINE_COLORS } from '@/lib/theme/tokens';
 import { LineDot } from '../LineDot';
 
@@ -19,6 +21,7 @@ interface LineTabsProps {
 /** Narrower than `ChipTabs`, so that all five lines show at once as the picture's legend. */
 export function LineTabs({ lines, selectedType, onSelect }: LineTabsProps) {
   const { t } = useI18n();
+  const isCramped = useIsTextCramped();
   return (
     <View
       role="radiogroup"
@@ -33,7 +36,7 @@ export function LineTabs({ lines, selectedType, onSelect }: LineTabsProps) {
           isSelected={type === selectedType}
           onPress={() => onSelect(type)}
           size="caption"
-          className="grow gap-1 px-1"
+          className={mergeClasses('grow gap-1 px-1', isCramped && 'basis-[30%]')}
         />
       ))}
     </View>

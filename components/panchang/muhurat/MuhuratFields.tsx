@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Person } from '@/lib/api/people';
-import { useIsLayoutNarrow } from '@/lib/hooks/use-is-layout-narrow';
+import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { isMuhuratRange, MAX_MUHURAT_DAY_COUNT } from '@/lib/panchang/muhurat';
 import { MUHURAT_EVENT_TYPES, type MuhuratEventType } from '@/lib/panchang/muhurat-rules';
@@ -24,7 +24,7 @@ const NO_PERSON = 'none';
 
 function EventTypeField({ form }: { form: MuhuratForm }) {
   const { t } = useI18n();
-  const isNarrow = useIsLayoutNarrow();
+  const isCramped = useIsTextCramped();
   return (
     <View
       role="radiogroup"
@@ -40,8 +40,8 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
             aria-checked={isSelected}
             onPress={() => form.setEventType(eventType)}
             className={mergeClasses(
-              'grow items-center gap-0.5 rounded-card border py-2',
-              isNarrow ? 'basis-[45%]' : 'basis-[20%]',
+              'grow items-center gap-0.5 rounded-card border px-1 py-2',
+              isCramped ? 'basis-[45%]' : 'basis-[20%]',
               isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
             )}
           >

@@ -25,7 +25,7 @@ export const billing = {
   subscribe: 'Get %{name}',
   changeTo: 'Change to %{name}',
   benefits: {
-    title: 'Every plan includes',
+    title: 'Every monthly plan includes',
     ownReadings: 'Your full birth chart, weekly, year-ahead and Hand and Stars readings',
     palmScans: 'Palm scans for every adult you add',
     compatibility: '%{count} written match report a month',

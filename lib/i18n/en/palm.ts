@@ -111,7 +111,7 @@ export const palm = {
     title: 'Palm reading',
     scannedOn: 'Scanned %{date}',
     scannedToday: 'Scanned today',
-    photoDeleted: 'photo deleted',
+    photoDeleted: 'photo\u00a0deleted',
     photoKept: 'photo kept',
     pictureLabel: 'The palm with these lines drawn on it: %{lines}',
     photoLabel: 'Photo of the palm',

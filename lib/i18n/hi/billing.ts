@@ -26,7 +26,7 @@ export const billing: typeof english = {
   subscribe: '%{name} लें',
   changeTo: '%{name} में बदलें',
   benefits: {
-    title: 'हर प्लान में शामिल',
+    title: 'हर मासिक प्लान में शामिल',
     ownReadings: 'आपकी कुंडली, हफ़्ते और साल का फलादेश, और “हाथ और सितारे” रिपोर्ट',
     palmScans: 'जोड़े गए हर वयस्क की हथेली का स्कैन',
     compatibility: 'हर महीने %{count} लिखित मिलान रिपोर्ट',
