@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Caption, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Person } from '@/lib/api/people';
-import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
+import { useScaledWidth } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { isMuhuratRange, MAX_MUHURAT_DAY_COUNT } from '@/lib/panchang/muhurat';
 import { MUHURAT_EVENT_TYPES, type MuhuratEventType } from '@/lib/panchang/muhurat-rules';
@@ -21,10 +21,11 @@ const EVENT_ICONS: Record<MuhuratEventType, IconName> = {
   newStart: 'sparkles-outline',
 };
 const NO_PERSON = 'none';
+const MIN_WIDTH_FOR_ONE_ROW = 360;
 
 function EventTypeField({ form }: { form: MuhuratForm }) {
   const { t } = useI18n();
-  const isCramped = useIsTextCramped();
+  const isOneRow = useScaledWidth() >= MIN_WIDTH_FOR_ONE_ROW;
   return (
     <View
       role="radiogroup"
@@ -40,8 +41,8 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
             aria-checked={isSelected}
             onPress={() => form.setEventType(eventType)}
             className={mergeClasses(
-              'grow items-center gap-0.5 rounded-card border px-1 py-2',
-              isCramped ? 'basis-[45%]' : 'basis-[20%]',
+              'grow items-center rounded-card border px-1 py-2',
+              isOneRow ? 'gap-0.5' : 'min-h-11 basis-[45%] flex-row gap-1.5 pl-2.5',
               isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
             )}
           >
@@ -54,7 +55,7 @@ function EventTypeField({ form }: { form: MuhuratForm }) {
               size="caption"
               weight="semibold"
               color={isSelected ? 'onPrimary' : 'foreground'}
-              className="text-center"
+              className="shrink"
             >
               {t(`muhurat.events.${eventType}`)}
             </Text>
