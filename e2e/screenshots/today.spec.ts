@@ -30,7 +30,7 @@ defineScene('today', async ({ page, t, captureScreen }) => {
   await openScreen(page, '/', '2027-02-20T04:11:00Z');
   await page.getByRole('button', { name: t('readings.readMore') }).click();
   await page.getByRole('button', { name: t('today.rashifal.expand') }).click();
-  await captureScreen('3-alerts-and-full-rashifal', 3400);
+  await captureScreen('3-alerts-and-full-rashifal', 3900);
 });
 
 defineScene('today-unknown-time', async ({ page, t, captureScreen }) => {

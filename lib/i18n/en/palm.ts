@@ -21,7 +21,7 @@ export const palm = {
     offline: 'Scanning needs a connection. Readings that you have opened still work.',
     child: 'Palm readings are for adults. Choose someone who is 18 or older.',
     pastScans: 'Past scans of %{name}',
-    lineCount: { one: '%{count} line', other: '%{count} lines' },
+    lineCount: { one: '%{count} line', other: '%{count}\u00a0lines' },
     tipsTitle: 'For a good photo',
     tips: {
       hand: {
