@@ -14,6 +14,14 @@ test('a screen reader can open a house', async () => {
   expect(screen.getByText('Jupiter, in the 12th house')).toBeOnTheScreen();
 });
 
+test('a Chalit house names the sign of a planet that shifted into it', async () => {
+  await renderApp('/kundli');
+  await pressButton('Chalit', 'radio');
+  fireEvent(screen.getByLabelText(/^12th house, Leo, Sun/), 'accessibilityAction');
+  await advanceTime();
+  expect(screen.getByText(/^Cancer 27°5/)).toBeOnTheScreen();
+});
+
 test('the Moon chart starts at the sign of the Moon', async () => {
   await renderApp('/kundli');
   await pressButton('Moon', 'radio');

@@ -46,7 +46,7 @@ function PersonKundli({ person, sectionKey }: { person: Person; sectionKey?: str
         </>
       }
     >
-      {!chart.ascendant && !shownSection?.needsBirthTime && (
+      {!chart.ascendant && !shownSection?.hidesUnknownTimeBanner && (
         <UnknownTimeBanner person={person} isBrief={(shownSection ?? section) !== SECTIONS[0]} />
       )}
       {shownSection ? (

@@ -18,8 +18,8 @@ interface Section {
   key: string;
   labelKey: MessageKey;
   Component: ComponentType<SectionProps>;
-  /** Without a birth time the section renders `NeedsBirthTime`, which replaces the banner. */
-  needsBirthTime?: boolean;
+  /** For a section that does not use the birth time, or renders `NeedsBirthTime` without one. */
+  hidesUnknownTimeBanner?: boolean;
 }
 
 export const SECTIONS: readonly [Section, ...Section[]] = [
@@ -30,7 +30,7 @@ export const SECTIONS: readonly [Section, ...Section[]] = [
     key: 'houses',
     labelKey: 'kundliSections.shared.tabs.houses',
     Component: HousesSection,
-    needsBirthTime: true,
+    hidesUnknownTimeBanner: true,
   },
   { key: 'chakras', labelKey: 'kundliSections.shared.tabs.chakras', Component: ChakrasSection },
   { key: 'yogas', labelKey: 'kundliSections.shared.tabs.yogas', Component: YogasSection },
@@ -45,11 +45,12 @@ export const SECTIONS: readonly [Section, ...Section[]] = [
     key: 'lalKitab',
     labelKey: 'kundliSections.shared.tabs.lalKitab',
     Component: LalKitabSection,
-    needsBirthTime: true,
+    hidesUnknownTimeBanner: true,
   },
   {
     key: 'numerology',
     labelKey: 'kundliSections.shared.tabs.numerology',
     Component: NumerologySection,
+    hidesUnknownTimeBanner: true,
   },
 ];

@@ -49,7 +49,12 @@ function SideButton({ side, person, onPress }: SideButtonProps) {
       )}
       <View className="flex-1">
         <Caption weight="semibold">{sideName}</Caption>
-        <Text size="title" weight="serif" numberOfLines={person ? 1 : 2}>
+        <Text
+          size="title"
+          weight="serif"
+          numberOfLines={person ? 1 : 2}
+          maxFontSizeMultiplier={1.1}
+        >
           {person?.name ?? prompt}
         </Text>
         {person && <Caption>{formatBirthSummary(person, formatter)}</Caption>}

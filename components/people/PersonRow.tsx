@@ -18,7 +18,7 @@ export function PersonRow({ person, isHighlighted, trailing, onPress }: PersonRo
   return (
     <ListRow
       title={
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={1}>
           {person.name}
         </Text>
       }

@@ -4,33 +4,37 @@ import { PlanetTile } from '@/components/ui/PlanetTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { listMarks } from '@/lib/chart-drawing/label-text';
+import { describeChalitExtent, formatLongitude } from '@/lib/i18n/descriptions/birth-chart';
 import { formatAngle } from '@/lib/i18n/numbers';
 import { useI18n } from '@/lib/i18n/use-i18n';
-import type { ChartDiagram, DiagramPlacement } from '@/lib/jyotish/chart-types';
+import type { BirthChart, ChartDiagram, DiagramPlacement } from '@/lib/jyotish/chart-types';
 import { getHouseFacts } from '@/lib/jyotish/house-facts';
-import type { House, Planet } from '@/lib/jyotish/zodiac';
+import { getPlanet, type House, type Planet } from '@/lib/jyotish/zodiac';
 
 interface HouseSheetProps {
   diagram: ChartDiagram;
   chartTitle: string;
   house: House;
-  /** The house's start, middle and end, for the Chalit chart. */
-  extent?: { label: string; value: string }[];
+  /** Set for the Chalit chart, whose houses span two signs. Adds the extent and each planet's sign. */
+  chalitChart?: BirthChart;
   onSelectPlanet: (planet: Planet) => void;
   onClose: () => void;
 }
 
 function OccupantRow({
   placement,
+  chalitChart,
   onSelectPlanet,
-}: { placement: DiagramPlacement } & Pick<HouseSheetProps, 'onSelectPlanet'>) {
-  const { t } = useI18n();
+}: { placement: DiagramPlacement } & Pick<HouseSheetProps, 'chalitChart' | 'onSelectPlanet'>) {
+  const formatter = useI18n();
+  const { t } = formatter;
   const { body, isTransit } = placement;
   const name = t(`zodiac.bodies.${body}`);
-  const details = [
-    formatAngle(placement.degreeInSign, 'second'),
-    ...listMarks(placement).map((mark) => t(`kundli.marks.${mark}.name`)),
-  ];
+  const position =
+    chalitChart && body !== 'ascendant'
+      ? formatLongitude(formatter, getPlanet(chalitChart.planets, body).longitude)
+      : formatAngle(placement.degreeInSign, 'second');
+  const details = [position, ...listMarks(placement).map((mark) => t(`kundli.marks.${mark}.name`))];
   return (
     <ListRow
       leading={<PlanetTile body={body} />}
@@ -45,11 +49,13 @@ export function HouseSheet({
   diagram,
   chartTitle,
   house,
-  extent = [],
+  chalitChart,
   onSelectPlanet,
   onClose,
 }: HouseSheetProps) {
-  const { t, formatHouse, formatSign, formatList } = useI18n();
+  const formatter = useI18n();
+  const { t, formatHouse, formatSign, formatList } = formatter;
+  const extent = chalitChart ? describeChalitExtent(formatter, chalitChart, house) : [];
   const facts = getHouseFacts(diagram, house);
   const placements = diagram.placements.filter((placement) => placement.house === house);
   const aspectingNames = facts.aspectingPlanets.map((planet) => t(`zodiac.bodies.${planet}`));
@@ -69,7 +75,12 @@ export function HouseSheet({
       {placements.length > 0 && (
         <ListCard>
           {placements.map((placement, index) => (
-            <OccupantRow key={index} placement={placement} onSelectPlanet={onSelectPlanet} />
+            <OccupantRow
+              key={index}
+              placement={placement}
+              chalitChart={chalitChart}
+              onSelectPlanet={onSelectPlanet}
+            />
           ))}
         </ListCard>
       )}

@@ -1,11 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import type { ChartStyle } from '@/lib/chart-drawing/frames';
-import {
-  formatChartTitle,
-  formatHouses,
-  describeChalitExtent,
-} from '@/lib/i18n/descriptions/birth-chart';
+import { formatChartTitle, formatHouses } from '@/lib/i18n/descriptions/birth-chart';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { listAspectedHouses } from '@/lib/jyotish/aspects';
 import type { ChartKind } from '@/lib/jyotish/chart-types';
@@ -78,7 +74,7 @@ export function VedicChart({ person, chart, kind, chartStyle, transitInstant }: 
           diagram={diagram}
           chartTitle={title}
           house={openHouse}
-          extent={kind === 'chalit' ? describeChalitExtent(formatter, chart, openHouse) : undefined}
+          chalitChart={kind === 'chalit' ? chart : undefined}
           onSelectPlanet={openPlanet}
           onClose={() => setOpenHouse(undefined)}
         />

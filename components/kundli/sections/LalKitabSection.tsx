@@ -12,6 +12,7 @@ import type { BirthChart } from '@/lib/jyotish/chart-types';
 import { computeLalKitab, type Debt } from '@/lib/jyotish/lal-kitab';
 import { getPlanet, PLANETS } from '@/lib/jyotish/zodiac';
 import { useChartStyle } from '@/lib/stores/chart-style';
+import { ChartLegend } from '../chart/ChartLegend';
 import { KundliChart } from '../chart/KundliChart';
 import type { SectionProps } from '../section-props';
 import { NeedsBirthTime } from './shared/NeedsBirthTime';
@@ -50,6 +51,7 @@ export function LalKitabSection({ person, chart }: SectionProps) {
   return (
     <>
       <KundliChart diagram={diagram} chartStyle={chartStyle} title={t('glossary.lalKitab.name')} />
+      <ChartLegend diagram={diagram} />
       <View className="gap-1 px-1">
         <Term term="lalKitab" />
         <Caption>{t('kundliSections.lalKitab.chartNote')}</Caption>

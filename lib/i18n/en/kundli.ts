@@ -133,15 +133,15 @@ export const kundli = {
     differences: {
       ayanamsa: {
         title: 'Ayanamsa and planet tables',
-        text: 'Programs that also use Lahiri differ by up to two arcminutes. The Raman ayanamsa moves everything by about 1°27′.',
+        text: 'Apps that also use Lahiri differ by up to two arcminutes. The Raman ayanamsa moves everything by about 1°27′.',
       },
       nodes: {
         title: 'True or mean node',
-        text: 'A program that uses the true node puts Rahu and Ketu up to 2° away.',
+        text: 'An app that uses the true node puts Rahu and Ketu up to 2° away.',
       },
       clock: {
         title: 'Old clocks',
-        text: 'Some programs miss daylight saving, or India’s war time of 1942 to 1945. One hour moves the Lagna by about 15°.',
+        text: 'Some apps miss daylight saving, or India’s war time of 1942 to 1945. One hour moves the Lagna by about 15°.',
       },
       ascendant: {
         title: 'The Lagna',
@@ -149,7 +149,7 @@ export const kundli = {
       },
       kp: {
         title: 'KP sub lords',
-        text: 'KP programs use an ayanamsa about 6′ smaller, so a sub lord near its boundary can differ.',
+        text: 'KP apps use an ayanamsa about 6′ smaller, so a sub lord near its boundary can differ.',
       },
     },
   },
