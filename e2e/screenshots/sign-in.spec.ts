@@ -35,7 +35,9 @@ defineScene('sign-in', async ({ page, t, captureScreen }) => {
   await pressButton(t('people.editor.birthTime'));
   await pickDateTime(page, '01:30');
   await pressButton(t('people.editor.birthPlace'));
-  await page.getByRole('textbox', { name: t('people.city.searchLabel') }).fill('aurang');
+  const cityInput = page.getByRole('textbox', { name: t('people.city.searchLabel') });
+  await expect(cityInput).toBeFocused();
+  await cityInput.fill('aurang');
   await captureScreen('6-city-search');
   await pickCity(page, 'Chicago', /Illinois/);
   await page.getByRole('switch', { name: t('people.editor.manual') }).click();

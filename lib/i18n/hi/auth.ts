@@ -3,7 +3,7 @@ import type { auth as english } from '../en/auth';
 export const auth: typeof english = {
   tagline: 'आपकी कुंडली और आपकी हथेली, एक साथ',
   continueWithEmail: 'ईमेल से जारी रखें',
-  footnote: 'आत्मचिंतन और मनोरंजन के लिए। केवल 18+। कोई विज्ञापन नहीं।',
+  footnote: 'वयस्कों के आत्मचिंतन और मनोरंजन के लिए। कोई\u00a0विज्ञापन\u00a0नहीं।',
   terms: {
     title: 'शुरू करने से पहले',
     adults: {

@@ -60,7 +60,7 @@ export const people: typeof english = {
     longitude: 'देशांतर',
     offset: 'UTC से अंतर',
     offsetPlaceholder: 'अपने आप',
-    offsetHint: 'जैसे +5:30। ख़ाली छोड़ें तो उस दौर का समय अपने आप लग जाएगा।',
+    offsetHint: '+5:30 की तरह लिखें, या उस दौर के समय के लिए ख़ाली छोड़ दें।',
     chartStyle: 'कुंडली की शैली',
     northStyle: 'उत्तर भारतीय',
     southStyle: 'दक्षिण भारतीय',
