@@ -1,6 +1,10 @@
 // Prints the values of src/palm/reference-distributions.ts.
 // Usage: npm run calibrate:palm -- <photo directory>...
-import { MOUNT_PLANETS, PALM_LINE_TYPES } from '../../src/palm/analysis-schemas.js';
+import {
+  MOUNT_PLANETS,
+  PALM_LINE_TYPES,
+  type PalmLineType,
+} from '../../src/palm/analysis-schemas.js';
 import type { Point } from '../../src/palm/geometry.js';
 import type { Distribution } from '../../src/palm/grading.js';
 import { LONG_FINGERS } from '../../src/palm/hand-anatomy.js';
@@ -14,6 +18,9 @@ import { fitPalmFrame } from '../../src/palm/palm-frame.js';
 import { decodePhoto } from '../../src/palm/photo.js';
 import { computeQuantile } from '../../src/palm/statistics.js';
 import { readPhotoDirectories } from './photo-directory.js';
+
+/** In palm widths. A rare line's few samples can give a spread below the measurement's noise. */
+const MIN_LENGTH_SPREAD = 0.06;
 
 interface Sample {
   landmarks: Point[];
@@ -43,17 +50,18 @@ function computeDistributions<Key extends string>(
   return Object.fromEntries(entries);
 }
 
+function computeLineDistributions(type: PalmLineType) {
+  const { length, ...others } = computeDistributions(
+    ['length', 'depth', 'curvature'],
+    (trait, { lines }) => lines[type] && measureLine(lines[type], lines)[trait],
+  );
+  const spread = Math.max(length?.spread ?? 0, MIN_LENGTH_SPREAD);
+  return { length: { ...length, spread }, ...others };
+}
+
 const distributions = {
   sampleCount: samples.length,
-  lines: Object.fromEntries(
-    PALM_LINE_TYPES.map((type) => [
-      type,
-      computeDistributions(['length', 'depth', 'curvature'], (trait, { lines }) => {
-        const line = lines[type];
-        return line && measureLine(line)[trait];
-      }),
-    ]),
-  ),
+  lines: Object.fromEntries(PALM_LINE_TYPES.map((type) => [type, computeLineDistributions(type)])),
   mountAreas: computeDistributions(MOUNT_PLANETS, (planet, { lines }) =>
     measureMountArea(planet, lines),
   ),

@@ -67,14 +67,11 @@ async function scoreTransforms({ jpegBuffer }: LabelledPhoto, analysis: PalmAnal
       const actual = findLine(transformed, type)?.traits;
       const isLengthKept = actual?.length.level === traits.length.level;
       const isDepthKept = actual?.depth.level === traits.depth.level;
-      if (!MAJOR_LINE_TYPES.includes(type)) {
-        recordOutcome('fate and sun levels kept: both', isLengthKept && isDepthKept);
-        continue;
-      }
       recordOutcome('levels kept: length', isLengthKept);
       recordOutcome('levels kept: depth', isDepthKept);
       recordOutcome('levels kept: both', isLengthKept && isDepthKept);
       recordOutcome(`levels kept: both, ${name}`, isLengthKept && isDepthKept);
+      recordOutcome(`levels kept: both, ${type} line`, isLengthKept && isDepthKept);
     }
   }
 }

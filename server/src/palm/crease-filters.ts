@@ -3,7 +3,7 @@ export const MAP_SIZE = 240;
 export const MAP_PIXEL_COUNT = MAP_SIZE * MAP_SIZE;
 
 /** In map pixels: the scale across a crease, and the smoothing along it. */
-const CREASE_SIGMA = 1.05;
+const CREASE_SIGMA = 1.3;
 const SMOOTHING_SIGMA = 4.5;
 const EDGE_PENALTY = 0.4;
 

@@ -21,7 +21,7 @@ export const ORIENTATION_COUNT = 16;
 /** The palm frame's x and y at the map's top left corner. */
 const MAP_ORIGIN = 48;
 /** Map pixels per frame pixel. A finer map costs more time and finds no more creases. */
-const MAP_SCALE = 0.75;
+export const MAP_SCALE = 0.75;
 /** Keeps the logarithm from amplifying sensor noise in black areas. */
 const BLACK_LEVEL = 0.015;
 /** The centre of the palm in map pixels, clear of the outline and the thumb's wrinkles. */

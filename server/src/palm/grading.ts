@@ -6,8 +6,8 @@ export interface Distribution {
   spread: number;
 }
 
-/** A measurement within this many spreads of the median has the middle level. */
-const MIDDLE_LEVEL_LIMIT = 1;
+/** Within this many spreads of the median, where three palms in four lie, is the middle level. */
+const MIDDLE_LEVEL_LIMIT = 1.15;
 /** Makes the logistic function approximate the normal distribution function. */
 const LOGISTIC_SCALE = 1.7;
 

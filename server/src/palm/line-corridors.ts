@@ -16,7 +16,6 @@ export interface Corridor {
   costProfile: number[];
   /** The fractions of the axis that every such line spans, if there are any. */
   coreRange?: [start: number, end: number];
-  /** Measured on the labels of the tuning photos. The sun line has none, so its priors are wide. */
   startPrior: EndpointPrior;
   endPrior: EndpointPrior;
   minLength: number;
@@ -28,51 +27,53 @@ const MAJOR_LINE_LIMITS: Pick<Corridor, 'coreRange' | 'minLength'> = {
   minLength: 90,
 };
 
+// Axes, spreads and endpoint priors follow the labels of the tuning photos. The sun line has no
+// labels, so its priors are wide.
 // prettier-ignore
 export const CORRIDORS: Record<PalmLineType, Corridor> = {
   heart: {
     ...MAJOR_LINE_LIMITS,
-    axis: [[340, 195], [287, 179], [245, 160], [208, 135], [178, 106], [152, 66]],
-    spreadProfile: [10, 9, 9, 9, 11, 14],
+    axis: [[340, 193], [301, 185], [263, 170], [227, 152], [194, 128], [170, 96], [148, 61]],
+    spreadProfile: [9, 8, 8, 9, 15, 15],
     costProfile: [1.35, 0.6, 0.6, 0.6, 1.35, 1.35],
-    startPrior: { mean: 0.041, spread: 0.025 },
-    endPrior: { mean: 0.836, spread: 0.082 },
-    minScore: 4,
+    startPrior: { mean: 0.047, spread: 0.032 },
+    endPrior: { mean: 0.88, spread: 0.11 },
+    minScore: 7,
   },
   head: {
     ...MAJOR_LINE_LIMITS,
-    axis: [[82, 120], [133, 137], [175, 160], [215, 190], [255, 224], [305, 266]],
-    spreadProfile: [9, 9, 9, 10, 14, 20],
-    costProfile: [0.6, 0.6, 0.6, 0.6, 1.35, 1.35],
-    startPrior: { mean: 0.039, spread: 0.023 },
-    endPrior: { mean: 0.798, spread: 0.082 },
-    minScore: 8,
+    axis: [[79, 117], [123, 131], [164, 153], [203, 179], [237, 211], [270, 244], [299, 280]],
+    spreadProfile: [9, 9, 8, 9, 15, 20],
+    costProfile: [0.4, 0.4, 0.4, 0.4, 1.35, 1.35],
+    startPrior: { mean: 0.06, spread: 0.045 },
+    endPrior: { mean: 0.825, spread: 0.12 },
+    minScore: 11,
   },
   life: {
     ...MAJOR_LINE_LIMITS,
-    axis: [[82, 124], [130, 146], [162, 181], [182, 230], [189, 285], [185, 358]],
-    spreadProfile: [9, 9, 10, 11, 14, 20],
+    axis: [[78, 119], [121, 142], [156, 176], [176, 220], [187, 268], [186, 317], [174, 362]],
+    spreadProfile: [10, 10, 10, 11, 14, 19],
     costProfile: [0.6, 0.6, 0.6, 0.6, 0.6, 1.35],
-    startPrior: { mean: 0.036, spread: 0.024 },
-    endPrior: { mean: 0.901, spread: 0.06 },
-    minScore: 8,
+    startPrior: { mean: 0.048, spread: 0.031 },
+    endPrior: { mean: 0.9, spread: 0.1 },
+    minScore: 6,
   },
   fate: {
-    axis: [[216, 345], [207, 270], [203, 200], [201, 140], [201, 85]],
-    spreadProfile: [15, 11, 9, 9, 10],
+    axis: [[226, 352], [218, 308], [210, 263], [204, 217], [199, 171], [195, 126], [195, 80]],
+    spreadProfile: [24, 16, 9, 7, 9],
     costProfile: [0.9, 0.9, 0.9, 1.1, 1.1],
-    startPrior: { mean: 0.07, spread: 0.044 },
-    endPrior: { mean: 0.723, spread: 0.124 },
+    startPrior: { mean: 0.13, spread: 0.1 },
+    endPrior: { mean: 0.69, spread: 0.14 },
     minLength: 70,
-    minScore: 4,
+    minScore: 3.7,
   },
   sun: {
     axis: [[238, 230], [244, 160], [252, 92]],
     spreadProfile: [10, 9],
-    costProfile: [0.95],
+    costProfile: [0.9],
     startPrior: { mean: 0.4, spread: 0.3 },
     endPrior: { mean: 0.9, spread: 0.3 },
     minLength: 45,
-    minScore: 4,
+    minScore: 2.8,
   },
 };

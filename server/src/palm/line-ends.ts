@@ -11,8 +11,8 @@ import { STEP_LENGTH } from './search-graph.js';
 import { computeQuantile } from './statistics.js';
 
 /** A line has faded where its response drops below this fraction of its typical response. */
-const RELATIVE_FADE_THRESHOLD = 0.4;
-const MIN_FADE_THRESHOLD = 2;
+const RELATIVE_FADE_THRESHOLD = 0.25;
+const MIN_FADE_THRESHOLD = 1.4;
 /** In pixels: how gradually competing end positions are averaged. */
 const SOFTMAX_TEMPERATURE = 4;
 /** The prior is a Student's t distribution, so a crease that clearly ends early overrides it. */

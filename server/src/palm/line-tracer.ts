@@ -3,7 +3,6 @@ import { computeCreaseMap, type CreaseMap, sampleCreaseMap, suppressCrease } fro
 import {
   type AffineTransform,
   computePolylineLength,
-  getPoint,
   type Point,
   resamplePolyline,
 } from './geometry.js';
@@ -12,14 +11,14 @@ import { trimPath } from './line-ends.js';
 import { computeMeanPath } from './mean-path.js';
 import { type CreasePath, findBestPath } from './path-search.js';
 import type { DecodedPhoto } from './photo.js';
-import { createSearchGraph } from './search-graph.js';
+import { createSearchGraph, getStepEnd } from './search-graph.js';
 import { computeMean } from './statistics.js';
 
 /**
  * Head and life must score this fraction of the heart line. On a palm with clear lines, a weaker
  * path is a chain of minor creases.
  */
-const MIN_SCORE_RELATIVE_TO_HEART = 0.45;
+const MIN_SCORE_RELATIVE_TO_HEART = 0.5;
 /**
  * Head and life may share one crease left of this x. It keeps a reduced response there, so the
  * second line follows it only when it has no crease of its own.
@@ -27,7 +26,7 @@ const MIN_SCORE_RELATIVE_TO_HEART = 0.45;
 const SHARED_ORIGIN_MAX_X = 160;
 const SHARED_ORIGIN_RESPONSE = 2;
 /** Nearly every palm has a life line, so an assignment without one must win by this margin. */
-const LIFE_LINE_PRIOR = 5;
+const LIFE_LINE_PRIOR = 4;
 
 const SEARCH_GRAPHS = {
   heart: createSearchGraph(CORRIDORS.heart),
@@ -40,7 +39,7 @@ const SEARCH_GRAPHS = {
 export interface TracedLine {
   /** In the palm frame. */
   points: Point[];
-  /** The mean crease response along the line's core, in multiples of the palm's texture. */
+  /** The root mean square crease response along the line, in multiples of the palm's texture. */
   contrast: number;
 }
 
@@ -92,6 +91,11 @@ function assignOverlappingLines(assignment: Assignment): Assignment {
   return withoutLife.totalMargin > withLife.totalMargin + LIFE_LINE_PRIOR ? withoutLife : withLife;
 }
 
+function measureContrast(creaseMap: CreaseMap, points: Point[]): number {
+  const responses = sampleCreaseMap(creaseMap, resamplePolyline(points, 1));
+  return Math.sqrt(computeMean(responses.map((response) => response ** 2)));
+}
+
 /** Finds the lines of the palm that `frameToPhoto` locates. A line that is not found is omitted. */
 export function traceLines(photo: DecodedPhoto, frameToPhoto: AffineTransform): TracedLines {
   const creaseMap = computeCreaseMap(photo, frameToPhoto);
@@ -99,13 +103,11 @@ export function traceLines(photo: DecodedPhoto, frameToPhoto: AffineTransform): 
   const { paths } = assignLine(assignOverlappingLines(heart), 'sun');
 
   const lines: TracedLines = {};
-  for (const [type, { points, corePoints, availableMap }] of paths) {
-    const meanPath = computeMeanPath(SEARCH_GRAPHS[type], availableMap);
-    const midpoint = getPoint(points, Math.floor(points.length / 2));
-    lines[type] = {
-      points: trimPath(creaseMap, meanPath, midpoint, CORRIDORS[type]),
-      contrast: computeMean(sampleCreaseMap(creaseMap, resamplePolyline(corePoints, 1))),
-    };
+  for (const [type, { middleState, availableMap }] of paths) {
+    const graph = SEARCH_GRAPHS[type];
+    const meanPath = computeMeanPath(graph, availableMap, middleState);
+    const points = trimPath(creaseMap, meanPath, getStepEnd(graph, middleState), CORRIDORS[type]);
+    lines[type] = { points, contrast: measureContrast(creaseMap, points) };
   }
   return lines;
 }

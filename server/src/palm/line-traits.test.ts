@@ -13,7 +13,7 @@ describe('computeLineTraits', () => {
 
   it('grades a faint, straight stub at the low end of each trait', () => {
     const head = createLine([[90, 130], [200, 170]], 1.5);
-    expect(computeLineTraits('head', { head })).toMatchObject({
+    expect(computeLineTraits('head', { head, life })).toMatchObject({
       length: { level: 'short' },
       depth: { level: 'faint' },
       curvature: { level: 'straight' },
@@ -22,12 +22,18 @@ describe('computeLineTraits', () => {
 
   it('grades a strong arc across the palm at the high end of each trait', () => {
     const head = createLine([[90, 130], [220, 170], [275, 290]], 20);
-    expect(computeLineTraits('head', { head })).toMatchObject({
+    expect(computeLineTraits('head', { head, life })).toMatchObject({
       length: { level: 'long' },
       depth: { level: 'deep' },
       curvature: { level: 'curved' },
       endRegion: 'moon',
     });
+  });
+
+  it('gives the same depth when every crease has a quarter of the contrast', () => {
+    const head = createLine([[90, 130], [250, 200]], 8);
+    const fadedLines = { head: { ...head, contrast: 2 }, life: { ...life, contrast: 1.25 } };
+    expect(computeLineTraits('head', fadedLines).depth).toEqual(computeLineTraits('head', { head, life }).depth);
   });
 
   it.each([['joined', 130], ['apart', 115]])('is %s when the head line starts at y = %i', (expected, y) => {

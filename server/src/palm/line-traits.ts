@@ -10,18 +10,30 @@ import type { TracedLine, TracedLines } from './line-tracer.js';
 import { FRAME_PALM_WIDTH } from './palm-frame.js';
 import { findPalmRegion } from './palm-regions.js';
 import { LINE_DISTRIBUTIONS } from './reference-distributions.js';
+import { computeMean } from './statistics.js';
 
 /** In frame pixels: about the width of a crease. */
 const MAX_JOINED_DISTANCE = 4;
 
-export function measureLine({ points, contrast }: TracedLine) {
+/**
+ * The log ratio of a line's contrast to that of the palm's major lines. Contrast alone mostly
+ * measures pigment and the camera, so every line of a light palm would be faint.
+ */
+function measureDepth({ contrast }: TracedLine, { heart, head, life }: TracedLines): number {
+  const logRatios = [heart, head, life].flatMap((majorLine) =>
+    majorLine ? Math.log(contrast / majorLine.contrast) : [],
+  );
+  return logRatios.length > 0 ? computeMean(logRatios) : 0;
+}
+
+export function measureLine(line: TracedLine, lines: TracedLines) {
+  const { points } = line;
   const length = computePolylineLength(points);
   const [start, end] = [getPoint(points, 0), getPoint(points, -1)];
   const sagitta = Math.max(...points.map((point) => computeDistanceToSegment(point, start, end)));
   return {
     length: length / FRAME_PALM_WIDTH,
-    // Contrast is a ratio, so its logarithm has the symmetric distribution that grading assumes.
-    depth: Math.log(contrast),
+    depth: measureDepth(line, lines),
     curvature: sagitta / length,
   };
 }
@@ -38,7 +50,7 @@ function classifyHeadLifeJunction({ head, life }: TracedLines): LineTraits['head
 export function computeLineTraits(type: PalmLineType, lines: TracedLines): LineTraits | null {
   const line = lines[type];
   if (!line) return null;
-  const { length, depth, curvature } = measureLine(line);
+  const { length, depth, curvature } = measureLine(line, lines);
   const reference = LINE_DISTRIBUTIONS[type];
   return {
     length: gradeMeasurement(length, reference.length, ['short', 'medium', 'long']),

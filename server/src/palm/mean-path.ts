@@ -11,6 +11,8 @@ import {
   STATES_PER_STEP,
 } from './search-graph.js';
 
+/** In map pixels: how far a path may pass from the anchor. */
+const ANCHOR_RADIUS = 3;
 const REWARD_WEIGHTS = REWARDS.map(Math.exp);
 /** Indexed by the absolute change of slope. */
 const BEND_WEIGHTS = Float64Array.from({ length: MAX_SLOPE_CHANGE + 1 }, (_, change) =>
@@ -25,6 +27,16 @@ function computeStepWeights(graph: SearchGraph, creaseMap: CreaseMap): Float32Ar
     weights[state] = (weights[state] ?? 0) * rewardWeight;
   }
   return weights;
+}
+
+/** Excludes the paths that miss `anchorState`, so that the mean never lies between two creases. */
+function restrictToAnchor(stepWeights: Float32Array, anchorState: number): void {
+  const anchor = decodeState(anchorState);
+  const firstState = anchor.step * STATES_PER_STEP;
+  for (let state = firstState; state < firstState + STATES_PER_STEP; state++) {
+    const distance = Math.abs(decodeState(state).offsetIndex - anchor.offsetIndex);
+    if (distance > ANCHOR_RADIUS) stepWeights[state] = 0;
+  }
 }
 
 /** The total weight of the paths from the corridor's start that end with each state. */
@@ -64,12 +76,18 @@ function computeBackwardWeights(graph: SearchGraph, stepWeights: Float32Array): 
 }
 
 /**
- * The forward-backward algorithm: the mean of all paths that span the corridor, each weighted by
- * `exp(score)`. It follows a clear crease as the best path does, but where the crease is faint it
- * does not jump between minor creases. Returns one point per step boundary.
+ * The forward-backward algorithm: the mean of all paths that span the corridor and pass
+ * `anchorState`, each weighted by `exp(score)`. It follows a clear crease as the best path does,
+ * but where the crease is faint it does not jump between minor creases. Returns one point per step
+ * boundary.
  */
-export function computeMeanPath(graph: SearchGraph, creaseMap: CreaseMap): Point[] {
+export function computeMeanPath(
+  graph: SearchGraph,
+  creaseMap: CreaseMap,
+  anchorState: number,
+): Point[] {
   const stepWeights = computeStepWeights(graph, creaseMap);
+  restrictToAnchor(stepWeights, anchorState);
   const forwardWeights = computeForwardWeights(graph, stepWeights);
   const backwardWeights = computeBackwardWeights(graph, stepWeights);
   const points = graph.nodes.map((nodes, boundary) => {

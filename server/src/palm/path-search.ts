@@ -3,6 +3,7 @@ import { getPoint, type Point, smoothPolyline } from './geometry.js';
 import {
   BEND_COST,
   decodeState,
+  getStepEnd,
   getStepResponse,
   REWARDS,
   type SearchGraph,
@@ -14,8 +15,8 @@ const NO_STATE = -1;
 
 export interface CreasePath {
   points: Point[];
-  /** The part of `points` within the corridor's core; all of them if it has none. */
-  corePoints: Point[];
+  /** The state halfway along the path. */
+  middleState: number;
   score: number;
 }
 
@@ -48,24 +49,23 @@ function scoreStates(graph: SearchGraph, creaseMap: CreaseMap) {
 
 /** The highest-scoring smooth path through `graph` that spans its core. */
 export function findBestPath(graph: SearchGraph, creaseMap: CreaseMap): CreasePath {
-  const { nodes, lastStartStep, firstEndStep } = graph;
+  const { nodes, firstEndStep } = graph;
   const { scores, predecessors } = scoreStates(graph, creaseMap);
   let bestState = firstEndStep * STATES_PER_STEP;
   for (let state = bestState; state < scores.length; state++) {
     if ((scores[state] ?? 0) > (scores[bestState] ?? 0)) bestState = state;
   }
 
-  const last = decodeState(bestState);
-  const rawPoints = [getPoint(nodes[last.step + 1] ?? [], last.offsetIndex)];
+  const states: number[] = [];
   for (let state = bestState; state !== NO_STATE; state = predecessors[state] ?? NO_STATE) {
-    const { step, offsetIndex, slope } = decodeState(state);
-    rawPoints.unshift(getPoint(nodes[step] ?? [], offsetIndex - slope));
+    states.unshift(state);
   }
-  const points = smoothPolyline(rawPoints, SMOOTHING_PASS_COUNT);
-  const firstStep = last.step + 2 - points.length;
-  const corePoints =
-    lastStartStep < firstEndStep
-      ? points.slice(lastStartStep - firstStep, firstEndStep + 2 - firstStep)
-      : points;
-  return { points, corePoints, score: scores[bestState] ?? -Infinity };
+  const stepStarts = states
+    .map(decodeState)
+    .map(({ step, offsetIndex, slope }) => getPoint(nodes[step] ?? [], offsetIndex - slope));
+  return {
+    points: smoothPolyline([...stepStarts, getStepEnd(graph, bestState)], SMOOTHING_PASS_COUNT),
+    middleState: states[Math.floor((states.length - 1) / 2)] ?? bestState,
+    score: scores[bestState] ?? -Infinity,
+  };
 }

@@ -1,22 +1,29 @@
-import { type CreaseMap, getCreaseMapIndex, RESPONSE_UNIT } from './crease-map.js';
-import { computeDistance, type Point, resamplePolyline, smoothPolyline } from './geometry.js';
+import { type CreaseMap, getCreaseMapIndex, MAP_SCALE, RESPONSE_UNIT } from './crease-map.js';
+import {
+  computeDistance,
+  getPoint,
+  type Point,
+  resamplePolyline,
+  smoothPolyline,
+} from './geometry.js';
 import type { Corridor } from './line-corridors.js';
 
-/** In frame pixels; a slope is the change of offset over one step. */
-export const STEP_LENGTH = 6;
-const MAX_OFFSET = 40;
-const MAX_SLOPE = 5;
-export const MAX_SLOPE_CHANGE = 2;
+/** In frame pixels. */
+export const STEP_LENGTH = 8;
+/** In map pixels; a slope is the change of offset over one step. */
+const MAX_OFFSET = 36;
+const MAX_SLOPE = 4;
+export const MAX_SLOPE_CHANGE = 1;
 /** In multiples of the corridor's spread. */
 const MAX_DEVIATION = 4;
 /** Removes the steps that whole-pixel offsets leave in a path. */
-export const SMOOTHING_PASS_COUNT = 6;
+export const SMOOTHING_PASS_COUNT = 4;
 
 /** The reward saturates here, so a long faint crease outscores a short deep one. */
 const MAX_REWARD = 2;
-export const BEND_COST = 0.9;
+export const BEND_COST = 1.2;
 const SLOPE_COST = 0.015;
-const DEVIATION_COST = 0.8;
+const DEVIATION_COST = 0.6;
 /** The deviation cost is that of a Student's t distribution, which tolerates an unusual palm. */
 const DEGREES_OF_FREEDOM = 8;
 
@@ -63,6 +70,11 @@ function interpolateProfile(profile: number[], fraction: number): number {
   return lower + ((profile[Math.ceil(position)] ?? 0) - lower) * (position % 1);
 }
 
+/** In frame pixels. */
+function getOffset(offsetIndex: number): number {
+  return (offsetIndex - MAX_OFFSET) / MAP_SCALE;
+}
+
 function listNodes(axis: Point[]): Point[][] {
   const centers = smoothPolyline(resamplePolyline(axis, STEP_LENGTH), 16);
   return centers.map(([x, y], index) => {
@@ -71,7 +83,7 @@ function listNodes(axis: Point[]): Point[][] {
     const length = computeDistance(previous, next);
     const [normalX, normalY] = [(previous[1] - next[1]) / length, (next[0] - previous[0]) / length];
     return Array.from({ length: OFFSET_COUNT }, (_, offsetIndex): Point => {
-      const offset = offsetIndex - MAX_OFFSET;
+      const offset = getOffset(offsetIndex);
       return [x + normalX * offset, y + normalY * offset];
     });
   });
@@ -102,6 +114,12 @@ function createPredecessorTable(stateCount: number): PredecessorTable {
   };
 }
 
+/** The frame position at which the step of `state` ends. */
+export function getStepEnd({ nodes }: SearchGraph, state: number): Point {
+  const { step, offsetIndex } = decodeState(state);
+  return getPoint(nodes[step + 1] ?? [], offsetIndex);
+}
+
 /** The sum of the two crease map bytes along the step of `state`. */
 export function getStepResponse(
   { sampleIndexes }: SearchGraph,
@@ -125,7 +143,7 @@ export function createSearchGraph(corridor: Corridor): SearchGraph {
     const start = nodes[step]?.[offsetIndex - slope];
     const end = nodes[step + 1]?.[offsetIndex];
     const fraction = step / (stepCount - 1);
-    const deviation = (offsetIndex - MAX_OFFSET) / interpolateProfile(spreadProfile, fraction);
+    const deviation = getOffset(offsetIndex) / interpolateProfile(spreadProfile, fraction);
     if (!start || !end || Math.abs(deviation) > MAX_DEVIATION) continue;
     costs[state] =
       interpolateProfile(costProfile, fraction) +
