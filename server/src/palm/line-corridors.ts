@@ -20,6 +20,8 @@ export interface Corridor {
   endPrior: EndpointPrior;
   minLength: number;
   minScore: number;
+  /** On a palm with a clear heart line, a path that scores less is a chain of minor creases. */
+  minScoreRelativeToHeart?: number;
 }
 
 const MAJOR_LINE_LIMITS: Pick<Corridor, 'coreRange' | 'minLength'> = {
@@ -38,7 +40,7 @@ export const CORRIDORS: Record<PalmLineType, Corridor> = {
     costProfile: [1.35, 0.6, 0.6, 0.6, 1.35, 1.35],
     startPrior: { mean: 0.047, spread: 0.032 },
     endPrior: { mean: 0.88, spread: 0.11 },
-    minScore: 7,
+    minScore: 4,
   },
   head: {
     ...MAJOR_LINE_LIMITS,
@@ -47,7 +49,8 @@ export const CORRIDORS: Record<PalmLineType, Corridor> = {
     costProfile: [0.4, 0.4, 0.4, 0.4, 1.35, 1.35],
     startPrior: { mean: 0.06, spread: 0.045 },
     endPrior: { mean: 0.825, spread: 0.12 },
-    minScore: 11,
+    minScore: 7,
+    minScoreRelativeToHeart: 0.63,
   },
   life: {
     ...MAJOR_LINE_LIMITS,
@@ -56,7 +59,8 @@ export const CORRIDORS: Record<PalmLineType, Corridor> = {
     costProfile: [0.6, 0.6, 0.6, 0.6, 0.6, 1.35],
     startPrior: { mean: 0.048, spread: 0.031 },
     endPrior: { mean: 0.9, spread: 0.1 },
-    minScore: 6,
+    minScore: 4,
+    minScoreRelativeToHeart: 0.5,
   },
   fate: {
     axis: [[226, 352], [218, 308], [210, 263], [204, 217], [199, 171], [195, 126], [195, 80]],
@@ -65,15 +69,16 @@ export const CORRIDORS: Record<PalmLineType, Corridor> = {
     startPrior: { mean: 0.13, spread: 0.1 },
     endPrior: { mean: 0.69, spread: 0.14 },
     minLength: 70,
-    minScore: 3.7,
+    minScore: 3.3,
+    minScoreRelativeToHeart: 0.18,
   },
   sun: {
     axis: [[238, 230], [244, 160], [252, 92]],
     spreadProfile: [10, 9],
-    costProfile: [0.9],
+    costProfile: [0.95],
     startPrior: { mean: 0.4, spread: 0.3 },
     endPrior: { mean: 0.9, spread: 0.3 },
     minLength: 45,
-    minScore: 2.8,
+    minScore: 3,
   },
 };

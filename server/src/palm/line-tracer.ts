@@ -15,11 +15,6 @@ import { createSearchGraph, getStepEnd } from './search-graph.js';
 import { computeMean } from './statistics.js';
 
 /**
- * Head and life must score this fraction of the heart line. On a palm with clear lines, a weaker
- * path is a chain of minor creases.
- */
-const MIN_SCORE_RELATIVE_TO_HEART = 0.5;
-/**
  * Head and life may share one crease left of this x. It keeps a reduced response there, so the
  * second line follows it only when it has no crease of its own.
  */
@@ -62,12 +57,13 @@ function assignLine(assignment: Assignment, type: PalmLineType): Assignment {
   const { paths, remainingMap, totalMargin } = assignment;
   const isHeadOrLife = type === 'head' || type === 'life';
   const heartScore = paths.get('heart')?.score ?? 0;
+  const corridor = CORRIDORS[type];
   const minScore = Math.max(
-    CORRIDORS[type].minScore,
-    isHeadOrLife ? MIN_SCORE_RELATIVE_TO_HEART * heartScore : 0,
+    corridor.minScore,
+    (corridor.minScoreRelativeToHeart ?? 0) * heartScore,
   );
   const path = findBestPath(SEARCH_GRAPHS[type], remainingMap);
-  if (path.score < minScore || computePolylineLength(path.points) < CORRIDORS[type].minLength) {
+  if (path.score < minScore || computePolylineLength(path.points) < corridor.minLength) {
     return assignment;
   }
   return {

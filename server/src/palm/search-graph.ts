@@ -21,7 +21,7 @@ export const SMOOTHING_PASS_COUNT = 4;
 
 /** The reward saturates here, so a long faint crease outscores a short deep one. */
 const MAX_REWARD = 2;
-export const BEND_COST = 1.2;
+export const BEND_COST = 0.8;
 const SLOPE_COST = 0.015;
 const DEVIATION_COST = 0.6;
 /** The deviation cost is that of a Student's t distribution, which tolerates an unusual palm. */
