@@ -6,12 +6,11 @@ import { parseArgs } from 'node:util';
 
 import type { PalmAnalysis, PalmLine, PalmLineType } from '../../src/palm/analysis-schemas.js';
 import { createPalmAnalyzer } from '../../src/palm/analyzer.js';
+import { isMajorLine } from '../../src/palm/line-presence.js';
 import { computeLineF1, MIN_CORRECT_F1, scalePoints } from './line-scoring.js';
 import { writeOverlay } from './overlay.js';
 import { type LabelledPhoto, type PhotoLabel, readPhotoDirectories } from './photo-directory.js';
 import { eraseLine, PHOTO_TRANSFORMS } from './photo-variants.js';
-
-const MAJOR_LINE_TYPES: PalmLineType[] = ['heart', 'head', 'life'];
 
 const { positionals: directories, values: options } = parseArgs({
   allowPositionals: true,
@@ -37,7 +36,7 @@ function scoreLines(label: PhotoLabel, analysis: PalmAnalysis): string[] {
     const f1 = computeLineF1(scalePoints(points, label), expected.points, label.palmWidth);
     const isCorrect = f1 >= MIN_CORRECT_F1;
     recordOutcome(`correct: ${type}`, isCorrect);
-    if (MAJOR_LINE_TYPES.includes(type)) recordOutcome('correct: heart, head and life', isCorrect);
+    if (isMajorLine(type)) recordOutcome('correct: heart, head and life', isCorrect);
     return `${type} ${f1.toFixed(2)}`;
   });
 }

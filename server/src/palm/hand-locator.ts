@@ -3,6 +3,7 @@ import {
   type AffineTransform,
   computeDistance,
   getPoint,
+  interpolatePoints,
   invertTransform,
   type Point,
   transformPoint,
@@ -60,6 +61,23 @@ function createTrackingRegion(landmarks: Point[]): PhotoRegion {
   };
 }
 
+/** The mean of two passes, which moves less than either when the photo is rotated or mirrored. */
+async function refineLandmarks(
+  models: HandModels,
+  photo: DecodedPhoto,
+  coarseLandmarks: Point[],
+): Promise<LandmarkPrediction> {
+  const first = await models.predictLandmarks(photo, createTrackingRegion(coarseLandmarks));
+  const second = await models.predictLandmarks(photo, createTrackingRegion(first.landmarks));
+  return {
+    landmarks: first.landmarks.map((landmark, index) =>
+      interpolatePoints(landmark, getPoint(second.landmarks, index), 0.5),
+    ),
+    presence: Math.min(first.presence, second.presence),
+    rightHandProbability: (first.rightHandProbability + second.rightHandProbability) / 2,
+  };
+}
+
 async function findHand(
   models: HandModels,
   photo: DecodedPhoto,
@@ -74,7 +92,7 @@ async function findHand(
     if (detection.score < MIN_DETECTION_SCORE) continue;
     const coarse = await models.predictLandmarks(photo, createDetectionRegion(detection));
     if (coarse.presence < MIN_PRESENCE) continue;
-    const refined = await models.predictLandmarks(photo, createTrackingRegion(coarse.landmarks));
+    const refined = await refineLandmarks(models, photo, coarse.landmarks);
     if (refined.presence >= MIN_PRESENCE) return refined;
   }
   return null;

@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
-import type { CompiledModel } from '@litertjs/core';
-
 import { LANDMARK_COUNT } from './analysis-schemas.js';
+import { normalizeExposure } from './exposure.js';
 import { type AffineTransform, type Point, transformPoint } from './geometry.js';
 import { compileModel, runImageModel } from './litert-runtime.js';
 import type { DecodedPhoto } from './photo.js';
@@ -77,20 +76,11 @@ export async function loadHandModels(runModel = runImageModel): Promise<HandMode
   const detector = await compileModel(packedAssets.subarray(...DETECTOR_BYTE_RANGE));
   const landmarkModel = await compileModel(await readModelFile('hand_landmark_full.tflite'));
 
-  async function runOnRegion(
-    model: CompiledModel,
-    inputSize: number,
-    photo: DecodedPhoto,
-    region: PhotoRegion,
-  ) {
-    const toPhoto = createRegionTransform(region, inputSize);
-    const pixels = warpRgb(photo, toPhoto, inputSize);
-    return { toPhoto, outputs: await runModel(model, pixels, inputSize) };
-  }
-
   return {
     async detectPalm(photo, region) {
-      const { toPhoto, outputs } = await runOnRegion(detector, DETECTOR_INPUT_SIZE, photo, region);
+      const toPhoto = createRegionTransform(region, DETECTOR_INPUT_SIZE);
+      const pixels = warpRgb(photo, toPhoto, DETECTOR_INPUT_SIZE);
+      const outputs = await runModel(detector, pixels, DETECTOR_INPUT_SIZE);
       const [boxes = [], logits = new Float32Array()] = outputs;
       const bestLogit = Math.max(...logits);
       const anchorIndex = logits.indexOf(bestLogit);
@@ -108,12 +98,10 @@ export async function loadHandModels(runModel = runImageModel): Promise<HandMode
     },
 
     async predictLandmarks(photo, region) {
-      const { toPhoto, outputs } = await runOnRegion(
-        landmarkModel,
-        LANDMARK_INPUT_SIZE,
-        photo,
-        region,
-      );
+      const toPhoto = createRegionTransform(region, LANDMARK_INPUT_SIZE);
+      const pixels = warpRgb(photo, toPhoto, LANDMARK_INPUT_SIZE);
+      normalizeExposure(pixels, LANDMARK_INPUT_SIZE);
+      const outputs = await runModel(landmarkModel, pixels, LANDMARK_INPUT_SIZE);
       const [coordinates = [], [presence = 0] = [], [handedness = 0] = []] = outputs;
       return {
         landmarks: Array.from({ length: LANDMARK_COUNT }, (_, index) =>

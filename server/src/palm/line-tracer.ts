@@ -1,35 +1,14 @@
 import type { PalmLineType } from './analysis-schemas.js';
-import { computeCreaseMap, type CreaseMap, sampleCreaseMap, suppressCrease } from './crease-map.js';
-import {
-  type AffineTransform,
-  computePolylineLength,
-  type Point,
-  resamplePolyline,
-} from './geometry.js';
+import { computeCreaseMap, type CreaseMap, sampleCreaseMap } from './crease-map.js';
+import { type AffineTransform, type Point, resamplePolyline } from './geometry.js';
+import { type AssignedPath, assignLines, SEARCH_GRAPHS } from './line-assignment.js';
 import { CORRIDORS } from './line-corridors.js';
 import { trimPath } from './line-ends.js';
+import { isMajorLine, isMajorLinePresent } from './line-presence.js';
 import { computeMeanPath } from './mean-path.js';
-import { type CreasePath, findBestPath } from './path-search.js';
 import type { DecodedPhoto } from './photo.js';
-import { createSearchGraph, getStepEnd } from './search-graph.js';
+import { getStepEnd } from './search-graph.js';
 import { computeMean } from './statistics.js';
-
-/**
- * Head and life may share one crease left of this x. It keeps a reduced response there, so the
- * second line follows it only when it has no crease of its own.
- */
-const SHARED_ORIGIN_MAX_X = 160;
-const SHARED_ORIGIN_RESPONSE = 2;
-/** Nearly every palm has a life line, so an assignment without one must win by this margin. */
-const LIFE_LINE_PRIOR = 4;
-
-const SEARCH_GRAPHS = {
-  heart: createSearchGraph(CORRIDORS.heart),
-  head: createSearchGraph(CORRIDORS.head),
-  life: createSearchGraph(CORRIDORS.life),
-  fate: createSearchGraph(CORRIDORS.fate),
-  sun: createSearchGraph(CORRIDORS.sun),
-};
 
 export interface TracedLine {
   /** In the palm frame. */
@@ -40,70 +19,49 @@ export interface TracedLine {
 
 export type TracedLines = Partial<Record<PalmLineType, TracedLine>>;
 
-interface AssignedPath extends CreasePath {
-  /** The creases that the lines assigned earlier left for this one. */
-  availableMap: CreaseMap;
+interface Candidate extends Pick<AssignedPath, 'score' | 'availableMap'> {
+  type: PalmLineType;
+  line: TracedLine;
+  /** Spans the whole corridor; `line` is the part that lies on a crease. */
+  meanPath: Point[];
 }
 
-/** The lines found so far, and the creases that they leave for the others. */
-interface Assignment {
-  paths: Map<PalmLineType, AssignedPath>;
-  remainingMap: CreaseMap;
-  /** The sum of each path's score above its minimum. */
-  totalMargin: number;
+function sampleEveryPixel(creaseMap: CreaseMap, points: Point[]): number[] {
+  return sampleCreaseMap(creaseMap, resamplePolyline(points, 1));
 }
 
-function assignLine(assignment: Assignment, type: PalmLineType): Assignment {
-  const { paths, remainingMap, totalMargin } = assignment;
-  const isHeadOrLife = type === 'head' || type === 'life';
-  const heartScore = paths.get('heart')?.score ?? 0;
-  const corridor = CORRIDORS[type];
-  const minScore = Math.max(
-    corridor.minScore,
-    (corridor.minScoreRelativeToHeart ?? 0) * heartScore,
-  );
-  const path = findBestPath(SEARCH_GRAPHS[type], remainingMap);
-  if (path.score < minScore || computePolylineLength(path.points) < corridor.minLength) {
-    return assignment;
-  }
-  return {
-    paths: new Map(paths).set(type, { ...path, availableMap: remainingMap }),
-    remainingMap: suppressCrease(remainingMap, path.points, ([x]) =>
-      isHeadOrLife && x < SHARED_ORIGIN_MAX_X ? SHARED_ORIGIN_RESPONSE : 0,
-    ),
-    totalMargin: totalMargin + path.score - minScore,
-  };
+function createCandidate(type: PalmLineType, path: AssignedPath, creaseMap: CreaseMap): Candidate {
+  const { middleState, availableMap, score } = path;
+  const graph = SEARCH_GRAPHS[type];
+  const meanPath = computeMeanPath(graph, availableMap, middleState);
+  const points = trimPath(creaseMap, meanPath, getStepEnd(graph, middleState), CORRIDORS[type]);
+  const squaredResponses = sampleEveryPixel(creaseMap, points).map((response) => response ** 2);
+  const line = { points, contrast: Math.sqrt(computeMean(squaredResponses)) };
+  return { type, line, score, meanPath, availableMap };
 }
 
-/** The head, life and fate corridors overlap, so the first line traced can take another's crease. */
-function assignOverlappingLines(assignment: Assignment): Assignment {
-  const lifeFirst = assignLine(assignLine(assignment, 'life'), 'head');
-  const head = assignLine(assignment, 'head');
-  const headFirst = assignLine(head, 'life');
-  const better = headFirst.totalMargin > lifeFirst.totalMargin ? headFirst : lifeFirst;
-  const withLife = assignLine(better, 'fate');
-  // The start of the head line and the lower fate line can add up to a false life line.
-  const withoutLife = assignLine(head, 'fate');
-  return withoutLife.totalMargin > withLife.totalMargin + LIFE_LINE_PRIOR ? withoutLife : withLife;
-}
-
-function measureContrast(creaseMap: CreaseMap, points: Point[]): number {
-  const responses = sampleCreaseMap(creaseMap, resamplePolyline(points, 1));
-  return Math.sqrt(computeMean(responses.map((response) => response ** 2)));
+function isCandidatePresent(candidate: Candidate, candidates: Candidate[]): boolean {
+  const { type, score, meanPath, availableMap } = candidate;
+  if (!isMajorLine(type)) return true;
+  const { lastStartStep, firstEndStep } = SEARCH_GRAPHS[type];
+  return isMajorLinePresent(type, {
+    score,
+    coreResponses: sampleEveryPixel(availableMap, meanPath.slice(lastStartStep, firstEndStep + 2)),
+    otherContrasts: candidates
+      .filter((other) => other !== candidate && isMajorLine(other.type))
+      .map(({ line }) => line.contrast),
+  });
 }
 
 /** Finds the lines of the palm that `frameToPhoto` locates. A line that is not found is omitted. */
 export function traceLines(photo: DecodedPhoto, frameToPhoto: AffineTransform): TracedLines {
   const creaseMap = computeCreaseMap(photo, frameToPhoto);
-  const heart = assignLine({ paths: new Map(), remainingMap: creaseMap, totalMargin: 0 }, 'heart');
-  const { paths } = assignLine(assignOverlappingLines(heart), 'sun');
-
-  const lines: TracedLines = {};
-  for (const [type, { middleState, availableMap }] of paths) {
-    const graph = SEARCH_GRAPHS[type];
-    const meanPath = computeMeanPath(graph, availableMap, middleState);
-    const points = trimPath(creaseMap, meanPath, getStepEnd(graph, middleState), CORRIDORS[type]);
-    lines[type] = { points, contrast: measureContrast(creaseMap, points) };
-  }
-  return lines;
+  const candidates = [...assignLines(creaseMap)].map(([type, path]) =>
+    createCandidate(type, path, creaseMap),
+  );
+  return Object.fromEntries(
+    candidates
+      .filter((candidate) => isCandidatePresent(candidate, candidates))
+      .map(({ type, line }) => [type, line]),
+  );
 }

@@ -9,54 +9,54 @@ export const LINE_DISTRIBUTIONS: Record<
   Record<'length' | 'depth' | 'curvature', Distribution>
 > = {
   heart: {
-    length: { median: 0.811, spread: 0.081 },
-    depth: { median: 0.0766, spread: 0.17 },
-    curvature: { median: 0.0988, spread: 0.031 },
+    length: { median: 0.809, spread: 0.08 },
+    depth: { median: 0.0604, spread: 0.18 },
+    curvature: { median: 0.0983, spread: 0.031 },
   },
   head: {
-    length: { median: 0.824, spread: 0.11 },
-    depth: { median: 0.00435, spread: 0.16 },
-    curvature: { median: 0.078, spread: 0.026 },
+    length: { median: 0.833, spread: 0.11 },
+    depth: { median: -0.0102, spread: 0.15 },
+    curvature: { median: 0.0777, spread: 0.029 },
   },
   life: {
-    length: { median: 1, spread: 0.12 },
-    depth: { median: -0.0795, spread: 0.19 },
-    curvature: { median: 0.168, spread: 0.024 },
+    length: { median: 0.996, spread: 0.13 },
+    depth: { median: -0.0489, spread: 0.2 },
+    curvature: { median: 0.17, spread: 0.026 },
   },
   fate: {
-    length: { median: 0.675, spread: 0.19 },
-    depth: { median: -0.544, spread: 0.38 },
-    curvature: { median: 0.028, spread: 0.02 },
+    length: { median: 0.672, spread: 0.2 },
+    depth: { median: -0.517, spread: 0.4 },
+    curvature: { median: 0.0275, spread: 0.02 },
   },
   sun: {
-    length: { median: 0.294, spread: 0.06 },
-    depth: { median: 0.0577, spread: 0.64 },
-    curvature: { median: 0.00772, spread: 0.0029 },
+    length: { median: 0.279, spread: 0.06 },
+    depth: { median: -0.427, spread: 0.59 },
+    curvature: { median: 0.00721, spread: 0.0064 },
   },
 };
 
 export const MOUNT_AREA_DISTRIBUTIONS: Record<MountPlanet, Distribution> = {
-  jupiter: { median: 0.0719, spread: 0.0078 },
-  saturn: { median: 0.0452, spread: 0.0054 },
-  sun: { median: 0.0767, spread: 0.0053 },
-  mercury: { median: 0.0574, spread: 0.0058 },
-  venus: { median: 0.228, spread: 0.016 },
-  mars: { median: 0.0496, spread: 0.0086 },
-  moon: { median: 0.119, spread: 0.012 },
+  jupiter: { median: 0.0723, spread: 0.0081 },
+  saturn: { median: 0.0455, spread: 0.0055 },
+  sun: { median: 0.077, spread: 0.0054 },
+  mercury: { median: 0.0571, spread: 0.0059 },
+  venus: { median: 0.229, spread: 0.017 },
+  mars: { median: 0.0491, spread: 0.0083 },
+  moon: { median: 0.12, spread: 0.011 },
 };
 
 export const FINGER_LENGTH_DISTRIBUTIONS: Record<Finger, Distribution> = {
-  thumb: { median: 1.23, spread: 0.068 },
-  index: { median: 1.03, spread: 0.026 },
-  middle: { median: 1.13, spread: 0.019 },
+  thumb: { median: 1.23, spread: 0.072 },
+  index: { median: 1.02, spread: 0.026 },
+  middle: { median: 1.12, spread: 0.019 },
   ring: { median: 1.04, spread: 0.016 },
-  little: { median: 0.815, spread: 0.032 },
+  little: { median: 0.816, spread: 0.031 },
 };
 
 export const HAND_SHAPE_DISTRIBUTIONS: Record<
   'palmLengthRatio' | 'fingerLengthRatio',
   Distribution
 > = {
-  palmLengthRatio: { median: 1.16, spread: 0.069 },
-  fingerLengthRatio: { median: 0.771, spread: 0.038 },
+  palmLengthRatio: { median: 1.17, spread: 0.078 },
+  fingerLengthRatio: { median: 0.775, spread: 0.042 },
 };
