@@ -69,7 +69,8 @@ function MatchResult({ bride, groom }: Couple<Person>) {
           message={unknownTimeNote}
           action={{
             label: t('kundli.unknownTime.action'),
-            onPress: () => openPersonEditor(bride.birthTime === null ? bride : groom),
+            onPress: () =>
+              openPersonEditor(bride.birthTime === null ? bride : groom, { returnsToCaller: true }),
           }}
         />
       )}

@@ -43,7 +43,12 @@ export function AddPersonScreen({ returnsToCaller }: { returnsToCaller: boolean 
   );
 }
 
-export function EditPersonScreen({ personId }: { personId: string }) {
+interface EditPersonScreenProps {
+  personId: string;
+  returnsToCaller: boolean;
+}
+
+export function EditPersonScreen({ personId, returnsToCaller }: EditPersonScreenProps) {
   const { t } = useI18n();
   const { data: people } = usePeople();
   const person = people?.find(({ id }) => id === personId);
@@ -67,10 +72,10 @@ export function EditPersonScreen({ personId }: { personId: string }) {
   return (
     <PersonEditor
       title={title}
-      saveLabel={t('people.editor.save')}
+      saveLabel={t(returnsToCaller ? 'common.save' : 'people.editor.save')}
       person={person}
       isSelf={person.isSelf}
-      onSaved={openKundli}
+      onSaved={returnsToCaller ? navigateBack : openKundli}
     />
   );
 }

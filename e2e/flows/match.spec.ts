@@ -1,4 +1,4 @@
-import { ASHA, ROHAN } from '@/test/people';
+import { ASHA, ROHAN, UNKNOWN_TIME } from '@/test/people';
 import { disconnectServer, expect, pickCity, pickDateTime, signIn, test } from '../support/app';
 import { openSharedReport, printReport } from '../support/pdf';
 
@@ -40,6 +40,19 @@ test('a person who is added on the spot takes the side that was being chosen', a
   await pickCity(page, 'Pune');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: /^Groom: Rohan Mehta/ })).toBeVisible();
+});
+
+test('adding a missing birth time returns to the match', async ({ page }) => {
+  await signIn(page, { people: [ASHA, { ...ROHAN, ...UNKNOWN_TIME }] });
+  await page.goto('/match');
+  await page.getByRole('button', { name: 'See the match' }).click();
+  await page.getByRole('button', { name: 'Add the birth time' }).click();
+  await page.getByRole('switch', { name: 'Birth time is not known' }).click();
+  await page.getByRole('button', { name: /^Time of birth/ }).click();
+  await pickDateTime(page, '17:45');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('img', { name: /^[\d.]+ out of 36$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add the birth time' })).toBeHidden();
 });
 
 test('a recent match reopens after a restart without a connection', async ({ page }) => {

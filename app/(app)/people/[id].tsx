@@ -2,6 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { EditPersonScreen } from '@/components/people/PersonEditorScreens';
 
 export default function EditPersonRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <EditPersonScreen personId={id} />;
+  const { id, afterSave } = useLocalSearchParams<{ id: string; afterSave?: 'back' }>();
+  return <EditPersonScreen personId={id} returnsToCaller={afterSave === 'back'} />;
 }
