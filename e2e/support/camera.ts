@@ -7,7 +7,7 @@ import type { Person } from '@/lib/api/people';
 import { callApi, expect } from './app';
 import { API_URL, BROWSER_OPTIONS } from './environment';
 
-type FrameName = 'palm' | 'twoLines' | 'dark' | 'blurred';
+type FrameName = 'palm' | 'threeLines' | 'twoLines' | 'dark' | 'blurred';
 
 /** One for each worker process, inside the directory that Playwright clears before a run. */
 const FRAME_DIRECTORY = path.resolve('test-results', `camera-${process.pid}`);
@@ -54,11 +54,17 @@ export async function emulateRearCamera(page: Page) {
   });
 }
 
+interface ScanOptions {
+  person?: Person;
+  photoKept?: boolean;
+  frameName?: FrameName;
+}
+
 /** Scans the drawn hand through the API, and returns the scan's id. */
 export async function createFinishedScan(
   page: Page,
   token: string,
-  { person, photoKept = false }: { person?: Person; photoKept?: boolean },
+  { person, photoKept = false, frameName = 'palm' }: ScanOptions,
 ): Promise<string> {
   const scanPath = `/scans/${randomUUID()}`;
   await callApi(page, 'PUT', scanPath, {
@@ -66,7 +72,7 @@ export async function createFinishedScan(
     data: { personId: person?.id, hand: 'left', photoKept },
   });
   const upload = await page.request.put(`${API_URL}${scanPath}/photo`, {
-    data: readFileSync(getFramePath('palm')),
+    data: readFileSync(getFramePath(frameName)),
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'image/jpeg' },
   });
   await expect(upload).toBeOK();

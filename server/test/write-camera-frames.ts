@@ -17,12 +17,14 @@ async function createFrame(handJpeg: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-const [palm, twoLines] = await Promise.all([
+const [palm, threeLines, twoLines] = await Promise.all([
   renderHandJpeg().then(createFrame),
+  renderHandJpeg({ lineTypes: ['heart', 'head', 'life'] }).then(createFrame),
   renderHandJpeg({ lineTypes: ['head', 'life'] }).then(createFrame),
 ]);
 const frames = {
   palm: sharp(palm),
+  threeLines: sharp(threeLines),
   twoLines: sharp(twoLines),
   dark: sharp(palm).linear(0.2, 0),
   blurred: sharp(palm).blur(8),

@@ -53,6 +53,6 @@ export function createOpenApiDocument(routes: readonly Route[]) {
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Tararekha API', version: '1.0.0' },
+    info: { title: 'Tararekha API', version: '1.1.0' },
   });
 }
