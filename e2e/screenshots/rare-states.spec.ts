@@ -6,6 +6,7 @@ defineScene('no-person', async ({ page, t, captureScreen }) => {
   await signIn(page, { people: [] });
   for (const tab of ['palm', 'ask']) {
     await page.goto(`/${tab}`);
+    await page.getByRole('button', { name: t('common.back') }).click();
     await expect(page.getByText(t('people.empty.title'))).toBeVisible();
     await captureScreen(tab);
   }
