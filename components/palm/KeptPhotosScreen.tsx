@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StackHeader } from '@/components/navigation/Headers';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { EmptyState, ErrorBanner, ErrorState, Skeleton } from '@/components/ui/States';
+import { EmptyState, ErrorState, Skeleton } from '@/components/ui/States';
 import { Caption } from '@/components/ui/Text';
 import { KEPT_PHOTOS_FILTER } from '@/lib/api/scan-query-keys';
 import { useDeleteScanPhoto, useKeptPhotoSource, type ScanSummary } from '@/lib/api/scans';
@@ -17,6 +16,7 @@ import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { usePendingPhotoDeletes } from '@/lib/stores/palm-photos';
 import { mergeClasses } from '@/lib/theme/class-names';
+import { ScanListCard } from './ScanListCard';
 import { useScanLabels } from './use-scan-labels';
 import { useScanList } from './use-scan-list';
 
@@ -60,7 +60,8 @@ function KeptPhotoRow({ scan, onDelete }: { scan: ScanSummary; onDelete: () => v
 
 function KeptPhotoList() {
   const { t } = useI18n();
-  const { scans, pages, hasMore, showMore } = useScanList(KEPT_PHOTOS_FILTER, 10);
+  const list = useScanList(KEPT_PHOTOS_FILTER, 10);
+  const { scans, pages, hasMore } = list;
   const { error, isFetching, refetch } = pages;
   const deletePhoto = useDeleteScanPhoto();
   const [confirmingScanId, setConfirmingScanId] = useState<string | null>(null);
@@ -86,20 +87,11 @@ function KeptPhotoList() {
   }
   return (
     <>
-      <ListCard>
+      <ScanListCard list={list}>
         {scans.map((scan) => (
           <KeptPhotoRow key={scan.id} scan={scan} onDelete={() => setConfirmingScanId(scan.id)} />
         ))}
-        {hasMore && (
-          <Button
-            variant="plain"
-            label={t('common.showMore')}
-            isBusy={pages.isFetchingNextPage}
-            onPress={showMore}
-          />
-        )}
-      </ListCard>
-      {pages.isFetchNextPageError && <ErrorBanner error={error} />}
+      </ScanListCard>
       <Caption>{t('palm.keptPhotos.note')}</Caption>
       {confirmingScanId !== null && (
         <ConfirmSheet

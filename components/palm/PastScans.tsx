@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Icon, IconTile } from '@/components/ui/Icon';
-import { ListCard, ListRow } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ErrorBanner, Skeleton } from '@/components/ui/States';
 import { usePeople, type Person } from '@/lib/api/people';
@@ -11,6 +10,7 @@ import { useIsTextCramped } from '@/lib/hooks/use-scaled-width';
 import { useI18n } from '@/lib/i18n/use-i18n';
 import { getFirstName } from '@/lib/people/person';
 import { LineDot } from './LineDot';
+import { ScanListCard } from './ScanListCard';
 import { useScanLabels } from './use-scan-labels';
 import { useScanList } from './use-scan-list';
 
@@ -37,7 +37,8 @@ function ScanRow({ scan }: { scan: ScanSummary }) {
 /** Renders nothing for a person without scans. Only the selected person has loading and error states. */
 function PersonScans({ person, isSelected }: { person: Person; isSelected: boolean }) {
   const { t } = useI18n();
-  const { scans, pages, hasMore, showMore } = useScanList({ personId: person.id }, 5);
+  const list = useScanList({ personId: person.id }, 5);
+  const { scans, pages, hasMore } = list;
   const heading = (
     <SectionHeading title={t('palm.home.pastScans', { name: getFirstName(person) })} />
   );
@@ -58,20 +59,11 @@ function PersonScans({ person, isSelected }: { person: Person; isSelected: boole
   return (
     <>
       {heading}
-      <ListCard>
+      <ScanListCard list={list}>
         {scans.map((scan) => (
           <ScanRow key={scan.id} scan={scan} />
         ))}
-        {hasMore && (
-          <Button
-            variant="plain"
-            label={t('common.showMore')}
-            isBusy={pages.isFetchingNextPage}
-            onPress={showMore}
-          />
-        )}
-      </ListCard>
-      {pages.isFetchNextPageError && <ErrorBanner error={pages.error} />}
+      </ScanListCard>
     </>
   );
 }
